@@ -1,0 +1,23 @@
+export const MAX_LAYOUT_COUNT = 100;
+export const MAX_ITEM_COUNT = 100;
+/** Name and title lengths are counted in code points. */
+export const MAX_LAYOUT_NAME_LENGTH = 30;
+export const MAX_TITLE_LENGTH = 24;
+/** Counted after percent-encoding, so that a full library always fits in a backup. */
+export const MAX_TARGET_LENGTH = 2048;
+export const MAX_BACKUP_BYTE_COUNT = 32 * 1024 * 1024;
+
+export const COLUMN_COUNT_RANGE = { min: 2, max: 8 };
+export const ICON_SIZE_RANGE = { min: 40, max: 100 };
+export const CORNER_RADIUS_RANGE = { min: 0, max: 50 };
+export const ANGLE_RANGE = { min: 0, max: 360 };
+
+/** Schemes that would re-enter the app, run code or expose local data. */
+export const FORBIDDEN_SCHEMES = [
+  'pegboard',
+  'javascript',
+  'data',
+  'file',
+  'content',
+  'intent',
+];

@@ -1,0 +1,3 @@
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+export const TRIAL_DAY_COUNT = 30;

@@ -1,0 +1,26 @@
+import type { IconColors } from './library';
+
+export interface CatalogApp extends IconColors {
+  id: string;
+  name: string;
+  /** The iOS URL, or null for an app that opens only through an automation. */
+  scheme: string | null;
+  androidPackage: string | null;
+  /** Shown below the name, for example "Built in" or "Music". */
+  category: string;
+  symbol: string;
+  aliases: string[];
+}
+
+export interface City {
+  id: string;
+  name: string;
+  country: string;
+  /** An IANA zone name. */
+  timeZone: string;
+}
+
+export interface StylePreset extends IconColors {
+  id: string;
+  name: string;
+}
