@@ -1,0 +1,108 @@
+import { URL } from 'whatwg-url-minimum';
+import { FORBIDDEN_SCHEMES, MAX_TARGET_LENGTH } from '../constants/limits';
+import type { Item } from '../types/library';
+import type { Result } from '../types/result';
+import type { PlatformName } from '../types/services';
+import { createFailure, createSuccess } from './result';
+import { removeAccents, sanitizeText } from './text';
+
+const SCHEME_AND_PATH = /^([a-z][a-z0-9+.-]*):\/\/(.*)$/i;
+/** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
+const EXPLICIT_SCHEME = /^[a-z][a-z0-9+.-]*:(?!\d+(?:[/?#]|$))/i;
+const UNSAFE_URL_CHARACTERS = /[^!#-[\]-~]+/g;
+const INVALID_WEB_URL = createFailure(
+  'Enter a web address, such as example.org.',
+);
+const TARGET_TOO_LONG = createFailure(
+  `This is too long. The limit is ${MAX_TARGET_LENGTH} characters, and accents, emoji and spaces count as several.`,
+);
+
+function encodeUrl(url: string): Result<string> {
+  const encodedUrl = url.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent);
+  return encodedUrl.length > MAX_TARGET_LENGTH
+    ? TARGET_TOO_LONG
+    : createSuccess(encodedUrl);
+}
+
+export function normalizeWebUrl(input: string): Result<string> {
+  const text = sanitizeText(input);
+  const hasScheme = EXPLICIT_SCHEME.test(text);
+  const url = URL.parse(hasScheme ? text : `https://${text}`);
+  if (url === null) {
+    return INVALID_WEB_URL;
+  }
+  if (url.protocol !== 'https:' && url.protocol !== 'http:') {
+    return createFailure(
+      `A website starts with https:// or http://, not ${url.protocol}`,
+    );
+  }
+  // Without a scheme, "a@example.org" is an email address and "5551234" is not an IPv4 address.
+  const isAmbiguous = !hasScheme && (url.username !== '' || /^\d+$/.test(text));
+  const hasEmptyLabel = /^\.|\.\./.test(url.hostname);
+  return isAmbiguous || hasEmptyLabel ? INVALID_WEB_URL : encodeUrl(url.href);
+}
+
+export function normalizeAppUrl(input: string): Result<string> {
+  const [, typedScheme, path] = SCHEME_AND_PATH.exec(sanitizeText(input)) ?? [];
+  if (typedScheme === undefined) {
+    return createFailure(
+      'A scheme starts with a letter and ends with ://, such as spotify://',
+    );
+  }
+  const scheme = typedScheme.toLowerCase();
+  if (FORBIDDEN_SCHEMES.includes(scheme)) {
+    return createFailure(`${scheme}:// links can’t be used to open an app.`);
+  }
+  return encodeUrl(`${scheme}://${path}`);
+}
+
+export function normalizeAutomationName(input: string): Result<string> {
+  const name = sanitizeText(input);
+  if (name === '') {
+    return createFailure('Enter the name of the shortcut.');
+  }
+  return encodeURIComponent(name).length > MAX_TARGET_LENGTH
+    ? TARGET_TOO_LONG
+    : createSuccess(name);
+}
+
+export function buildAutomationUrl(automationName: string): string {
+  return `shortcuts://run-shortcut?name=${encodeURIComponent(automationName)}`;
+}
+
+export function buildAndroidAppUrl(packageName: string): string {
+  return `android-app://${packageName}`;
+}
+
+/** Returns the URL that a tap on `item` opens, or null for a live tile. */
+export function getLaunchUrl(
+  item: Pick<Item, 'kind' | 'target'>,
+): string | null {
+  return item.kind === 'automation' && item.target !== null
+    ? buildAutomationUrl(item.target)
+    : item.target;
+}
+
+/** Returns the host of a normalized web URL, without "www.". */
+export function getDisplayHost(webUrl: string): string {
+  return new URL(webUrl).hostname.replace(/^www\./, '');
+}
+
+/** Returns the valid candidates among "<name>://" and "<name>app://". */
+export function guessSchemes(appName: string): string[] {
+  const stem = removeAccents(appName)
+    .toLowerCase()
+    .replace(/[^a-z0-9+.-]/g, '');
+  if (stem === '') {
+    return [];
+  }
+  return [`${stem}://`, `${stem}app://`].filter(
+    candidate => normalizeAppUrl(candidate).ok,
+  );
+}
+
+export function getOpenFailureMessage(platform: PlatformName): string {
+  const alternative =
+    platform === 'ios' ? 'an automation' : 'pick an installed app';
+  return `Couldn't open this app — try Guess scheme or ${alternative}`;
+}
