@@ -8,10 +8,14 @@ const OUTPUT_PATH = path.join(
   __dirname,
   '../../src/assets/symbolKeywords.json',
 );
+const STOP_WORDS = ['and', 'for', 'outline', 'the', 'variant', 'with'];
 
 /** A variant, such as "home-outline", would repeat the keywords of its base icon. */
 function isVariant({ name }) {
-  const baseName = name.replace(/-(outline|off|box|circle|plus|minus)$/, '');
+  const baseName = name.replace(
+    /-(outline|off|box|circle|plus|minus|variant|multiple)$/,
+    '',
+  );
   return baseName !== name && baseName in glyphMap;
 }
 
@@ -19,7 +23,9 @@ function isVariant({ name }) {
 function getKeywords({ name, aliases }) {
   const nameWords = name.split('-');
   const aliasWords = aliases.join(' ').match(/[a-z]{3,}/g) ?? [];
-  return [...new Set(aliasWords)].filter(word => !nameWords.includes(word));
+  return [...new Set(aliasWords)].filter(
+    word => !nameWords.includes(word) && !STOP_WORDS.includes(word),
+  );
 }
 
 const entries = icons

@@ -21,7 +21,8 @@ interface SearchIndex {
 }
 
 const MAX_QUERY_LENGTH = 64;
-const MIN_INEXACT_TERM_LENGTH = 3;
+const MIN_INFIX_LENGTH = 3;
+const MIN_SUBSTITUTION_LENGTH = 4;
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 const WORDS = /[\p{L}\p{N}]+/gu;
@@ -51,10 +52,13 @@ function removeDiacritics(text: string): string {
     : text;
 }
 
-/** Returns the lower-case words of `text`, without accents and punctuation. */
-export function splitWords(text: string): string[] {
+/** Returns the lower-case words of `text`, without accents and punctuation, except a suffix "+". */
+function splitWords(text: string): string[] {
   const plainText = removeDiacritics(text.toLowerCase());
-  return plainText.replace(APOSTROPHES, '').match(WORDS) ?? [];
+  return (
+    plainText.replace(APOSTROPHES, '').replace(/\b\+/g, ' plus').match(WORDS) ??
+    []
+  );
 }
 
 function addPosting(postings: Postings, key: string, index: number): void {
@@ -96,24 +100,27 @@ function createTypoMatcher(isWholeWord: boolean): uFuzzy {
     // Deleting or substituting one of three letters would match most of the index.
     intraRules: ({ length }) => ({
       intraSlice: [0, Infinity],
-      intraIns: length >= MIN_INEXACT_TERM_LENGTH ? 1 : 0,
-      intraTrn: length >= MIN_INEXACT_TERM_LENGTH ? 1 : 0,
-      intraDel: length > MIN_INEXACT_TERM_LENGTH ? 1 : 0,
-      intraSub: length > MIN_INEXACT_TERM_LENGTH ? 1 : 0,
+      intraIns: 1,
+      intraTrn: 1,
+      intraDel: length >= MIN_SUBSTITUTION_LENGTH ? 1 : 0,
+      intraSub: length >= MIN_SUBSTITUTION_LENGTH ? 1 : 0,
     }),
     // uFuzzy throws on one reserved lower-case term, and matches case-insensitively.
     toLower: term => term.toUpperCase(),
+    // uFuzzy only filters here. Its default comparison would construct an Intl.Collator.
+    compare: () => 0,
   });
 }
+
+const WORD_TYPO_MATCHER = createTypoMatcher(true);
+const PREFIX_TYPO_MATCHER = createTypoMatcher(false);
 
 function findWordsWithTypo(
   words: string[],
   term: string,
-  isWholeWord: boolean,
+  matcher: uFuzzy,
 ): string[] {
-  const indexes = ASCII_WORD.test(term)
-    ? createTypoMatcher(isWholeWord).filter(words, term)
-    : null;
+  const indexes = ASCII_WORD.test(term) ? matcher.filter(words, term) : null;
   return (indexes ?? []).flatMap(index => words[index] ?? []);
 }
 
@@ -121,54 +128,73 @@ function getDocumentIndexes(postings: Postings, keys: string[]): number[] {
   return keys.flatMap(key => postings.get(key) ?? []);
 }
 
-/** Returns the indexes of the documents that have a matching word for every term. */
+/** Returns the indexes of the documents that contain one of the words of every term. */
 function matchAllTerms(
   { wordPostings }: SearchIndex,
-  terms: string[],
-  findWords: (term: string) => string[],
+  wordsByTerm: string[][],
 ): number[] {
-  const [firstTerm = '', ...otherTerms] = terms;
-  let matches = getDocumentIndexes(wordPostings, findWords(firstTerm));
-  for (const term of otherTerms) {
-    if (matches.length === 0) {
-      break;
-    }
-    const termMatches = new Set(
-      getDocumentIndexes(wordPostings, findWords(term)),
-    );
-    matches = matches.filter(index => termMatches.has(index));
-  }
-  return matches;
+  return wordsByTerm
+    .map(words => getDocumentIndexes(wordPostings, words))
+    .reduce((matches, termMatches) => {
+      const termMatchSet = new Set(termMatches);
+      return matches.filter(index => termMatchSet.has(index));
+    });
 }
 
-/** Returns groups of document indexes, the best kind of match first. */
+/** Returns the matches with one typo per term: in whole words, then in word prefixes. */
+function findTypoGroups(index: SearchIndex, terms: string[]): number[][] {
+  const candidates = terms.map(term => {
+    const prefixedWords = findWordsWithTypo(
+      index.words,
+      term,
+      PREFIX_TYPO_MATCHER,
+    );
+    const wholeWords = findWordsWithTypo(
+      prefixedWords,
+      term,
+      WORD_TYPO_MATCHER,
+    );
+    return { prefixedWords, wholeWords };
+  });
+  return [
+    matchAllTerms(
+      index,
+      candidates.map(({ wholeWords }) => wholeWords),
+    ),
+    matchAllTerms(
+      index,
+      candidates.map(({ prefixedWords }) => prefixedWords),
+    ),
+  ];
+}
+
+/**
+ * Returns groups of document indexes, best first: an equal name; a name's prefix or an equal
+ * keyword; a word's prefix for every term; the inside of a word; one typo per term.
+ */
 function findMatchGroups(index: SearchIndex, terms: string[]): number[][] {
-  const { names, namePostings, keywordPostings, words } = index;
+  const { names, namePostings, keywordPostings, words, wordPostings } = index;
   const phrase = terms.join('');
   const prefixedNames = names.filter(name => name.startsWith(phrase));
-  const literalGroups = [
+  const prefixGroups = [
     namePostings.get(phrase) ?? [],
     getDocumentIndexes(namePostings, prefixedNames).concat(
       keywordPostings.get(phrase) ?? [],
     ),
-    matchAllTerms(index, terms, term =>
-      words.filter(word => word.startsWith(term)),
+    matchAllTerms(
+      index,
+      terms.map(term => words.filter(word => word.startsWith(term))),
     ),
   ];
-  const infixGroup =
-    phrase.length < MIN_INEXACT_TERM_LENGTH
+  const infixWords =
+    phrase.length < MIN_INFIX_LENGTH
       ? []
-      : matchAllTerms(index, [phrase], term =>
-          words.filter(word => word.includes(term)),
-        );
-  if (literalGroups.some(group => group.length > 0)) {
-    return [...literalGroups, infixGroup];
-  }
-  return [
-    matchAllTerms(index, terms, term => findWordsWithTypo(words, term, true)),
-    infixGroup,
-    matchAllTerms(index, terms, term => findWordsWithTypo(words, term, false)),
-  ];
+      : words.filter(word => word.includes(phrase));
+  const infixGroup = getDocumentIndexes(wordPostings, infixWords);
+  // Typos are a fallback, so that "mail" does not also list "nail".
+  return prefixGroups.some(group => group.length > 0)
+    ? [...prefixGroups, infixGroup]
+    : [infixGroup, ...findTypoGroups(index, terms)];
 }
 
 function rankMatches(groups: number[][]): number[] {

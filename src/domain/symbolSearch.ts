@@ -32,11 +32,15 @@ function getSymbolsByPopularity(): SymbolName[] {
 }
 
 export function createSymbolDocuments(): SearchDocument<SymbolName>[] {
-  return getSymbolsByPopularity().map(symbol => ({
-    value: symbol,
-    names: [symbol, ...(SYNONYMS[symbol]?.split(' ') ?? [])],
-    keywords: KEYWORDS[symbol]?.split(' ') ?? [],
-  }));
+  return getSymbolsByPopularity().map(symbol => {
+    const synonyms = SYNONYMS[symbol]?.split(' ') ?? [];
+    const keywords = KEYWORDS[symbol];
+    return {
+      value: symbol,
+      names: [symbol, ...synonyms],
+      keywords: keywords === undefined ? [] : [keywords],
+    };
+  });
 }
 
 /** Searches the whole icon font. A blank query returns every symbol. */
