@@ -1,0 +1,4 @@
+<resources>
+    <!-- The launcher clips widgets to this radius. -->
+    <dimen name="widget_corner_radius">@android:dimen/system_app_widget_background_radius</dimen>
+</resources>

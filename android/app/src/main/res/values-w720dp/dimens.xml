@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="screen_margin">96dp</dimen>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="launcher_icon_background">#0D0D0D</color>
+    <color name="ripple">#40808080</color>
+</resources>

@@ -1,0 +1,6 @@
+<resources>
+    <dimen name="card_corner_radius">22dp</dimen>
+    <dimen name="layout_preview_width">128dp</dimen>
+    <dimen name="screen_margin">20dp</dimen>
+    <dimen name="widget_corner_radius">22dp</dimen>
+</resources>

@@ -1,0 +1,17 @@
+<!-- updatePeriodMillis (3 hours) restores the refresh alarm after a force stop has cancelled it. -->
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:configure="app.pegboard.launcher.configuration.ConfigurationActivity"
+    android:description="@string/widget_description"
+    android:initialLayout="@layout/widget_grid"
+    android:minHeight="110dp"
+    android:minResizeHeight="40dp"
+    android:minResizeWidth="110dp"
+    android:minWidth="250dp"
+    android:previewImage="@drawable/widget_preview"
+    android:previewLayout="@layout/widget_preview"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellHeight="2"
+    android:targetCellWidth="4"
+    android:updatePeriodMillis="10800000"
+    android:widgetCategory="home_screen"
+    android:widgetFeatures="reconfigurable" />
