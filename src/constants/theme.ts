@@ -17,7 +17,7 @@ const DARK_COLORS = {
   warning: '#FFB547',
   widgetBackground: '#141414',
   board: '#080808',
-  boardDot: '#2A2A2A',
+
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -40,7 +40,7 @@ const LIGHT_COLORS: ThemeColors = {
   warning: '#8A5300',
   widgetBackground: '#FFFFFF',
   board: '#ECECEF',
-  boardDot: '#CBCBD2',
+
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
@@ -75,3 +75,5 @@ export const SPRING_CONFIG = { damping: 26, stiffness: 320, mass: 0.9 };
 
 /** Separates an icon from a widget background of the same color, in both appearances. */
 export const ICON_BORDER_COLOR = 'rgba(128, 128, 128, 0.25)';
+
+export const THUMB_COLOR = '#FFFFFF';

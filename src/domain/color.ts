@@ -50,3 +50,26 @@ export function resolveGradient({ type, colors, angle }: Background): Gradient {
     gradientEnd: getPoint(halfLength),
   };
 }
+
+/** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
+function getCompanionColor(hexColor: string): string {
+  const targetChannel = getLuminance(hexColor) < 0.03 ? 255 : 0;
+  return hexColor.replace(/[0-9A-F]{2}/g, digits => {
+    const channel = Math.round(
+      parseInt(digits, 16) * 0.7 + targetChannel * 0.3,
+    );
+    return channel.toString(16).padStart(2, '0').toUpperCase();
+  });
+}
+
+/** A solid background keeps its second color, so that switching back restores the gradient. */
+export function changeBackgroundType(
+  background: Background,
+  type: Background['type'],
+): Background {
+  const [firstColor = '#000000', secondColor = getCompanionColor(firstColor)] =
+    background.colors;
+  return type === background.type
+    ? background
+    : { ...background, type, colors: [firstColor, secondColor] };
+}

@@ -48,3 +48,32 @@ export function getGridMetrics(
     isLabelVisible,
   };
 }
+
+/** Scales the lengths for a preview, which keeps the real widget's label visibility. */
+export function scaleGridMetrics(
+  metrics: GridMetrics,
+  scale: number,
+): GridMetrics {
+  return {
+    ...metrics,
+    cellWidth: metrics.cellWidth * scale,
+    cellHeight: metrics.cellHeight * scale,
+    iconSide: metrics.iconSide * scale,
+    iconCornerRadius: metrics.iconCornerRadius * scale,
+  };
+}
+
+/** Returns the cell's position inside the widget. `metrics` is already multiplied by `scale`. */
+export function getCellFrame(
+  metrics: GridMetrics,
+  index: number,
+  scale: number,
+): Size & { left: number; top: number } {
+  const { columnCount, cellWidth, cellHeight } = metrics;
+  return {
+    left: WIDGET_PADDING * scale + (index % columnCount) * cellWidth,
+    top: WIDGET_PADDING * scale + Math.floor(index / columnCount) * cellHeight,
+    width: cellWidth,
+    height: cellHeight,
+  };
+}

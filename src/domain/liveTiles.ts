@@ -61,7 +61,7 @@ export function formatOffsetFromLocalTime(offsetMinutes: number): string {
 }
 
 export function formatClockTime(
-  time: TimeContext,
+  time: Pick<TimeContext, 'timestamp' | 'is24HourFormat'>,
   utcOffsetMinutes: number,
 ): string {
   const wallTime = getWallTime(time.timestamp, utcOffsetMinutes);
@@ -128,4 +128,10 @@ export function getLiveTileContent(
     return getCountdownContent(tile.title, dayCount);
   }
   return null;
+}
+
+export function isLiveTile(kind: WidgetTile['kind']): boolean {
+  return (
+    kind === 'dateTile' || kind === 'clockTile' || kind === 'countdownTile'
+  );
 }

@@ -7,3 +7,7 @@ export function createSuccess<T>(value: T): Result<T> {
 export function createFailure(reason: string): Result<never> {
   return { ok: false, reason };
 }
+
+export function getFailureReason(result: Result<unknown>): string | undefined {
+  return result.ok ? undefined : result.reason;
+}

@@ -8,6 +8,7 @@ import type {
 } from '../types/widgetSnapshot';
 import { findCity } from './cities';
 import { getContrastRatio, resolveGradient } from './color';
+import { serializeAsciiJson } from './json';
 import { getLaunchUrl } from './launchTarget';
 import { memoizeByIdentity } from './memoize';
 import { getGlyphCodePoint } from './symbols';
@@ -56,10 +57,11 @@ export const resolveWidgetLayout = memoizeByIdentity(
 );
 
 const serializeWidgetLayout = memoizeByIdentity(
-  (record: LayoutRecord): string => JSON.stringify(resolveWidgetLayout(record)),
+  (record: LayoutRecord): string =>
+    serializeAsciiJson(resolveWidgetLayout(record)),
 );
 
-/** Returns a `WidgetSnapshot` as JSON. Only the layouts that changed are serialized again. */
+/** Returns a `WidgetSnapshot` as ASCII-only JSON. Only the layouts that changed are serialized again. */
 export function serializeWidgetSnapshot(
   records: readonly LayoutRecord[],
   trialEndTimestamp: WidgetSnapshot['trialEndTimestamp'],

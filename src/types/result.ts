@@ -1,2 +1,7 @@
+export interface Success<T> {
+  ok: true;
+  value: T;
+}
+
 /** `reason` is a complete sentence for the user. */
-export type Result<T> = { ok: true; value: T } | { ok: false; reason: string };
+export type Result<T> = Success<T> | { ok: false; reason: string };

@@ -14,7 +14,7 @@ export interface KeyValueStorage {
 }
 
 export interface WidgetHost {
-  /** Replaces the widget snapshot atomically and reloads the widgets. A rejection keeps the previous one. */
+  /** Replaces the snapshot with the ASCII-only `snapshotJson` and reloads the widgets. A rejection keeps the previous one. */
   publishSnapshot(snapshotJson: string): Promise<void>;
   /** Returns one layout ID per placed widget; an unconfigured widget has an empty string. */
   getWidgetLayoutIds(): Promise<string[]>;
@@ -119,10 +119,10 @@ export interface Haptics {
 }
 
 export interface LinearGradientProps {
-  colors: string[];
+  colors: (string | number)[];
   /** Fractions of the view's size, with the origin at the top left. */
-  start: Point;
-  end: Point;
+  start?: Point;
+  end?: Point;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,0 +1,16 @@
+export const SWATCHES: readonly { name: string; color: string }[] = [
+  { name: 'White', color: '#FFFFFF' },
+  { name: 'Gray', color: '#8E8E93' },
+  { name: 'Charcoal', color: '#2A2A2D' },
+  { name: 'Black', color: '#000000' },
+  { name: 'Red', color: '#E5382F' },
+  { name: 'Orange', color: '#FF8A1F' },
+  { name: 'Yellow', color: '#FFD23F' },
+  { name: 'Green', color: '#2ED373' },
+  { name: 'Teal', color: '#0AA0A8' },
+  { name: 'Sky blue', color: '#5CC8F7' },
+  { name: 'Blue', color: '#0A6CF0' },
+  { name: 'Navy', color: '#1F2A5A' },
+  { name: 'Purple', color: '#8A4DF0' },
+  { name: 'Pink', color: '#F2507B' },
+];
