@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getTrialEndTimestamp, isLocked } from '../domain/trial';
+import { entitlementSchema, type Entitlement } from '../types/entitlement';
+import type { BillingResult, Clock } from '../types/services';
+import { getIsoTimestamp } from './isoTimestamp';
+import type { RecordStorage } from './recordStorage';
+
+const ENTITLEMENT_KEY = 'entitlement';
+
+interface EntitlementState {
+  entitlement: Entitlement;
+  /** The navigator opens the paywall whenever this increases. */
+  paywallRequestCount: number;
+}
+
+export interface EntitlementStore extends StoreApi<EntitlementState> {
+  /** Reads the stored entitlement. On a new install, it stores the start of the trial. */
+  loadEntitlement(): Promise<void>;
+  /** The one guard for edits and editors. After the trial, it requests the paywall and returns false. */
+  requireEditAccess(): boolean;
+  applyBillingResult(result: BillingResult): void;
+}
+
+export function createEntitlementStore(
+  clock: Clock,
+  recordStorage: RecordStorage,
+): EntitlementStore {
+  const startedAt = getIsoTimestamp(clock);
+  const store = createStore<EntitlementState>(() => ({
+    entitlement: {
+      trialStart: startedAt,
+      purchased: false,
+      transactionId: null,
+      lastVerified: startedAt,
+    },
+    paywallRequestCount: 0,
+  }));
+
+  function saveEntitlement(changes: Partial<Entitlement>): void {
+    const entitlement = { ...store.getState().entitlement, ...changes };
+    recordStorage.writeRecord(ENTITLEMENT_KEY, entitlement);
+    store.setState({ entitlement });
+  }
+
+  return {
+    ...store,
+
+    async loadEntitlement() {
+      const entitlement = await recordStorage.readRecord(
+        ENTITLEMENT_KEY,
+        entitlementSchema,
+      );
+      if (entitlement) {
+        store.setState({ entitlement });
+      } else {
+        saveEntitlement({});
+      }
+    },
+
+    requireEditAccess() {
+      const trialEndTimestamp = getTrialEndTimestamp(
+        store.getState().entitlement,
+      );
+      const hasAccess = !isLocked(trialEndTimestamp, clock.getTimestamp());
+      if (!hasAccess) {
+        store.setState(state => ({
+          paywallRequestCount: state.paywallRequestCount + 1,
+        }));
+      }
+      return hasAccess;
+    },
+
+    applyBillingResult({ status, purchased, transactionId }) {
+      // A store also lists no purchase while signed out, so only a refund removes the unlock.
+      if (purchased || status === 'revoked') {
+        saveEntitlement({
+          purchased,
+          transactionId,
+          lastVerified: getIsoTimestamp(clock),
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createCopyName, normalizeLayoutName } from '../domain/layoutName';
+import { copyLayoutRecord, createLayoutRecord } from '../domain/layoutRecord';
+import { findRecord, getLayoutNames, insertRecord } from '../domain/library';
+import { createFailure, createSuccess } from '../domain/result';
+import type { Layout, LayoutRecord, LayoutSettings } from '../types/library';
+import type { Result } from '../types/result';
+import type { Clock } from '../types/services';
+import type { EntitlementStore } from './entitlementStore';
+import { getIsoTimestamp } from './isoTimestamp';
+import { loadRecords, saveRecords } from './libraryPersistence';
+import type { RecordStorage } from './recordStorage';
+
+const LAYOUT_NOT_FOUND = createFailure('This layout no longer exists.');
+
+interface LayoutState {
+  records: readonly LayoutRecord[];
+  /** The copy that the layouts list has yet to scroll to and highlight. */
+  highlightedLayoutId: string | null;
+}
+
+export interface LayoutStore extends StoreApi<LayoutState> {
+  loadLayouts(): Promise<void>;
+  /** Every edit passes through here: the trial guard first, then the change, then the save. */
+  editRecords(
+    edit: (records: readonly LayoutRecord[]) => Result<readonly LayoutRecord[]>,
+  ): Result<unknown>;
+  editRecord(
+    layoutId: string,
+    edit: (record: LayoutRecord) => Result<LayoutRecord>,
+  ): Result<unknown>;
+  createLayout(nameInput: string): Result<Layout>;
+  duplicateLayout(layoutId: string): Result<Layout>;
+  renameLayout(layoutId: string, nameInput: string): Result<unknown>;
+  deleteLayout(layoutId: string): Result<unknown>;
+  updateSettings(
+    layoutId: string,
+    settings: Partial<LayoutSettings>,
+  ): Result<unknown>;
+  clearHighlight(): void;
+}
+
+export function createLayoutStore(
+  clock: Clock,
+  recordStorage: RecordStorage,
+  entitlement: EntitlementStore,
+): LayoutStore {
+  const store = createStore<LayoutState>(() => ({
+    records: [],
+    highlightedLayoutId: null,
+  }));
+  const getRecords = (): readonly LayoutRecord[] => store.getState().records;
+
+  const editRecords: LayoutStore['editRecords'] = edit => {
+    if (!entitlement.requireEditAccess()) {
+      return createFailure('Unlock Pegboard to make changes.');
+    }
+    const result = edit(getRecords());
+    if (result.ok) {
+      saveRecords(recordStorage, result.value, getRecords());
+      store.setState({ records: result.value });
+    }
+    return result;
+  };
+
+  const editRecord: LayoutStore['editRecord'] = (layoutId, edit) =>
+    editRecords(records => {
+      const record = findRecord(records, layoutId);
+      const result = record ? edit(record) : LAYOUT_NOT_FOUND;
+      if (!result.ok) {
+        return result;
+      }
+      const { layout, items } = result.value;
+      const editedRecord = {
+        layout: { ...layout, updatedAt: getIsoTimestamp(clock) },
+        items,
+      };
+      return createSuccess(
+        records.map(current => (current === record ? editedRecord : current)),
+      );
+    });
+
+  function updateLayout(
+    layoutId: string,
+    fields: Partial<Layout>,
+  ): Result<unknown> {
+    return editRecord(layoutId, ({ layout, items }) =>
+      createSuccess({ layout: { ...layout, ...fields }, items }),
+    );
+  }
+
+  function addRecord(record: LayoutRecord, index: number): Result<Layout> {
+    const result = editRecords(records => insertRecord(records, record, index));
+    return result.ok ? createSuccess(record.layout) : result;
+  }
+
+  return {
+    ...store,
+    editRecords,
+    editRecord,
+    updateSettings: updateLayout,
+    clearHighlight: () => store.setState({ highlightedLayoutId: null }),
+
+    async loadLayouts() {
+      store.setState({ records: await loadRecords(recordStorage) });
+    },
+
+    createLayout(nameInput) {
+      const name = normalizeLayoutName(nameInput, getLayoutNames(getRecords()));
+      return name.ok
+        ? addRecord(
+            createLayoutRecord(name.value, getIsoTimestamp(clock)),
+            getRecords().length,
+          )
+        : name;
+    },
+
+    duplicateLayout(layoutId) {
+      const records = getRecords();
+      const source = findRecord(records, layoutId);
+      if (!source) {
+        return LAYOUT_NOT_FOUND;
+      }
+      const name = createCopyName(source.layout.name, getLayoutNames(records));
+      const copy = copyLayoutRecord(source, name, getIsoTimestamp(clock));
+      const result = addRecord(copy, records.indexOf(source) + 1);
+      if (result.ok) {
+        store.setState({ highlightedLayoutId: copy.layout.id });
+      }
+      return result;
+    },
+
+    renameLayout(layoutId, nameInput) {
+      const otherRecords = getRecords().filter(
+        record => record.layout.id !== layoutId,
+      );
+      const name = normalizeLayoutName(nameInput, getLayoutNames(otherRecords));
+      return name.ok ? updateLayout(layoutId, { name: name.value }) : name;
+    },
+
+    deleteLayout: layoutId =>
+      editRecords(records =>
+        createSuccess(records.filter(record => record.layout.id !== layoutId)),
+      ),
+  };
+}

@@ -1,0 +1,59 @@
+import { renameCollisions, sortRecords } from '../domain/library';
+import type { LayoutRecord } from '../types/library';
+import { layoutOrderSchema, layoutRecordSchema } from '../types/storage';
+import type { RecordStorage } from './recordStorage';
+
+const LAYOUT_KEY_PREFIX = 'layout:';
+const ORDER_KEY = 'layoutOrder';
+
+function getLayoutIds(records: readonly LayoutRecord[]): string[] {
+  return records.map(record => record.layout.id);
+}
+
+export function getUnreadableLayoutIds(recordStorage: RecordStorage): string[] {
+  return recordStorage
+    .getState()
+    .unreadableKeys.filter(key => key.startsWith(LAYOUT_KEY_PREFIX))
+    .map(key => key.slice(LAYOUT_KEY_PREFIX.length));
+}
+
+/** Finds layouts by their keys, so that one which the order record lacks still opens. */
+export async function loadRecords(
+  recordStorage: RecordStorage,
+): Promise<LayoutRecord[]> {
+  const keys = (await recordStorage.listKeys()).filter(key =>
+    key.startsWith(LAYOUT_KEY_PREFIX),
+  );
+  const [order, records] = await Promise.all([
+    recordStorage.readRecord(ORDER_KEY, layoutOrderSchema),
+    Promise.all(
+      keys.map(key => recordStorage.readRecord(key, layoutRecordSchema)),
+    ),
+  ]);
+  const readableRecords = records.filter(record => record !== null);
+  // An interrupted restore can leave an old and a restored layout with the same name.
+  return renameCollisions(sortRecords(readableRecords, order?.layoutIds ?? []));
+}
+
+/** Queues only what differs between the two lists. */
+export function saveRecords(
+  recordStorage: RecordStorage,
+  records: readonly LayoutRecord[],
+  previousRecords: readonly LayoutRecord[],
+): void {
+  const layoutIds = getLayoutIds(records);
+  const previousLayoutIds = getLayoutIds(previousRecords);
+  records
+    .filter(record => !previousRecords.includes(record))
+    .forEach(record =>
+      recordStorage.writeRecord(LAYOUT_KEY_PREFIX + record.layout.id, record),
+    );
+  if (layoutIds.join() !== previousLayoutIds.join()) {
+    recordStorage.writeRecord(ORDER_KEY, { layoutIds });
+  }
+  previousLayoutIds
+    .filter(layoutId => !layoutIds.includes(layoutId))
+    .forEach(layoutId =>
+      recordStorage.writeRecord(LAYOUT_KEY_PREFIX + layoutId, null),
+    );
+}

@@ -1,0 +1,55 @@
+import type { Services } from '../types/services';
+import { createBackupStore, type CloudBackupStore } from './backupStore';
+import {
+  createEntitlementStore,
+  type EntitlementStore,
+} from './entitlementStore';
+import { createItemStore, type ItemStore } from './itemStore';
+import { createLayoutStore, type LayoutStore } from './layoutStore';
+import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
+import { createRecordStorage, type RecordStorage } from './recordStorage';
+import { createRestoreStore, type RestoreStore } from './restoreStore';
+import { createWidgetStore, type WidgetStore } from './widgetStore';
+
+export interface Stores {
+  recordStorage: RecordStorage;
+  entitlement: EntitlementStore;
+  purchase: PurchaseStore;
+  layouts: LayoutStore;
+  items: ItemStore;
+  widgets: WidgetStore;
+  backup: CloudBackupStore;
+  restore: RestoreStore;
+  notices: NoticeStore;
+}
+
+/** Resolves stores that hold everything in storage. Rejects, having written nothing, when a read fails. */
+export async function loadStores(services: Services): Promise<Stores> {
+  const { clock } = services;
+  const recordStorage = createRecordStorage(services.storage);
+  const entitlement = createEntitlementStore(clock, recordStorage);
+  const layouts = createLayoutStore(clock, recordStorage, entitlement);
+  const backup = createBackupStore(services, recordStorage, layouts);
+
+  await Promise.all([layouts.loadLayouts(), backup.loadSettings()]);
+  // Last, because it is the only step that can write.
+  await entitlement.loadEntitlement();
+
+  return {
+    recordStorage,
+    entitlement,
+    layouts,
+    backup,
+    purchase: createPurchaseStore(services.billing, entitlement),
+    items: createItemStore(layouts),
+    widgets: createWidgetStore(
+      services.widgetHost,
+      recordStorage,
+      layouts,
+      entitlement,
+    ),
+    restore: createRestoreStore(clock, recordStorage, layouts, backup),
+    notices: createNoticeStore(),
+  };
+}

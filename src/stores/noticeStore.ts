@@ -1,0 +1,45 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Result, Success } from '../types/result';
+
+interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
+interface NoticeState {
+  notice: { id: number; message: string; action?: NoticeAction } | null;
+}
+
+/** The one transient message at the bottom of the screen. */
+export interface NoticeStore extends StoreApi<NoticeState> {
+  showNotice(message: string, action?: NoticeAction): void;
+  /** Shows the reason of a failed `result`, and returns whether it succeeded. */
+  reportResult<T>(result: Result<T>): result is Success<T>;
+  /** With `id`, keeps a newer notice that has replaced that one. */
+  dismissNotice(id?: number): void;
+}
+
+export function createNoticeStore(): NoticeStore {
+  const store = createStore<NoticeState>(() => ({ notice: null }));
+  let nextId = 0;
+
+  function showNotice(message: string, action?: NoticeAction): void {
+    store.setState({ notice: { id: nextId++, message, action } });
+  }
+
+  return {
+    ...store,
+    showNotice,
+    dismissNotice(id) {
+      if (id === undefined || id === store.getState().notice?.id) {
+        store.setState({ notice: null });
+      }
+    },
+    reportResult<T>(result: Result<T>): result is Success<T> {
+      if (!result.ok) {
+        showNotice(result.reason);
+      }
+      return result.ok;
+    },
+  };
+}

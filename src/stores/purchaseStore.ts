@@ -1,0 +1,111 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PurchaseProblem } from '../domain/purchaseMessages';
+import type { Billing, BillingResult } from '../types/services';
+import type { EntitlementStore } from './entitlementStore';
+import { rejectAfterTimeout } from './timeout';
+
+export const PRICE_TIMEOUT_MS = 10_000;
+/** Includes the time that the user spends in the store's own sheet. */
+export const TRANSACTION_TIMEOUT_MS = 120_000;
+
+type Operation = 'purchase' | 'restore';
+
+interface PurchaseState {
+  priceStatus: 'loading' | 'ready' | 'unreachable';
+  price: string | null;
+  activeOperation: Operation | null;
+  problem: PurchaseProblem | null;
+  isAwaitingApproval: boolean;
+}
+
+export interface PurchaseStore extends StoreApi<PurchaseState> {
+  loadPrice(): Promise<void>;
+  purchaseUnlock(): Promise<void>;
+  restorePurchase(): Promise<void>;
+  /** Reads the entitlement silently. A store error leaves the cached one in force. */
+  refreshEntitlement(): Promise<void>;
+  handleBillingResult(result: BillingResult): void;
+}
+
+export function createPurchaseStore(
+  billing: Billing,
+  entitlement: EntitlementStore,
+): PurchaseStore {
+  const store = createStore<PurchaseState>(() => ({
+    priceStatus: 'loading',
+    price: null,
+    activeOperation: null,
+    problem: null,
+    isAwaitingApproval: false,
+  }));
+  /** A request that timed out is awaited again, and is not sent a second time. */
+  const openRequests = new Map<Operation, Promise<BillingResult>>();
+
+  function handleBillingResult(result: BillingResult): void {
+    entitlement.applyBillingResult(result);
+    if (result.purchased || result.status === 'pending') {
+      store.setState({ isAwaitingApproval: !result.purchased, problem: null });
+    }
+  }
+
+  async function sendRequest(operation: Operation): Promise<BillingResult> {
+    try {
+      const result = await billing[operation]();
+      handleBillingResult(result);
+      return result;
+    } finally {
+      openRequests.delete(operation);
+    }
+  }
+
+  async function runOperation(
+    operation: Operation,
+    ifNotOwned: PurchaseProblem,
+    ifFailed: PurchaseProblem,
+  ): Promise<void> {
+    if (store.getState().activeOperation !== null) {
+      return;
+    }
+    store.setState({ activeOperation: operation, problem: null });
+    const request = openRequests.get(operation) ?? sendRequest(operation);
+    openRequests.set(operation, request);
+    const problem = await rejectAfterTimeout(
+      request,
+      TRANSACTION_TIMEOUT_MS,
+    ).then(
+      ({ status }) =>
+        status === 'notOwned' || status === 'revoked' ? ifNotOwned : null,
+      () => ifFailed,
+    );
+    store.setState({ activeOperation: null, problem });
+  }
+
+  return {
+    ...store,
+    handleBillingResult,
+    purchaseUnlock: () =>
+      runOperation('purchase', 'purchaseFailed', 'purchaseFailed'),
+    restorePurchase: () =>
+      runOperation('restore', 'nothingToRestore', 'restoreFailed'),
+
+    async loadPrice() {
+      store.setState({ priceStatus: 'loading', price: null, problem: null });
+      try {
+        const price = await rejectAfterTimeout(
+          billing.getPrice(),
+          PRICE_TIMEOUT_MS,
+        );
+        store.setState({ priceStatus: 'ready', price });
+      } catch {
+        store.setState({ priceStatus: 'unreachable', price: null });
+      }
+    },
+
+    async refreshEntitlement() {
+      const result = await billing.checkEntitlement().catch(() => null);
+      if (result) {
+        handleBillingResult(result);
+      }
+    },
+  };
+}

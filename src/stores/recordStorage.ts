@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { parseJson } from '../domain/json';
+import type { KeyValueStorage } from '../types/services';
+import { createSerialTask } from './serialTask';
+
+const STORAGE_VERSION = 1;
+const versionSchema = v.object({ version: v.literal(STORAGE_VERSION) });
+
+interface RecordStorageState {
+  /** Records that are invalid or from a newer version. They are never written or removed. */
+  unreadableKeys: string[];
+  hasWriteFailure: boolean;
+}
+
+/** Versioned, validated JSON records with a write queue that outlasts failures. */
+export interface RecordStorage extends StoreApi<RecordStorageState> {
+  listKeys(): Promise<string[]>;
+  /** Resolves null for a missing or unreadable record. Rejects when storage itself fails. */
+  readRecord<T>(
+    key: string,
+    schema: v.GenericSchema<unknown, T>,
+  ): Promise<T | null>;
+  /** Queues a write, or a removal when `record` is null, and starts a flush. */
+  writeRecord(key: string, record: object | null): void;
+  /** Resolves whether every queued write has reached storage. */
+  flushWrites(): Promise<boolean>;
+  discardUnreadableRecords(): void;
+}
+
+export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
+  const store = createStore<RecordStorageState>(() => ({
+    unreadableKeys: [],
+    hasWriteFailure: false,
+  }));
+  const queue = new Map<string, object | null>();
+  /** The latest record that was withheld from each unreadable key. */
+  const withheldRecords = new Map<string, object | null>();
+
+  /** Removals come last, so that an interruption never leaves fewer layouts than either state had. */
+  function getNextEntry(): [string, object | null] | undefined {
+    const entries = [...queue];
+    return entries.find(([, record]) => record !== null) ?? entries[0];
+  }
+
+  async function writeQueue(): Promise<void> {
+    for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
+      const [key, record] = entry;
+      await (record === null
+        ? storage.removeItem(key)
+        : storage.setItem(
+            key,
+            JSON.stringify({ version: STORAGE_VERSION, ...record }),
+          ));
+      if (queue.get(key) === record) {
+        queue.delete(key);
+      }
+    }
+  }
+
+  const flushWrites = createSerialTask(async () => {
+    const isSaved = await writeQueue().then(
+      () => true,
+      () => false,
+    );
+    store.setState({ hasWriteFailure: !isSaved });
+    return isSaved;
+  });
+
+  function writeRecord(key: string, record: object | null): void {
+    const isUnreadable = store.getState().unreadableKeys.includes(key);
+    (isUnreadable ? withheldRecords : queue).set(key, record);
+    flushWrites();
+  }
+
+  return {
+    ...store,
+    flushWrites,
+    writeRecord,
+    listKeys: () => storage.getAllKeys(),
+
+    async readRecord(key, schema) {
+      const text = await storage.getItem(key);
+      if (text === null) {
+        return null;
+      }
+      const json = parseJson(text);
+      const parsed = v.is(versionSchema, json)
+        ? v.safeParse(schema, json)
+        : null;
+      if (parsed?.success) {
+        return parsed.output;
+      }
+      store.setState(state => ({
+        unreadableKeys: [...new Set([...state.unreadableKeys, key])],
+      }));
+      return null;
+    },
+
+    discardUnreadableRecords() {
+      const { unreadableKeys } = store.getState();
+      store.setState({ unreadableKeys: [] });
+      unreadableKeys.forEach(key =>
+        writeRecord(key, withheldRecords.get(key) ?? null),
+      );
+    },
+  };
+}

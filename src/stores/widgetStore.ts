@@ -1,0 +1,64 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getTrialEndTimestamp } from '../domain/trial';
+import { serializeWidgetSnapshot } from '../domain/widgetSnapshot';
+import type { WidgetHost } from '../types/services';
+import type { EntitlementStore } from './entitlementStore';
+import type { LayoutStore } from './layoutStore';
+import type { RecordStorage } from './recordStorage';
+import { createSerialTask } from './serialTask';
+
+interface WidgetState {
+  /** One layout ID per placed widget, or null while the system has not reported them. */
+  widgetLayoutIds: readonly string[] | null;
+  hasPublishFailure: boolean;
+}
+
+export interface WidgetStore extends StoreApi<WidgetState> {
+  /** Finishes the queued writes and, if they succeed, publishes the widget snapshot. */
+  saveAndPublish(): Promise<void>;
+  refreshPlacedWidgets(): Promise<void>;
+}
+
+export function createWidgetStore(
+  widgetHost: WidgetHost,
+  recordStorage: RecordStorage,
+  layouts: LayoutStore,
+  entitlement: EntitlementStore,
+): WidgetStore {
+  const store = createStore<WidgetState>(() => ({
+    widgetLayoutIds: null,
+    hasPublishFailure: false,
+  }));
+
+  return {
+    ...store,
+
+    saveAndPublish: createSerialTask(async () => {
+      if (!(await recordStorage.flushWrites())) {
+        return;
+      }
+      const trialEndTimestamp = getTrialEndTimestamp(
+        entitlement.getState().entitlement,
+      );
+      try {
+        await widgetHost.publishSnapshot(
+          serializeWidgetSnapshot(
+            layouts.getState().records,
+            trialEndTimestamp,
+          ),
+        );
+        store.setState({ hasPublishFailure: false });
+      } catch {
+        store.setState({ hasPublishFailure: true });
+      }
+    }),
+
+    async refreshPlacedWidgets() {
+      store.setState({
+        widgetLayoutIds: await widgetHost
+          .getWidgetLayoutIds()
+          .catch(() => null),
+      });
+    },
+  };
+}
