@@ -1,0 +1,81 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { sharedStyles } from './sharedStyles';
+import { TextField, VERBATIM_INPUT_PROPS } from './TextField';
+
+type ListProps<Entry> = Pick<
+  FlatListProps<Entry>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'numColumns'
+  | 'columnWrapperStyle'
+  | 'ListEmptyComponent'
+>;
+
+interface SearchListProps<Entry> extends ListProps<Entry> {
+  label: string;
+  query: string;
+  onQueryChange(query: string): void;
+  /** Shown between the search field and the results. */
+  children?: ReactNode;
+}
+
+/** A search field above a list that mounts only the rows near the screen. */
+export function SearchList<Entry>({
+  label,
+  query,
+  onQueryChange,
+  children,
+  ...listProps
+}: SearchListProps<Entry>): ReactElement {
+  const listRef = useRef<FlatList<Entry>>(null);
+
+  function changeQuery(text: string): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onQueryChange(text);
+  }
+
+  return (
+    <View style={[sharedStyles.fill, styles.container]}>
+      <View style={sharedStyles.column}>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          label={label}
+          isLabelHidden
+          placeholder={label}
+          returnKeyType="search"
+          value={query}
+          onChangeText={changeQuery}
+          leading={<Icon name="magnify" color="onSurfaceVariant" />}
+          trailing={
+            query !== '' && (
+              <IconButton
+                icon="close"
+                label="Clear search"
+                isFilled={false}
+                onPress={() => changeQuery('')}
+              />
+            )
+          }
+        />
+      </View>
+      {children}
+      <FlatList
+        {...listProps}
+        key={listProps.numColumns}
+        ref={listRef}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        style={sharedStyles.fill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+});

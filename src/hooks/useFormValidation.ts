@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { getFailureReason } from '../domain/result';
+import type { Result } from '../types/result';
+
+interface FormValidation {
+  /** Returns the reason beside a field, but only after the first submit. */
+  getError(result: Result<unknown>): string | undefined;
+  showErrors(): void;
+  hideErrors(): void;
+}
+
+export function useFormValidation(): FormValidation {
+  const [areErrorsVisible, setErrorsVisible] = useState(false);
+  return {
+    getError: result =>
+      areErrorsVisible ? getFailureReason(result) : undefined,
+    showErrors: () => setErrorsVisible(true),
+    hideErrors: () => setErrorsVisible(false),
+  };
+}

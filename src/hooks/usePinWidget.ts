@@ -1,0 +1,17 @@
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** Returns null where the launcher does not let an app place a widget. */
+export function usePinWidget(): ((layoutId: string) => void) | null {
+  const { pinWidget } = useServices().widgetHost;
+  const { notices, widgets } = useStores();
+  if (pinWidget === null) {
+    return null;
+  }
+  return layoutId =>
+    pinWidget(layoutId).then(widgets.refreshPlacedWidgets, () =>
+      notices.showNotice(
+        'Couldn’t add the widget. Add it from your Home Screen instead.',
+      ),
+    );
+}

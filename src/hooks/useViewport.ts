@@ -1,0 +1,15 @@
+import { createContext } from 'react';
+import type { Size } from '../types/geometry';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ViewportContext = createContext<Size | null>(null);
+
+/** Returns the size of the part of the window that the keyboard does not cover. */
+export function useViewport(): Size {
+  return useRequiredContext(ViewportContext, 'ViewportContext');
+}
+
+/** Returns whether height is so scarce, as above a keyboard, that only essentials should show. */
+export function useIsCompactHeight(): boolean {
+  return useViewport().height < 480;
+}
