@@ -1,0 +1,140 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import {
+  FloatingToolbar,
+  TOOLBAR_CLEARANCE,
+} from '../../components/FloatingToolbar';
+import { IconButton } from '../../components/IconButton';
+import { LayoutActions } from '../../components/LayoutActions';
+import { LayoutNameSheet } from '../../components/LayoutNameSheet';
+import { Screen } from '../../components/Screen';
+import { sharedStyles } from '../../components/sharedStyles';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { findRecord } from '../../domain/library';
+import { useOpenLayout } from '../../hooks/useOpenLayout';
+import { useStores } from '../../hooks/useStores';
+import type { ScreenProps } from '../../types/navigation';
+import type { Result } from '../../types/result';
+import { EmptyLibrary } from './EmptyLibrary';
+import { LayoutList } from './LayoutList';
+import { TrialBanner } from './TrialBanner';
+import { UnreadableDataNotice } from './UnreadableDataNotice';
+
+export function LayoutsScreen({
+  navigation,
+}: ScreenProps<'Layouts'>): ReactElement {
+  const { layouts, entitlement } = useStores();
+  const records = useStore(layouts, state => state.records);
+  const openLayout = useOpenLayout();
+  const [isCreating, setCreating] = useState(false);
+  const [menuLayoutId, setMenuLayoutId] = useState<string | null>(null);
+  const menuRecord =
+    menuLayoutId === null ? undefined : findRecord(records, menuLayoutId);
+
+  function startCreating(): void {
+    setCreating(entitlement.requireEditAccess());
+  }
+
+  function createLayout(name: string): Result<unknown> {
+    const layout = layouts.createLayout(name);
+    if (layout.ok) {
+      openLayout(layout.value.id);
+    }
+    return layout;
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="display"
+        allowFontScaling={false}
+        style={sharedStyles.fill}
+      >
+        Pegboard
+      </AppText>
+      <IconButton
+        icon="help"
+        label="Widgets help"
+        onPress={() => navigation.navigate('WidgetsHelp')}
+      />
+      <IconButton
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+  const banners = (
+    <>
+      <TrialBanner onUnlock={() => navigation.navigate('Paywall')} />
+      <UnreadableDataNotice />
+    </>
+  );
+  const overlay = (
+    <>
+      {isCreating && (
+        <LayoutNameSheet
+          title="New layout"
+          submitLabel="Create"
+          onSubmit={createLayout}
+          onClose={() => setCreating(false)}
+        />
+      )}
+      {menuRecord && (
+        <LayoutActions
+          record={menuRecord}
+          onClose={() => setMenuLayoutId(null)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      overlay={overlay}
+      footerHeight={TOOLBAR_CLEARANCE - 8}
+    >
+      {records.length === 0 ? (
+        <EmptyLibrary
+          banners={banners}
+          onCreate={startCreating}
+          onRestore={() => navigation.navigate('Settings')}
+        />
+      ) : (
+        <View style={sharedStyles.fill}>
+          <LayoutList
+            records={records}
+            banners={banners}
+            onOpen={openLayout}
+            onOpenMenu={setMenuLayoutId}
+          />
+          <FloatingToolbar>
+            <Button
+              label="New layout"
+              icon="plus"
+              onPress={startCreating}
+              style={styles.createButton}
+            />
+          </FloatingToolbar>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 14,
+  },
+  createButton: { paddingHorizontal: 24, borderRadius: 21 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Surface } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { sharedStyles } from '../../components/sharedStyles';
+import { RADII } from '../../constants/theme';
+import { TRIAL_DAY_COUNT } from '../../constants/time';
+import { formatCount } from '../../domain/text';
+import { useColors } from '../../hooks/useTheme';
+import { useRemainingTrialDayCount } from '../../hooks/useTrial';
+
+interface TrialBannerProps {
+  onUnlock(): void;
+}
+
+export function TrialBanner({
+  onUnlock,
+}: TrialBannerProps): ReactElement | null {
+  const colors = useColors();
+  const dayCount = useRemainingTrialDayCount();
+  if (dayCount === null) {
+    return null;
+  }
+  const hasEnded = dayCount === 0;
+  return (
+    <Surface
+      elevation={0}
+      style={[
+        sharedStyles.row,
+        styles.banner,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
+      <View accessible style={styles.text}>
+        <AppText variant="note" color="onSurfaceVariant">
+          <AppText variant="label">
+            {hasEnded ? 'Trial ended' : `${formatCount(dayCount, 'day')} left`}
+          </AppText>
+          {!hasEnded && ' in your trial'}
+        </AppText>
+        {!hasEnded && (
+          <View style={styles.dots}>
+            {Array.from({ length: TRIAL_DAY_COUNT }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  {
+                    backgroundColor:
+                      index < dayCount ? colors.primary : colors.outline,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+        )}
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {hasEnded
+            ? 'Widgets and editing are locked. Your layouts are safe.'
+            : 'Then widgets and editing lock.'}
+        </AppText>
+      </View>
+      <Button
+        label="Unlock"
+        variant={hasEnded ? 'primary' : 'tonal'}
+        isSmall
+        onPress={onUnlock}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    marginBottom: 12,
+    padding: 12,
+    paddingLeft: 16,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+  },
+  text: { flex: 1, gap: 5 },
+  dots: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    maxWidth: 300,
+  },
+  dot: { width: 4, height: 4, borderRadius: 2 },
+});

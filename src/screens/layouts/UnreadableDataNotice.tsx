@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Callout } from '../../components/Callout';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { formatCount } from '../../domain/text';
+import { useStores } from '../../hooks/useStores';
+import { getUnreadableLayoutIds } from '../../stores/libraryPersistence';
+
+export function UnreadableDataNotice(): ReactElement | null {
+  const { recordStorage } = useStores();
+  const hasUnreadableData = useStore(
+    recordStorage,
+    state => state.unreadableKeys.length > 0,
+  );
+  const [isConfirming, setConfirming] = useState(false);
+  if (!hasUnreadableData) {
+    return null;
+  }
+  const layoutCount = getUnreadableLayoutIds(recordStorage).length;
+  const subject =
+    layoutCount > 0 ? formatCount(layoutCount, 'layout') : 'Some settings';
+
+  function discardData(): void {
+    setConfirming(false);
+    recordStorage.discardUnreadableRecords();
+  }
+
+  return (
+    <View style={styles.notice}>
+      <Callout
+        tone="warning"
+        message={`${subject} couldn’t be opened. The data is kept as it is, and automatic backup is paused. Updating Pegboard may fix this.`}
+        actions={[
+          { label: 'Remove this data', onPress: () => setConfirming(true) },
+        ]}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Remove this data?"
+          message="Only what couldn’t be opened is removed, and it can’t be brought back. If your backup may hold it, restore that first."
+          confirmLabel="Remove"
+          onConfirm={discardData}
+          onCancel={() => setConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: 12 },
+});

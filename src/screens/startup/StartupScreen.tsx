@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyMessage } from '../../components/EmptyMessage';
+import { sharedStyles } from '../../components/sharedStyles';
+
+interface StartupScreenProps {
+  hasFailed: boolean;
+  onRetry(): void;
+}
+
+/** Shown until storage has been read. */
+export function StartupScreen({
+  hasFailed,
+  onRetry,
+}: StartupScreenProps): ReactElement {
+  return (
+    <View
+      style={[
+        sharedStyles.fill,
+        sharedStyles.center,
+        sharedStyles.column,
+        sharedStyles.stack,
+      ]}
+    >
+      <AppText variant="display" allowFontScaling={false}>
+        Pegboard
+      </AppText>
+      {hasFailed ? (
+        <>
+          <EmptyMessage
+            icon="database-alert-outline"
+            title="Couldn’t load your layouts"
+            message="Nothing was changed or deleted. If this keeps happening, restart your device."
+          />
+          <Button label="Retry" icon="refresh" onPress={onRetry} />
+        </>
+      ) : (
+        <ActivityIndicator aria-label="Loading" />
+      )}
+    </View>
+  );
+}
