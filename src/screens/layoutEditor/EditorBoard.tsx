@@ -1,0 +1,118 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { WidgetSurface } from '../../components/WidgetSurface';
+import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
+import { createEditorGrid, getEditorGridHeight } from '../../domain/editorGrid';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import type { Size } from '../../types/geometry';
+import type { GridStyle, Item, WidgetSize } from '../../types/library';
+import { EditorCell } from './EditorCell';
+import { FreeCells } from './FreeCells';
+import { OverflowDivider } from './OverflowDivider';
+import { useGridDrag } from './useGridDrag';
+
+interface EditorBoardProps {
+  items: readonly Item[];
+  gridStyle: GridStyle;
+  size: WidgetSize;
+  boardSize: Size;
+  isScrolledToTop: boolean;
+  onAdd(): void;
+  onEdit(itemId: string): void;
+  onOpenMenu(itemId: string): void;
+  onMove(itemId: string, toIndex: number): boolean;
+  /** Shown below the grid. */
+  children: ReactNode;
+}
+
+/** The widget, the overflow items below it, and dragging between the two. */
+export function EditorBoard({
+  items,
+  gridStyle: { columnsBySize, iconSize, cornerRadius, showLabels },
+  size,
+  boardSize,
+  isScrolledToTop,
+  onAdd,
+  onEdit,
+  onOpenMenu,
+  onMove,
+  children,
+}: EditorBoardProps): ReactElement {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [footerSize, handleFooterLayout] = useMeasuredSize();
+  const grid = useMemo(
+    () =>
+      createEditorGrid(
+        { columnsBySize, iconSize, cornerRadius, showLabels },
+        size,
+        boardSize.width,
+      ),
+    [boardSize.width, columnsBySize, cornerRadius, iconSize, showLabels, size],
+  );
+  const itemIds = useMemo(() => items.map(item => item.id), [items]);
+  const gridHeight = getEditorGridHeight(grid, items.length);
+  const sizeLabel = LABEL_BY_SIZE[size];
+  const { gesture, dragState } = useGridDrag({
+    grid,
+    itemIds,
+    scrollRef,
+    viewportHeight: boardSize.height,
+    maxScrollOffset: Math.max(
+      0,
+      gridHeight + footerSize.height - boardSize.height,
+    ),
+    onMove,
+    onLongPress: onOpenMenu,
+  });
+
+  useEffect(() => {
+    if (isScrolledToTop) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isScrolledToTop, scrollRef]);
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      testID="editor-board"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={[styles.grid, { height: gridHeight }]}>
+          <WidgetSurface
+            size={size}
+            scale={grid.scale}
+            style={{ left: grid.widgetFrame.x, top: grid.widgetFrame.y }}
+          />
+          {items.length > grid.capacity && (
+            <OverflowDivider grid={grid} sizeLabel={sizeLabel} />
+          )}
+          {items.map((item, index) => (
+            <EditorCell
+              key={item.id}
+              item={item}
+              index={index}
+              isLast={index === items.length - 1}
+              grid={grid}
+              sizeLabel={sizeLabel}
+              dragState={dragState}
+              onEdit={onEdit}
+              onOpenMenu={onOpenMenu}
+              onMove={onMove}
+            />
+          ))}
+          <FreeCells grid={grid} itemCount={items.length} onAdd={onAdd} />
+        </View>
+      </GestureDetector>
+      <View onLayout={handleFooterLayout}>{children}</View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'space-between' },
+  grid: { zIndex: 1 },
+});

@@ -1,0 +1,125 @@
+import { memo } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { GridTile } from '../../components/GridTile';
+import { sharedStyles } from '../../components/sharedStyles';
+import { SpringPressable } from '../../components/SpringPressable';
+import { SPRING_CONFIG } from '../../constants/theme';
+import { getCellCenter, type EditorGrid } from '../../domain/editorGrid';
+import { getItemName } from '../../domain/itemDescription';
+import { resolveTile } from '../../domain/widgetSnapshot';
+import type { Item } from '../../types/library';
+import type { DragState } from './useGridDrag';
+
+const DRAGGED_SCALE = 1.15;
+const OVERFLOW_OPACITY = 0.6;
+
+interface EditorCellProps {
+  item: Item;
+  index: number;
+  isLast: boolean;
+  grid: EditorGrid;
+  sizeLabel: string;
+  dragState: DragState;
+  onEdit(itemId: string): void;
+  onOpenMenu(itemId: string): void;
+  onMove(itemId: string, toIndex: number): void;
+}
+
+export const EditorCell = memo(
+  ({
+    item,
+    index,
+    isLast,
+    grid,
+    sizeLabel,
+    dragState,
+    onEdit,
+    onOpenMenu,
+    onMove,
+  }: EditorCellProps) => {
+    const { itemIds, draggedTile, isActiveRef } = dragState;
+    const itemId = item.id;
+    const width = grid.metrics.cellWidth;
+    const height = grid.overflowBlock.cellHeight;
+
+    // These two change only for the cells that a drag affects, so the others do no work per frame.
+    const displayedIndex = useDerivedValue(() => {
+      const position = itemIds.get().indexOf(itemId);
+      return position === -1 ? index : position;
+    });
+    const dragCenter = useDerivedValue(() => {
+      const dragged = draggedTile.get();
+      return dragged?.itemId === itemId ? dragged.center : null;
+    });
+
+    const animatedStyle = useAnimatedStyle(() => {
+      const isDragged = dragCenter.get() !== null;
+      const center =
+        dragCenter.get() ?? getCellCenter(grid, displayedIndex.get());
+      const x = center.x - width / 2;
+      const y = center.y - height / 2;
+      return {
+        zIndex: isDragged ? 1 : 0,
+        opacity: withTiming(
+          !isDragged && displayedIndex.get() >= grid.capacity
+            ? OVERFLOW_OPACITY
+            : 1,
+        ),
+        transform: [
+          { translateX: isDragged ? x : withSpring(x, SPRING_CONFIG) },
+          { translateY: isDragged ? y : withSpring(y, SPRING_CONFIG) },
+          { scale: withSpring(isDragged ? DRAGGED_SCALE : 1, SPRING_CONFIG) },
+        ],
+      };
+    });
+
+    const accessibilityActions = [
+      ...(index > 0 ? [{ name: 'moveEarlier', label: 'Move earlier' }] : []),
+      ...(isLast ? [] : [{ name: 'moveLater', label: 'Move later' }]),
+      { name: 'openMenu', label: 'More actions' },
+    ];
+
+    function handleAccessibilityAction({
+      nativeEvent: { actionName },
+    }: AccessibilityActionEvent): void {
+      if (actionName === 'openMenu') {
+        onOpenMenu(itemId);
+      } else {
+        onMove(itemId, actionName === 'moveEarlier' ? index - 1 : index + 1);
+      }
+    }
+
+    const overflowNote =
+      index >= grid.capacity ? `, not shown in ${sizeLabel}` : '';
+    return (
+      <Animated.View style={[styles.cell, { width, height }, animatedStyle]}>
+        <SpringPressable
+          aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
+          accessibilityActions={accessibilityActions}
+          onAccessibilityAction={handleAccessibilityAction}
+          onPress={() => !isActiveRef.current && onEdit(itemId)}
+          style={[sharedStyles.fill, sharedStyles.center]}
+        >
+          <View style={styles.content}>
+            <GridTile
+              tile={resolveTile(item)}
+              metrics={grid.metrics}
+              scale={grid.scale}
+            />
+          </View>
+        </SpringPressable>
+      </Animated.View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  cell: { position: 'absolute', top: 0, left: 0 },
+  content: { pointerEvents: 'none' },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { LayoutActions } from '../../components/LayoutActions';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { usePinWidget } from '../../hooks/usePinWidget';
+import { useStores } from '../../hooks/useStores';
+import type { LayoutRecord } from '../../types/library';
+import type { AppNavigation } from '../../types/navigation';
+
+interface EditorMenuProps {
+  record: LayoutRecord;
+  onClose(): void;
+}
+
+export function EditorMenu({ record, onClose }: EditorMenuProps): ReactElement {
+  const navigation = useNavigation<AppNavigation>();
+  const { items } = useStores();
+  const pinWidget = usePinWidget();
+  const layoutId = record.layout.id;
+  const canUndoUniformStyle = useStore(
+    items,
+    state => state.uniformUndoRecords[layoutId] !== undefined,
+  );
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <LayoutActions record={record} onClose={onClose}>
+      <RowGroup>
+        {pinWidget ? (
+          <Row
+            icon="view-grid-plus-outline"
+            title="Add to Home Screen"
+            onPress={() => closeAndRun(() => pinWidget(layoutId))}
+          />
+        ) : (
+          <Row
+            icon="view-grid-plus-outline"
+            title="How to add a widget"
+            onPress={() =>
+              closeAndRun(() =>
+                navigation.navigate('WidgetsHelp', { layoutId }),
+              )
+            }
+          />
+        )}
+        {canUndoUniformStyle && (
+          <Row
+            icon="undo"
+            title="Undo Uniform Icon Style"
+            onPress={() => closeAndRun(() => items.undoUniformStyle(layoutId))}
+          />
+        )}
+      </RowGroup>
+    </LayoutActions>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GridTile } from '../../components/GridTile';
+import { Icon } from '../../components/Icon';
+import { sharedStyles } from '../../components/sharedStyles';
+import { SpringPressable } from '../../components/SpringPressable';
+import { LABEL_HEIGHT } from '../../constants/widgetSizes';
+import { getCellCenter, type EditorGrid } from '../../domain/editorGrid';
+
+interface FreeCellsProps {
+  grid: EditorGrid;
+  itemCount: number;
+  onAdd(): void;
+}
+
+/** Outlines the cells that are still free. The first one adds an item. */
+export function FreeCells({
+  grid,
+  itemCount,
+  onAdd,
+}: FreeCellsProps): ReactElement[] {
+  const { metrics, scale, capacity } = grid;
+  const { cellWidth: width, cellHeight: height } = metrics;
+  const outline = <GridTile tile={undefined} metrics={metrics} scale={scale} />;
+  const iconInset = {
+    bottom: metrics.isLabelVisible ? LABEL_HEIGHT * scale : 0,
+  };
+
+  return Array.from(
+    { length: Math.max(0, capacity - itemCount) },
+    (_, offset) => {
+      const center = getCellCenter(grid, itemCount + offset);
+      const style = [
+        sharedStyles.center,
+        styles.cell,
+        {
+          left: center.x - width / 2,
+          top: center.y - height / 2,
+          width,
+          height,
+        },
+      ];
+      return offset === 0 ? (
+        <SpringPressable
+          key={offset}
+          aria-label="Fill the next free cell"
+          onPress={onAdd}
+          style={style}
+        >
+          {outline}
+          <View
+            style={[StyleSheet.absoluteFill, sharedStyles.center, iconInset]}
+          >
+            <Icon name="plus" size={metrics.iconSide / 2} color="primary" />
+          </View>
+        </SpringPressable>
+      ) : (
+        <View key={offset} style={style}>
+          {outline}
+        </View>
+      );
+    },
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { position: 'absolute' },
+});
