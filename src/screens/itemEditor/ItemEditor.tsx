@@ -1,0 +1,220 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { ItemPreview } from '../../components/ItemPreview';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { useAlternativeLabel } from '../../components/SchemeForm';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { sharedStyles } from '../../components/sharedStyles';
+import { getItemContentKey } from '../../domain/contentKey';
+import { normalizeTarget, normalizeTitle } from '../../domain/itemInput';
+import { getLaunchUrl, getOpenFailureMessage } from '../../domain/launchTarget';
+import { isLiveTile } from '../../domain/liveTiles';
+import { getFailureReason } from '../../domain/result';
+import { useDeleteItem } from '../../hooks/useDeleteItem';
+import { useFormValidation } from '../../hooks/useFormValidation';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useIsCompactHeight } from '../../hooks/useViewport';
+import type { Item, Layout } from '../../types/library';
+import { AppearanceFields } from './AppearanceFields';
+import { ContentFields } from './ContentFields';
+import { PickerSheets, type Picker } from './PickerSheets';
+import { RepairSheet, type RepairRoute } from './RepairSheet';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface ItemEditorProps {
+  layout: Layout;
+  savedItem: Item;
+  hasOpenFailedInitially: boolean;
+}
+
+export function ItemEditor({
+  layout,
+  savedItem,
+  hasOpenFailedInitially,
+}: ItemEditorProps): ReactElement {
+  const { items, notices } = useStores();
+  const { platform } = useServices().deviceInfo;
+  const openTarget = useOpenTarget();
+  const deleteItem = useDeleteItem();
+  const alternativeLabel = useAlternativeLabel();
+  const isCompact = useIsCompactHeight();
+  const validation = useFormValidation();
+  const scrollRef = useRef<ScrollView>(null);
+  /** Holds the title and the target as typed; they are normalized on Save and Test. */
+  const [draft, setDraft] = useState(savedItem);
+  const [hasOpenFailed, setOpenFailed] = useState(hasOpenFailedInitially);
+  const [picker, setPicker] = useState<Picker | null>(null);
+  const [repairRoute, setRepairRoute] = useState<RepairRoute | null>(null);
+  const leaveGuard = useLeaveGuard(
+    getItemContentKey(draft) !== getItemContentKey(savedItem),
+  );
+  const title = normalizeTitle(draft.title);
+  const target = normalizeTarget(draft.kind, draft.target ?? '');
+
+  function updateDraft(changes: Partial<Item>): void {
+    setDraft(current => ({ ...current, ...changes }));
+    if (changes.target !== undefined) {
+      setOpenFailed(false);
+    }
+  }
+
+  function showErrors(): void {
+    validation.showErrors();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function saveItem(): void {
+    if (!title.ok || !target.ok) {
+      showErrors();
+    } else if (
+      items.updateItem(layout.id, {
+        ...draft,
+        title: title.value,
+        target: target.value,
+      }).ok
+    ) {
+      leaveGuard.leaveScreen();
+    }
+  }
+
+  async function testTarget(): Promise<void> {
+    const url = target.ok
+      ? getLaunchUrl({ kind: draft.kind, target: target.value })
+      : null;
+    const hasFailed = url !== null && !(await openTarget(url));
+    setOpenFailed(hasFailed);
+    if (url === null || hasFailed) {
+      showErrors();
+    }
+  }
+
+  /** Saves at once, so that the widget works again however the user leaves the editor. */
+  function repairTarget(changes: Pick<Item, 'kind' | 'target'>): void {
+    if (items.updateItem(layout.id, { ...savedItem, ...changes }).ok) {
+      updateDraft(changes);
+      setRepairRoute(null);
+      notices.showNotice('Saved. Tap Test to try it.');
+    }
+  }
+
+  function openPicker(nextPicker: Picker): void {
+    Keyboard.dismiss();
+    setPicker(nextPicker);
+  }
+
+  function removeItem(): void {
+    leaveGuard.leaveScreen();
+    deleteItem(layout, savedItem);
+  }
+
+  const testButton = !isLiveTile(draft.kind) && (
+    <Button
+      label="Test"
+      icon="play"
+      variant="neutral"
+      isSmall
+      onPress={testTarget}
+    />
+  );
+  const overlay = (
+    <>
+      {picker && (
+        <PickerSheets
+          picker={picker}
+          draft={draft}
+          onChange={updateDraft}
+          onClose={() => setPicker(null)}
+        />
+      )}
+      {repairRoute && (
+        <RepairSheet
+          item={savedItem}
+          route={repairRoute}
+          onRouteChange={setRepairRoute}
+          onRepair={repairTarget}
+          onClose={() => setRepairRoute(null)}
+        />
+      )}
+      {leaveGuard.isConfirming && (
+        <DiscardDialog
+          onDiscard={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Edit item"
+          action={
+            <Button label="Save" variant="tonal" isSmall onPress={saveItem} />
+          }
+        />
+      }
+      overlay={overlay}
+    >
+      {!isCompact && (
+        <View style={[sharedStyles.column, styles.preview]}>
+          <ItemPreview
+            item={draft}
+            cornerRadius={layout.cornerRadius}
+            action={testButton}
+          />
+        </View>
+      )}
+      <ScrollColumn ref={scrollRef}>
+        {hasOpenFailed && (
+          <Callout
+            tone="error"
+            message={getOpenFailureMessage(platform)}
+            actions={[
+              {
+                label: 'Guess scheme',
+                onPress: () => setRepairRoute('scheme'),
+              },
+              {
+                label: alternativeLabel,
+                onPress: () => setRepairRoute('alternative'),
+              },
+            ]}
+          />
+        )}
+        <ContentFields
+          draft={draft}
+          titleError={getFailureReason(title)}
+          targetError={validation.getError(target)}
+          onChange={updateDraft}
+          onChooseCity={() => openPicker('city')}
+        />
+        <AppearanceFields
+          draft={draft}
+          onChange={updateDraft}
+          onOpenPicker={openPicker}
+        />
+        <RowGroup>
+          <Row
+            icon="trash-can-outline"
+            title="Delete item"
+            isDestructive
+            onPress={removeItem}
+          />
+        </RowGroup>
+      </ScrollColumn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { paddingBottom: 14 },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { BottomSheet } from '../../components/BottomSheet';
+import { CityList } from '../../components/CityList';
+import { findCity } from '../../domain/cities';
+import { resolveGradient } from '../../domain/color';
+import { deriveTitle } from '../../domain/itemDrafts';
+import { isLiveTile } from '../../domain/liveTiles';
+import type { City } from '../../types/catalog';
+import type { Item } from '../../types/library';
+import { ColorPickerSheet } from './ColorPickerSheet';
+import { SymbolPickerSheet } from './SymbolPickerSheet';
+
+export type Picker =
+  | 'symbol'
+  | 'city'
+  | 'symbolColor'
+  | 'startColor'
+  | 'endColor';
+
+interface PickerSheetsProps {
+  picker: Picker;
+  draft: Item;
+  onChange(changes: Partial<Item>): void;
+  onClose(): void;
+}
+
+/** Shows the sheet for `picker`, and maps its choice to a change of the draft. */
+export function PickerSheets({
+  picker,
+  draft,
+  onChange,
+  onClose,
+}: PickerSheetsProps): ReactElement {
+  const { background } = draft;
+  const { startColor, endColor } = resolveGradient(background);
+  const changeColors = (colors: string[]): void =>
+    onChange({ background: { ...background, colors } });
+
+  function applyChoice(changes: Partial<Item>): void {
+    onChange(changes);
+    onClose();
+  }
+
+  function chooseCity(city: City): void {
+    const previousName = findCity(draft.cityId ?? '')?.name ?? '';
+    const hasOwnTitle = draft.title !== deriveTitle(previousName);
+    applyChoice({
+      cityId: city.id,
+      title: hasOwnTitle ? draft.title : deriveTitle(city.name),
+    });
+  }
+
+  switch (picker) {
+    case 'symbol':
+      return (
+        <SymbolPickerSheet
+          selectedSymbol={draft.symbol}
+          onSelect={symbol => applyChoice({ symbol })}
+          onClose={onClose}
+        />
+      );
+    case 'city':
+      return (
+        <BottomSheet title="City" isFullHeight onClose={onClose}>
+          <CityList onSelect={chooseCity} />
+        </BottomSheet>
+      );
+    case 'symbolColor':
+      return (
+        <ColorPickerSheet
+          title={isLiveTile(draft.kind) ? 'Text color' : 'Symbol color'}
+          color={draft.symbolColor}
+          onChange={symbolColor => onChange({ symbolColor })}
+          onClose={onClose}
+        />
+      );
+    case 'startColor':
+      return (
+        <ColorPickerSheet
+          title={
+            background.type === 'solid' ? 'Background color' : 'First color'
+          }
+          color={startColor}
+          onChange={color =>
+            changeColors([color, ...background.colors.slice(1)])
+          }
+          onClose={onClose}
+        />
+      );
+    case 'endColor':
+      return (
+        <ColorPickerSheet
+          title="Second color"
+          color={endColor}
+          onChange={color => changeColors([startColor, color])}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { AutomationForm } from '../../components/AutomationForm';
+import { FormSheet } from '../../components/FormSheet';
+import { InstalledAppList } from '../../components/InstalledAppList';
+import { SchemeForm } from '../../components/SchemeForm';
+import { useServices } from '../../hooks/useServices';
+import type { Item } from '../../types/library';
+
+/** The alternative is an automation on iOS and an installed app on Android. */
+export type RepairRoute = 'scheme' | 'alternative';
+
+interface RepairSheetProps {
+  item: Item;
+  route: RepairRoute;
+  onRouteChange(route: RepairRoute): void;
+  onRepair(changes: Pick<Item, 'kind' | 'target'>): void;
+  onClose(): void;
+}
+
+/** Finds a new target for an item that did not open. */
+export function RepairSheet({
+  item,
+  route,
+  onRouteChange,
+  onRepair,
+  onClose,
+}: RepairSheetProps): ReactElement {
+  const isIos = useServices().deviceInfo.platform === 'ios';
+  const suggestedName = item.title && `Open ${item.title}`;
+  const [schemeInput, setSchemeInput] = useState({
+    appName: item.title,
+    scheme: '',
+  });
+  const [automationName, setAutomationName] = useState(suggestedName);
+  const alternativeTitle = isIos ? 'Use an automation' : 'Installed apps';
+
+  function renderContent(): ReactElement {
+    if (route === 'scheme') {
+      return (
+        <SchemeForm
+          input={schemeInput}
+          onInputChange={setSchemeInput}
+          guessesAtOnce
+          onUse={target => onRepair({ kind: 'app', target })}
+          onUseAlternative={() => onRouteChange('alternative')}
+        />
+      );
+    }
+    return isIos ? (
+      <AutomationForm
+        name={automationName}
+        onNameChange={setAutomationName}
+        appName={item.title}
+        submitLabel="Use automation"
+        onSubmit={target => onRepair({ kind: 'automation', target })}
+      />
+    ) : (
+      <InstalledAppList
+        preset={item}
+        onSelect={({ target }) => onRepair({ kind: 'app', target })}
+      />
+    );
+  }
+
+  return (
+    <FormSheet
+      title={route === 'scheme' ? 'Guess scheme' : alternativeTitle}
+      isFullHeight={route === 'alternative' && !isIos}
+      hasUnsavedInput={
+        schemeInput.scheme.trim() !== '' || automationName !== suggestedName
+      }
+      onClose={onClose}
+    >
+      {renderContent}
+    </FormSheet>
+  );
+}
