@@ -1,0 +1,107 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { LayoutPreview } from '../../components/LayoutPreview';
+import { Screen } from '../../components/Screen';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { sharedStyles } from '../../components/sharedStyles';
+import { getShowcaseLayout } from '../../domain/showcaseLayout';
+import type { SymbolName } from '../../domain/symbols';
+import { formatCount } from '../../domain/text';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useRemainingTrialDayCount } from '../../hooks/useTrial';
+import { useViewport } from '../../hooks/useViewport';
+import type { ScreenProps } from '../../types/navigation';
+import { PurchaseControls } from './PurchaseControls';
+
+const FEATURES: { icon: SymbolName; text: string }[] = [
+  { icon: 'view-grid-outline', text: 'Layouts and widgets in every size' },
+  { icon: 'clock-outline', text: 'Live dates, clocks and countdowns' },
+  { icon: 'palette-outline', text: 'Every symbol, color and preset' },
+  { icon: 'cloud-outline', text: 'Backup to your own cloud' },
+  { icon: 'shield-check-outline', text: 'No account, no tracking' },
+];
+
+function describeTrial(dayCount: number): string {
+  return dayCount === 0
+    ? 'Your trial has ended, so widgets and editing are locked. Your layouts are safe.'
+    : `Your trial ends in ${formatCount(
+        dayCount,
+        'day',
+      )}. Then widgets and editing lock until you buy. Nothing is charged automatically.`;
+}
+
+export function PaywallScreen({
+  navigation,
+}: ScreenProps<'Paywall'>): ReactElement {
+  const { layouts, purchase, notices } = useStores();
+  const { haptics } = useServices();
+  const records = useStore(layouts, state => state.records);
+  const dayCount = useRemainingTrialDayCount();
+  const isPurchased = dayCount === null;
+  const previewHeight = useViewport().height * 0.22;
+
+  useEffect(() => {
+    notices.dismissNotice();
+    purchase.loadPrice();
+  }, [notices, purchase]);
+
+  useEffect(() => {
+    if (isPurchased) {
+      haptics.playSuccess();
+      navigation.goBack();
+      notices.showNotice('Pegboard is unlocked. Thank you!');
+    }
+  }, [haptics, isPurchased, navigation, notices]);
+
+  const header = (
+    <View style={styles.header}>
+      <IconButton icon="close" label="Close" onPress={navigation.goBack} />
+    </View>
+  );
+  return (
+    <Screen header={header}>
+      <ScrollColumn>
+        <LayoutPreview
+          layout={getShowcaseLayout(records)}
+          showsFreeCells
+          style={{ height: previewHeight }}
+        />
+        <View style={styles.headline}>
+          <AppText role="heading" variant="display" allowFontScaling={false}>
+            Yours forever
+          </AppText>
+          <AppText color="onSurfaceVariant">
+            One purchase. No subscription.
+          </AppText>
+        </View>
+        {FEATURES.map(({ icon, text }) => (
+          <View key={icon} style={sharedStyles.row}>
+            <Icon name={icon} color="primary" />
+            <AppText style={sharedStyles.fill}>{text}</AppText>
+          </View>
+        ))}
+        {dayCount !== null && (
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {describeTrial(dayCount)}
+          </AppText>
+        )}
+      </ScrollColumn>
+      <PurchaseControls />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    paddingBottom: 12,
+  },
+  headline: { marginTop: 6, marginBottom: 2 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { SectionLabel } from '../../components/SectionLabel';
+import { getPurchaseProblemMessage } from '../../domain/purchaseMessages';
+import { formatCount } from '../../domain/text';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useRemainingTrialDayCount } from '../../hooks/useTrial';
+
+interface PurchaseSectionProps {
+  onUnlock(): void;
+}
+
+export function PurchaseSection({
+  onUnlock,
+}: PurchaseSectionProps): ReactElement {
+  const { platform } = useServices().deviceInfo;
+  const { purchase, entitlement, notices } = useStores();
+  const { activeOperation, isAwaitingApproval } = useStore(purchase);
+  const dayCount = useRemainingTrialDayCount();
+
+  async function restorePurchase(): Promise<void> {
+    await purchase.restorePurchase();
+    const { problem } = purchase.getState();
+    if (problem) {
+      notices.showNotice(getPurchaseProblemMessage(problem, platform));
+    } else if (entitlement.getState().entitlement.purchased) {
+      notices.showNotice('Purchase restored');
+    }
+  }
+
+  return (
+    <>
+      <SectionLabel>Purchase</SectionLabel>
+      <RowGroup>
+        {dayCount === null ? (
+          <Row
+            icon="check-decagram"
+            iconColor="primary"
+            title="Unlocked forever"
+            subtitle="Thank you for buying Pegboard."
+          />
+        ) : (
+          <Row
+            icon={dayCount === 0 ? 'lock-outline' : 'timer-sand'}
+            title={
+              dayCount === 0
+                ? 'Trial ended'
+                : `Trial: ${formatCount(dayCount, 'day')} left`
+            }
+            subtitle={
+              isAwaitingApproval
+                ? 'Waiting for approval'
+                : 'One purchase, no subscription'
+            }
+            trailing={<Button label="Unlock" isSmall onPress={onUnlock} />}
+          />
+        )}
+        <Row
+          icon="restore"
+          title="Restore purchase"
+          isDisabled={activeOperation !== null}
+          trailing={
+            activeOperation === 'restore' && <ActivityIndicator size={20} />
+          }
+          onPress={restorePurchase}
+        />
+      </RowGroup>
+    </>
+  );
+}
