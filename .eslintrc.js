@@ -87,7 +87,11 @@ module.exports = {
       'services',
       'domain',
     ]),
-    { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
+    {
+      files: ['dev/**', 'e2e/**'],
+      env: { browser: true, node: true },
+      rules: { 'react-native/no-inline-styles': 'off' },
+    },
     { files: ['scripts/**', 'benchmarks/**'], env: { node: true } },
     { files: ['dev/testing/**', 'jest.setup.js'], env: { jest: true } },
   ],

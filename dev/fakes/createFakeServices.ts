@@ -1,0 +1,68 @@
+import type { Services, WidgetHost } from '../../src/types/services';
+import { DEVICE_MODELS } from './deviceState';
+import { createFakeBackupStore } from './fakeBackupStore';
+import { createFakeBilling } from './fakeBilling';
+import { createFakeClock } from './fakeClock';
+import type { FakeDevice } from './fakeDevice';
+import { createFakeStorage } from './fakeStorage';
+import { createFakeTargetOpener } from './fakeTargetOpener';
+
+export type ServiceViews = Pick<Services, 'LinearGradient' | 'DatePicker'>;
+
+/** For code that renders no screen. */
+const EMPTY_VIEWS: ServiceViews = {
+  LinearGradient: () => null,
+  DatePicker: () => null,
+};
+
+function createFakeWidgetHost(device: FakeDevice, canPin: boolean): WidgetHost {
+  async function pinWidget(layoutId: string): Promise<void> {
+    device.setState(state => ({
+      widgets: [...state.widgets, { size: 'medium', layoutId }],
+    }));
+  }
+  return {
+    async publishSnapshot(widgetSnapshotJson) {
+      if (device.getState().storageMode === 'failingSnapshot') {
+        throw new Error(
+          'publish rejected because storageMode is failingSnapshot',
+        );
+      }
+      device.setState({ widgetSnapshotJson });
+    },
+    getWidgetLayoutIds: async () =>
+      device.getState().widgets.map(widget => widget.layoutId),
+    pinWidget: canPin ? pinWidget : null,
+  };
+}
+
+/** Returns the services for one run of the app, started by `initialUrl` if that is given. */
+export function createFakeServices(
+  device: FakeDevice,
+  views: ServiceViews = EMPTY_VIEWS,
+  initialUrl: string | null = null,
+): Services {
+  const { platform, isTablet } = DEVICE_MODELS[device.getState().model];
+  return {
+    ...views,
+    storage: createFakeStorage(device),
+    widgetHost: createFakeWidgetHost(device, platform === 'android'),
+    targetOpener: createFakeTargetOpener(device),
+    clock: createFakeClock(device),
+    backupStore: createFakeBackupStore(device),
+    billing: createFakeBilling(device),
+    deviceInfo: {
+      platform,
+      isTablet,
+      is24HourFormat: () => device.getState().is24HourFormat,
+      getAppearance: () => device.getState().appearance,
+      subscribeToAppearance: device.subscribe,
+    },
+    appLifecycle: {
+      getInitialUrl: async () => initialUrl,
+      subscribeToUrl: device.events.url.subscribe,
+      subscribeToForeground: device.events.foreground.subscribe,
+    },
+    haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
+  };
+}

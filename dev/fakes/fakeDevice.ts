@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { BillingResult } from '../../src/types/services';
+import { INITIAL_DEVICE_STATE, type DeviceState } from './deviceState';
+
+function createEmitter<Payload = void>() {
+  const listeners = new Set<(payload: Payload) => void>();
+  return {
+    emit: (payload: Payload) =>
+      [...listeners].forEach(listener => listener(payload)),
+    subscribe(listener: (payload: Payload) => void) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
+
+function createEvents() {
+  return {
+    foreground: createEmitter(),
+    minuteTick: createEmitter(),
+    url: createEmitter<string>(),
+    transaction: createEmitter<BillingResult>(),
+  };
+}
+
+/** Outlives the app, so a restart is a new set of services on the same device. */
+export interface FakeDevice extends StoreApi<DeviceState> {
+  events: ReturnType<typeof createEvents>;
+}
+
+export function createFakeDevice(state: Partial<DeviceState> = {}): FakeDevice {
+  return {
+    ...createStore<DeviceState>(() => ({ ...INITIAL_DEVICE_STATE, ...state })),
+    events: createEvents(),
+  };
+}
+
+/** Stands for a request that gets no answer. */
+export function waitForever(): Promise<never> {
+  return new Promise(() => {});
+}

@@ -1,0 +1,208 @@
+import { DAY_MS } from '../src/constants/time';
+import { createBackupSnapshot } from '../src/domain/backupSnapshot';
+import { getCatalogTarget } from '../src/domain/catalog';
+import { searchCatalog } from '../src/domain/catalogSearch';
+import { searchCities } from '../src/domain/citySearch';
+import {
+  createAppDraft,
+  createAutomationDraft,
+  createClockDraft,
+  createCountdownDraft,
+  createDateDraft,
+  createWebDraft,
+} from '../src/domain/itemDrafts';
+import {
+  createItem,
+  createLayoutRecord,
+  replaceItems,
+} from '../src/domain/layoutRecord';
+import { getIsoDate } from '../src/domain/liveTiles';
+import { resolvePreset } from '../src/domain/presets';
+import { applyUniformStyle } from '../src/domain/uniformStyle';
+import type { CatalogApp } from '../src/types/catalog';
+import type { ItemDraft, LayoutRecord } from '../src/types/library';
+import type { PlatformName } from '../src/types/services';
+
+function createRecord(
+  name: string,
+  drafts: ItemDraft[],
+  timestamp: number,
+): LayoutRecord {
+  return replaceItems(
+    createLayoutRecord(name, new Date(timestamp).toISOString()),
+    drafts.map(createItem),
+  );
+}
+
+function createCatalogDraft(
+  app: CatalogApp,
+  platform: PlatformName,
+): ItemDraft {
+  return createAppDraft(app.name, getCatalogTarget(app, platform) ?? '', app);
+}
+
+function createClock(cityName: string): ItemDraft {
+  return createClockDraft(
+    searchCities(cityName)[0]!,
+    resolvePreset('midnight'),
+  );
+}
+
+/** Three everyday layouts. On iOS, "Home" has ten items of all six kinds. */
+export function createSampleRecords(
+  timestamp: number,
+  platform: PlatformName = 'ios',
+): LayoutRecord[] {
+  const createApps = (...names: string[]): ItemDraft[] =>
+    names.map(name =>
+      createCatalogDraft(searchCatalog(name, platform)[0]!, platform),
+    );
+  const date = createDateDraft(resolvePreset('graphite'));
+  const countdown = createCountdownDraft(
+    'Lisbon',
+    getIsoDate(timestamp + 23 * DAY_MS, 0),
+    resolvePreset('sunset'),
+  );
+  const website = {
+    ...createWebDraft(
+      'Wikipedia',
+      'https://en.wikipedia.org/',
+      resolvePreset('paper'),
+    ),
+    symbol: 'wikipedia',
+  };
+  const automation = {
+    ...createAutomationDraft('Lights off', resolvePreset('violet')),
+    symbol: 'lightbulb-off',
+  };
+  const homeDrafts = [
+    date,
+    ...createApps('Mail', 'WhatsApp', 'Maps'),
+    createClock('Tokyo'),
+    ...createApps('Spotify', 'Photos'),
+    countdown,
+    website,
+    ...(platform === 'ios' ? [automation] : createApps('YouTube')),
+  ];
+  const workDrafts = [
+    ...createApps('Slack', 'Gmail', 'GitHub', 'Notion'),
+    createClock('New York'),
+    date,
+    website,
+    ...createApps('Google Drive'),
+  ];
+  return [
+    createRecord('Home', homeDrafts, timestamp),
+    applyUniformStyle(createRecord('Work', workDrafts, timestamp)),
+    createRecord(
+      'Travel',
+      [createClock('Lisbon'), countdown, ...createApps('Google Maps', 'Uber')],
+      timestamp,
+    ),
+  ];
+}
+
+const LONG_NAMES = [
+  'Weekend errands and groceries!',
+  '毎日使うアプリとウェブサイト',
+  'Работа и путешествия',
+  'تطبيقات العمل',
+  'Family 👨‍👩‍👧‍👦 and friends',
+];
+
+/** A generated library with long and non-Latin names, and items of all six kinds. */
+export function createLargeRecords(
+  layoutCount: number,
+  itemCount: number,
+  timestamp: number,
+): LayoutRecord[] {
+  const apps = searchCatalog('', 'ios').filter(app => app.scheme !== null);
+  const cities = searchCities('');
+  function createDraft(serial: number): ItemDraft {
+    const preset = resolvePreset(serial % 2 === 0 ? 'ocean' : 'sunset');
+    switch (serial % 20) {
+      case 1:
+        return createWebDraft(
+          LONG_NAMES[serial % 3]!,
+          `https://example.org/pages/${serial}?ref=home`,
+          preset,
+        );
+      case 4:
+        return createClockDraft(cities[serial % cities.length]!, preset);
+      case 7:
+        return createCountdownDraft(
+          `Event ${serial}`,
+          getIsoDate(timestamp + (serial % 900) * DAY_MS, 0),
+          preset,
+        );
+      case 11:
+        return createAutomationDraft(`Scene ${serial} & more`, preset);
+      case 15:
+        return createDateDraft(preset);
+      default:
+        return createCatalogDraft(apps[serial % apps.length]!, 'ios');
+    }
+  }
+  return Array.from({ length: layoutCount }, (_, layoutIndex) => {
+    const drafts = Array.from({ length: itemCount }, (__, index) =>
+      createDraft(layoutIndex * itemCount + index),
+    );
+    return createRecord(
+      LONG_NAMES[layoutIndex] ?? `Layout ${layoutIndex + 1}`,
+      drafts,
+      timestamp,
+    );
+  });
+}
+
+/** One layout with 100 items, and 99 small ones. */
+export function createFullRecords(timestamp: number): LayoutRecord[] {
+  return [
+    ...createLargeRecords(1, 100, timestamp),
+    ...createLargeRecords(100, 6, timestamp).slice(1),
+  ];
+}
+
+/** Returns the storage entries of an install that holds `records`. */
+export function createLayoutEntries(
+  records: readonly LayoutRecord[],
+): Record<string, string> {
+  return Object.fromEntries([
+    ...records.map(record => [
+      `layout:${record.layout.id}`,
+      JSON.stringify({ version: 1, ...record }),
+    ]),
+    [
+      'layoutOrder',
+      JSON.stringify({
+        version: 1,
+        layoutIds: records.map(record => record.layout.id),
+      }),
+    ],
+  ]);
+}
+
+export function createTrialEntry(
+  timestamp: number,
+  ageInDays: number,
+): Record<string, string> {
+  const trialStart = new Date(timestamp - ageInDays * DAY_MS).toISOString();
+  return {
+    entitlement: JSON.stringify({
+      version: 1,
+      trialStart,
+      purchased: false,
+      transactionId: null,
+      lastVerified: trialStart,
+    }),
+  };
+}
+
+export function createBackupJson(
+  records: readonly LayoutRecord[],
+  timestamp: number,
+): string {
+  return JSON.stringify(
+    createBackupSnapshot(records, new Date(timestamp).toISOString()),
+  );
+}
