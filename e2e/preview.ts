@@ -1,0 +1,207 @@
+import {
+  test as baseTest,
+  expect,
+  type Locator,
+  type Page,
+} from '@playwright/test';
+import { DEVICE_STORAGE_KEY } from '../dev/preview/deviceStorageKey';
+import { TEST_TIMESTAMP } from '../dev/testing/testTime';
+
+const HOLD_DURATION_MS = 600;
+
+async function getCenter(locator: Locator) {
+  // A trial hover waits until the element has stopped moving.
+  await locator.hover({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Drives the preview as a user would: the app, the simulated Home Screen and the controls. */
+export class Preview {
+  page: Page;
+  app: Locator;
+  homeScreen: Locator;
+  controls: Locator;
+
+  constructor(page) {
+    this.page = page;
+    this.app = page.getByRole('region', { name: 'App' });
+    this.homeScreen = page.getByRole('region', { name: 'Home Screen' });
+    this.controls = page.getByRole('complementary', { name: 'Controls' });
+  }
+
+  /** Opens the preview on a device in `deviceState`, which later reloads leave alone. */
+  async open(deviceState = {}) {
+    const state = {
+      fixedTimestamp: TEST_TIMESTAMP,
+      timeZone: 'Europe/Berlin',
+      ...deviceState,
+    };
+    await this.page.addInitScript(
+      ([key, json]) =>
+        localStorage.setItem(key, localStorage.getItem(key) ?? json),
+      [DEVICE_STORAGE_KEY, JSON.stringify(state)],
+    );
+    await this.page.goto('/');
+  }
+
+  readDeviceState() {
+    return this.page.evaluate(
+      key => JSON.parse(localStorage.getItem(key)),
+      DEVICE_STORAGE_KEY,
+    );
+  }
+
+  getControl(role, name) {
+    return this.app.getByRole(role, { name, exact: true }).last();
+  }
+
+  getText(text) {
+    return this.app.getByText(text).filter({ visible: true }).last();
+  }
+
+  async press(name, role = 'button') {
+    await this.getControl(role, name).click();
+  }
+
+  async fillField(label, text) {
+    await this.getControl('textbox', label).fill(text);
+  }
+
+  async pressPreviewControl(name) {
+    await this.controls.getByRole('button', { name, exact: true }).click();
+  }
+
+  async selectPreviewOption(label, value) {
+    await this.controls.getByLabel(label, { exact: true }).selectOption(value);
+  }
+
+  /** Taps the scrim above the sheet. */
+  async closeSheet() {
+    await this.getControl('button', 'Close').click({
+      position: { x: 40, y: 12 },
+    });
+  }
+
+  async createLayout(name) {
+    await this.press(/^(Create|New layout)$/);
+    await this.fillField('Name', name);
+    await this.press('Create');
+  }
+
+  async openLayout(name) {
+    await this.press(new RegExp(`^${name}, \\d+ item`));
+  }
+
+  async duplicateLayout(name) {
+    await this.press(`Actions for ${name}`);
+    await this.press(/^Duplicate/);
+  }
+
+  async openAddTab(tabName) {
+    await this.press('Add item');
+    await this.press(tabName, 'tab');
+  }
+
+  async addApps(...names) {
+    await this.press('Add item');
+    for (const name of names) {
+      await this.fillField('Search apps', name);
+      await this.press(new RegExp(`^${name},`), 'checkbox');
+    }
+    await this.press(/^Done/);
+  }
+
+  getTile(name) {
+    return this.getControl('button', new RegExp(`^${name}, item \\d+`));
+  }
+
+  getTiles() {
+    return this.app.getByRole('button', { name: /, item \d+/ });
+  }
+
+  async getTileNames() {
+    const labels = await this.getTiles().evaluateAll(tiles =>
+      tiles.map(tile => tile.ariaLabel),
+    );
+    return labels.map(label => label.replace(/, item \d+.*/, ''));
+  }
+
+  async holdTile(name) {
+    const { x, y } = await getCenter(this.getTile(name));
+    await this.page.mouse.move(x, y);
+    await this.page.mouse.down();
+    await this.page.waitForTimeout(HOLD_DURATION_MS);
+  }
+
+  async openItemMenu(name) {
+    await this.holdTile(name);
+    await this.page.mouse.up();
+  }
+
+  async dragTile(name, targetName) {
+    const target = await getCenter(this.getTile(targetName));
+    await this.holdTile(name);
+    await this.page.mouse.move(target.x, target.y, { steps: 10 });
+    await this.page.waitForTimeout(HOLD_DURATION_MS);
+    await this.page.mouse.up();
+  }
+
+  async addWidget(sizeLabel, layoutName) {
+    await this.homeScreen
+      .getByRole('button', { name: `Add ${sizeLabel} widget` })
+      .click();
+    const widgets = this.homeScreen.getByRole('group');
+    const widget = widgets.nth((await widgets.count()) - 1);
+    await widget
+      .getByLabel('Layout', { exact: true })
+      .selectOption({ label: layoutName });
+    return widget;
+  }
+
+  getWidgetTileNames(widget) {
+    return widget
+      .getByRole('link')
+      .evaluateAll(links => links.map(link => link.ariaLabel));
+  }
+
+  async expectOpenedUrl(url) {
+    await expect(this.homeScreen.getByRole('status')).toHaveText(
+      `Opened ${url}`,
+    );
+  }
+}
+
+/** Every test also fails on an uncaught error, a console error or a request that is not for the preview's own files. */
+export const test = baseTest.extend<{ preview: Preview }>({
+  async preview({ page, baseURL }, runTest) {
+    const problems = [];
+    page.on('pageerror', error => problems.push(error.message));
+    page.on('console', message => {
+      // Sheets and dialogs listen for Android's Back, which react-native-web reports as an error.
+      if (
+        message.type() === 'error' &&
+        !message.text().startsWith('BackHandler is not supported')
+      ) {
+        problems.push(message.text());
+      }
+    });
+    page.on('websocket', socket =>
+      problems.push(`WebSocket to ${socket.url()}`),
+    );
+    page.on('request', request => {
+      const isStaticFile = [
+        'document',
+        'script',
+        'stylesheet',
+        'font',
+        'image',
+      ].includes(request.resourceType());
+      if (!isStaticFile || !request.url().startsWith(baseURL)) {
+        problems.push(`network request to ${request.url()}`);
+      }
+    });
+    await runTest(new Preview(page));
+    expect(problems).toEqual([]);
+  },
+});

@@ -1,0 +1,66 @@
+import { DEVICE_MODELS } from '../../dev/fakes/deviceState';
+import { test } from '../preview';
+import { ITEM_TOURS } from './itemTours';
+import { LAYOUT_TOURS } from './layoutTours';
+import { SETTINGS_TOURS } from './settingsTours';
+import { createSampleState } from './tour';
+
+const ANIMATION_DURATION_MS = 800;
+const VARIANTS = {
+  dark: { model: 'iphone' },
+  light: { model: 'iphone', appearance: 'light' },
+  keyboard: { model: 'iphone', showsKeyboard: true },
+  'large-text': { model: 'iphone', fontScale: 2 },
+  'small-phone': {
+    model: 'smallIphone',
+    showsKeyboard: true,
+    is24HourFormat: false,
+  },
+  'tablet-portrait': { model: 'ipadPortrait', appearance: 'light' },
+  'tablet-landscape': { model: 'ipadLandscape' },
+  android: { model: 'android' },
+};
+
+test.use({ viewport: { width: 2400, height: 1300 }, deviceScaleFactor: 1.5 });
+
+for (const [variant, variantState] of Object.entries(VARIANTS)) {
+  const { platform } = DEVICE_MODELS[variantState.model];
+  for (const tour of [...LAYOUT_TOURS, ...ITEM_TOURS, ...SETTINGS_TOURS]) {
+    test(`${variant}: ${tour.name}`, async ({ preview, page }) => {
+      let captureCount = 0;
+      async function capture(name) {
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await preview.app.screenshot({
+          path: `screenshots/${variant}/${
+            tour.name
+          }-${++captureCount}-${name}.png`,
+        });
+      }
+      await preview.open({
+        ...tour.getDeviceState?.(platform),
+        ...variantState,
+      });
+      await tour.visit(preview, capture, platform === 'ios');
+    });
+  }
+}
+
+for (const appearance of ['dark', 'light']) {
+  test(`${appearance}: widgets`, async ({ preview, page }) => {
+    await preview.open({ ...createSampleState('ios'), appearance });
+    await preview.createLayout('Desk');
+    await preview.addWidget('Medium', 'Work');
+    await preview.addWidget('Small', 'Desk');
+    await preview.addWidget('Small', 'No layout');
+    await preview.press('Back');
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await preview.homeScreen.screenshot({
+      path: `screenshots/${appearance}/widgets-1-states.png`,
+    });
+    await preview.pressPreviewControl('Trial 31 days old');
+    await preview.homeScreen.getByText('Trial ended').first().waitFor();
+    await preview.homeScreen.screenshot({
+      path: `screenshots/${appearance}/widgets-2-locked.png`,
+    });
+  });
+}
