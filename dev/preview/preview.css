@@ -159,6 +159,7 @@ body {
   inset: 0;
   display: grid;
   place-content: center;
+  justify-items: center;
   gap: 4px;
   padding: 8px;
   border: 0;

@@ -29,6 +29,7 @@ for (const [variant, variantState] of Object.entries(VARIANTS)) {
     test(`${variant}: ${tour.name}`, async ({ preview, page }) => {
       let captureCount = 0;
       async function capture(name) {
+        await page.mouse.move(0, 0);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await preview.app.screenshot({
           path: `screenshots/${variant}/${

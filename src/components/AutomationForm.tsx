@@ -69,7 +69,6 @@ export function AutomationForm({
         />
         <Button
           label={submitLabel}
-          variant="tonal"
           onPress={() => runIfValid(onSubmit)}
           style={sharedStyles.fill}
         />

@@ -145,7 +145,6 @@ export function BottomSheet({
             {
               backgroundColor: colors.surface,
               borderColor: colors.outline,
-              paddingBottom: insets.bottom,
             },
             isFullHeight
               ? { height: fullHeight }

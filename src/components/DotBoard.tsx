@@ -35,15 +35,17 @@ export function DotBoard({ style, children }: DotBoardProps): ReactElement {
         style,
       ]}
     >
-      <View style={[styles.pattern, { width: columnCount * PATTERN_SIDE }]}>
-        {Array.from({ length: imageCount }, (_, index) => (
-          <Image
-            key={index}
-            source={require('../assets/images/board-dots.png')}
-            fadeDuration={0}
-            style={styles.image}
-          />
-        ))}
+      <View style={[StyleSheet.absoluteFill, styles.patternClip]}>
+        <View style={[styles.pattern, { width: columnCount * PATTERN_SIDE }]}>
+          {Array.from({ length: imageCount }, (_, index) => (
+            <Image
+              key={index}
+              source={require('../assets/images/board-dots.png')}
+              fadeDuration={0}
+              style={styles.image}
+            />
+          ))}
+        </View>
       </View>
       {typeof children === 'function'
         ? size.width > 0 && children(size)
@@ -58,13 +60,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
-  pattern: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    pointerEvents: 'none',
-  },
+  patternClip: { overflow: 'hidden', pointerEvents: 'none' },
+  pattern: { flexDirection: 'row', flexWrap: 'wrap' },
   image: { width: PATTERN_SIDE, height: PATTERN_SIDE },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 
-/** The space that the toolbar takes at the bottom of a screen, margins included. */
+/** The space that the toolbar takes above the bottom inset, margins included. */
 export const TOOLBAR_CLEARANCE = 88;
 
 interface FloatingToolbarProps {
@@ -14,11 +15,16 @@ export function FloatingToolbar({
   children,
 }: FloatingToolbarProps): ReactElement {
   const colors = useColors();
+  const bottom = useSafeAreaInsets().bottom + 10;
   return (
     <View
       style={[
         styles.toolbar,
-        { backgroundColor: colors.surface, borderColor: colors.outline },
+        {
+          bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.outline,
+        },
       ]}
     >
       {children}
@@ -29,7 +35,7 @@ export function FloatingToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     position: 'absolute',
-    bottom: 10,
+
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

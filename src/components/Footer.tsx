@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedStyles } from './sharedStyles';
 
 interface FooterProps {
@@ -8,9 +9,14 @@ interface FooterProps {
 
 /** The buttons that stay below the scrolling content of a screen or sheet. */
 export function Footer({ children }: FooterProps): ReactElement {
-  return <View style={[sharedStyles.column, styles.footer]}>{children}</View>;
+  const paddingBottom = useSafeAreaInsets().bottom + 12;
+  return (
+    <View style={[sharedStyles.column, styles.footer, { paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 8, paddingTop: 10, paddingBottom: 12 },
+  footer: { gap: 8, paddingTop: 10 },
 });

@@ -31,7 +31,7 @@ function getDeleteMessage(itemCount: number, widgetCount: number): string {
 interface LayoutActionsProps {
   record: LayoutRecord;
   onClose(): void;
-  /** Further content for the menu, above Duplicate, Rename and Delete. */
+  /** Further content for the menu, below Duplicate, Rename and Delete. */
   children?: ReactNode;
 }
 
@@ -102,7 +102,6 @@ export function LayoutActions({
           layout={resolveWidgetLayout(record)}
           style={styles.preview}
         />
-        {children}
         <RowGroup>
           <Row
             icon="content-copy"
@@ -123,6 +122,7 @@ export function LayoutActions({
             onPress={() => startStep('delete')}
           />
         </RowGroup>
+        {children}
       </ScrollColumn>
     </BottomSheet>
   );

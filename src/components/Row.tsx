@@ -62,5 +62,5 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: 16, paddingVertical: 8 },
+  row: { minHeight: 52, paddingHorizontal: 16, paddingVertical: 10 },
 });

@@ -60,7 +60,6 @@ export function SchemeForm({
         <Button
           label="Guess scheme"
           icon="auto-fix"
-          variant="tonal"
           onPress={() => setGuessing(true)}
         />
       )}

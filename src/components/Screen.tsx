@@ -38,9 +38,10 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [sheetCount, setSheetCount] = useState(0);
+  // The bottom inset is left to the content, so that lists scroll under the home indicator.
   const padding = {
     paddingTop: insets.top,
-    paddingBottom: insets.bottom,
+
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

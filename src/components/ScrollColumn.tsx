@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedStyles } from './sharedStyles';
 
 interface ScrollColumnProps {
@@ -12,11 +13,16 @@ export function ScrollColumn({
   children,
   ref,
 }: ScrollColumnProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[sharedStyles.column, styles.content]}
+      contentContainerStyle={[
+        sharedStyles.column,
+        styles.content,
+        { paddingBottom },
+      ]}
     >
       {children}
     </ScrollView>
@@ -24,5 +30,5 @@ export function ScrollColumn({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 14, paddingBottom: 20 },
+  content: { gap: 14 },
 });

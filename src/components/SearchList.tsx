@@ -1,5 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { sharedStyles } from './sharedStyles';
@@ -32,6 +33,8 @@ export function SearchList<Entry>({
   ...listProps
 }: SearchListProps<Entry>): ReactElement {
   const listRef = useRef<FlatList<Entry>>(null);
+
+  const paddingBottom = useSafeAreaInsets().bottom;
 
   function changeQuery(text: string): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -71,6 +74,7 @@ export function SearchList<Entry>({
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         style={sharedStyles.fill}
+        contentContainerStyle={{ paddingBottom }}
       />
     </View>
   );

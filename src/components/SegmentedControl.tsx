@@ -15,6 +15,11 @@ export interface Segment<Value> {
   icon?: SymbolName;
 }
 
+/** Segments are equally wide, except that a long label takes more. */
+function getBaseWidth(label: string): number {
+  return Math.max(8, label.length) * 8;
+}
+
 interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
@@ -54,7 +59,10 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             borderless
             onPress={() => onChange(segment.value)}
-            style={hasIcons ? styles.iconSegment : styles.segment}
+            style={[
+              hasIcons ? styles.iconSegment : styles.segment,
+              { flexBasis: getBaseWidth(segment.label) },
+            ]}
           >
             <View
               style={[
@@ -84,7 +92,8 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.input },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE + 2,
     padding: 4,
     borderRadius: RADII.input,
@@ -94,12 +103,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: 58,
-    borderRadius: RADII.input,
+    borderRadius: RADII.input - 2,
   },
   outline: {
     flexGrow: 1,
     gap: 2,
-    paddingHorizontal: 4,
     borderRadius: RADII.input - 2,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -73,6 +73,9 @@ export function AddItemSheet({
     adder.clearFeedback();
   }
 
+  // A form has its own main button, which Done must not outshine.
+  const isListShown =
+    tab === 'reuse' || (tab === 'app' && appSource !== 'scheme');
   const tabProps = { adder, form, onFormChange: updateForm };
   const secondaryActionBySource = {
     catalog: { label: 'Not listed', onPress: openUnlistedApps },
@@ -139,6 +142,7 @@ export function AddItemSheet({
                         ? `Done · ${adder.addedCount} added`
                         : 'Done'
                     }
+                    variant={isListShown ? 'primary' : 'neutral'}
                     onPress={requestClose}
                     style={styles.done}
                   />

@@ -57,7 +57,7 @@ export function CountdownForm({
       <RowGroup>
         <DateRow isoDate={isoDate} onChange={setIsoDate} />
       </RowGroup>
-      <Button label="Add countdown" variant="tonal" onPress={addCountdown} />
+      <Button label="Add countdown" onPress={addCountdown} />
     </ScrollColumn>
   );
 }

@@ -38,11 +38,7 @@ export function LiveTileTab(props: AddItemTabProps): ReactElement {
     return (
       <ScrollColumn>
         <ItemPreview item={draft} cornerRadius={adder.cornerRadius} />
-        <Button
-          label="Add date tile"
-          variant="tonal"
-          onPress={() => adder.addItem(draft)}
-        />
+        <Button label="Add date tile" onPress={() => adder.addItem(draft)} />
         <AppText variant="note" color="onSurfaceVariant">
           Today’s date and its week number. Weeks start on Monday.
         </AppText>
@@ -57,7 +53,6 @@ export function LiveTileTab(props: AddItemTabProps): ReactElement {
         <ItemPreview item={draft} cornerRadius={adder.cornerRadius} />
         <Button
           label="Add world clock"
-          variant="tonal"
           onPress={() => adder.addItem(draft) && setCity(null)}
         />
         <Button

@@ -52,7 +52,7 @@ export function WebsiteTab({
         onChangeText={webTitle => onFormChange({ webTitle })}
         onSubmitEditing={addWebsite}
       />
-      <Button label="Add website" variant="tonal" onPress={addWebsite} />
+      <Button label="Add website" onPress={addWebsite} />
       <AppText variant="note" color="onSurfaceVariant">
         The page opens in its own app if you have one, and otherwise in your
         browser.

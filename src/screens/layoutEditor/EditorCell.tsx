@@ -17,7 +17,7 @@ import type { Item } from '../../types/library';
 import type { DragState } from './useGridDrag';
 
 const DRAGGED_SCALE = 1.15;
-const OVERFLOW_OPACITY = 0.6;
+const OVERFLOW_OPACITY = 0.65;
 
 interface EditorCellProps {
   item: Item;

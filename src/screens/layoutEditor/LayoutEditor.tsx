@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DotBoard } from '../../components/DotBoard';
 import { TOOLBAR_CLEARANCE } from '../../components/FloatingToolbar';
 import { IconButton } from '../../components/IconButton';
@@ -119,6 +120,7 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
       onPress={() => setSheet({ type: 'layoutMenu' })}
     />
   );
+  const marginBottom = useSafeAreaInsets().bottom + TOOLBAR_CLEARANCE;
   const isStyling = sheet?.type === 'style';
 
   return (
@@ -137,7 +139,7 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
         />
       )}
       <View style={sharedStyles.fill}>
-        <DotBoard style={styles.board}>
+        <DotBoard style={[styles.board, { marginBottom }]}>
           {boardSize => (
             <EditorBoard
               items={record.items}
@@ -166,5 +168,5 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, marginHorizontal: 8, marginBottom: TOOLBAR_CLEARANCE },
+  board: { flex: 1, marginHorizontal: 8 },
 });

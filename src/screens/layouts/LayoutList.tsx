@@ -85,7 +85,10 @@ export function LayoutList({
         <View onLayout={handleBannersLayout}>{banners}</View>
       }
       columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + TOOLBAR_CLEARANCE + NOTICE_CLEARANCE },
+      ]}
       renderItem={({ item: record }) => (
         <View style={styles.row}>
           <LayoutCard
@@ -104,7 +107,6 @@ export function LayoutList({
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: TOOLBAR_CLEARANCE + NOTICE_CLEARANCE,
   },
   columns: { gap: CARD_GAP },
   row: { height: ROW_HEIGHT },

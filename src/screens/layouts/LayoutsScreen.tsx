@@ -18,6 +18,7 @@ import { useOpenLayout } from '../../hooks/useOpenLayout';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/navigation';
 import type { Result } from '../../types/result';
+import { BackupPausedNotice } from './BackupPausedNotice';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LayoutList } from './LayoutList';
 import { TrialBanner } from './TrialBanner';
@@ -69,10 +70,13 @@ export function LayoutsScreen({
     </View>
   );
   const banners = (
-    <>
+    <View style={styles.banners}>
       <TrialBanner onUnlock={() => navigation.navigate('Paywall')} />
       <UnreadableDataNotice />
-    </>
+      <BackupPausedNotice
+        onOpenSettings={() => navigation.navigate('Settings')}
+      />
+    </View>
   );
   const overlay = (
     <>
@@ -136,5 +140,6 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 14,
   },
+  banners: { gap: 10, paddingBottom: 10 },
   createButton: { paddingHorizontal: 24, borderRadius: 21 },
 });

@@ -73,7 +73,6 @@ export function TrialBanner({
 
 const styles = StyleSheet.create({
   banner: {
-    marginBottom: 12,
     padding: 12,
     paddingLeft: 16,
     borderRadius: RADII.button,

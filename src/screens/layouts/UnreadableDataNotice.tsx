@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Callout } from '../../components/Callout';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -27,7 +26,7 @@ export function UnreadableDataNotice(): ReactElement | null {
   }
 
   return (
-    <View style={styles.notice}>
+    <>
       <Callout
         tone="warning"
         message={`${subject} couldn’t be opened. The data is kept as it is, and automatic backup is paused. Updating Pegboard may fix this.`}
@@ -44,10 +43,6 @@ export function UnreadableDataNotice(): ReactElement | null {
           onCancel={() => setConfirming(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginBottom: 12 },
-});

@@ -10,7 +10,6 @@ import { ScrollColumn } from '../../components/ScrollColumn';
 import { sharedStyles } from '../../components/sharedStyles';
 import { getShowcaseLayout } from '../../domain/showcaseLayout';
 import type { SymbolName } from '../../domain/symbols';
-import { formatCount } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
@@ -25,15 +24,6 @@ const FEATURES: { icon: SymbolName; text: string }[] = [
   { icon: 'cloud-outline', text: 'Backup to your own cloud' },
   { icon: 'shield-check-outline', text: 'No account, no tracking' },
 ];
-
-function describeTrial(dayCount: number): string {
-  return dayCount === 0
-    ? 'Your trial has ended, so widgets and editing are locked. Your layouts are safe.'
-    : `Your trial ends in ${formatCount(
-        dayCount,
-        'day',
-      )}. Then widgets and editing lock until you buy. Nothing is charged automatically.`;
-}
 
 export function PaywallScreen({
   navigation,
@@ -85,13 +75,8 @@ export function PaywallScreen({
             <AppText style={sharedStyles.fill}>{text}</AppText>
           </View>
         ))}
-        {dayCount !== null && (
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {describeTrial(dayCount)}
-          </AppText>
-        )}
       </ScrollColumn>
-      <PurchaseControls />
+      <PurchaseControls trialDayCount={dayCount} />
     </Screen>
   );
 }

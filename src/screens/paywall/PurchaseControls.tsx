@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Footer } from '../../components/Footer';
@@ -7,10 +8,27 @@ import {
   getPurchaseProblemMessage,
   STORE_NAME_BY_PLATFORM,
 } from '../../domain/purchaseMessages';
+import { formatCount } from '../../domain/text';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 
-export function PurchaseControls(): ReactElement {
+function describeTrial(dayCount: number): string {
+  return dayCount === 0
+    ? 'Your trial has ended, so widgets and editing are locked. Your layouts are safe.'
+    : `Your trial ends in ${formatCount(
+        dayCount,
+        'day',
+      )}. Then widgets and editing lock until you buy. Nothing is charged automatically.`;
+}
+
+interface PurchaseControlsProps {
+  /** Null once purchased. */
+  trialDayCount: number | null;
+}
+
+export function PurchaseControls({
+  trialDayCount,
+}: PurchaseControlsProps): ReactElement {
   const { platform } = useServices().deviceInfo;
   const { purchase } = useStores();
   const { priceStatus, price, activeOperation, problem, isAwaitingApproval } =
@@ -34,12 +52,24 @@ export function PurchaseControls(): ReactElement {
         />
       );
     }
-    return isAwaitingApproval ? (
-      <Callout
-        tone="warning"
-        message="Waiting for approval. Pegboard unlocks by itself once the purchase goes through."
-      />
-    ) : null;
+    if (isAwaitingApproval) {
+      return (
+        <Callout
+          tone="warning"
+          message="Waiting for approval. Pegboard unlocks by itself once the purchase goes through."
+        />
+      );
+    }
+    return trialDayCount === null ? null : (
+      <AppText
+        variant="secondary"
+        color="onSurfaceVariant"
+        isCentered
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+      >
+        {describeTrial(trialDayCount)}
+      </AppText>
+    );
   }
 
   const readyLabel =

@@ -44,8 +44,8 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
     if (settings.isAutomatic && isLibraryEmpty) {
       return 'Paused until you have a layout';
     }
-    return `After each change, to ${
-      usesDocument ? 'a file in your cloud drive' : 'your iCloud Drive'
+    return `Automatic, to ${
+      usesDocument ? 'your cloud drive' : 'iCloud Drive'
     }`;
   }
 

@@ -76,7 +76,7 @@ export function RestoreSheet({
           <Row
             icon="swap-horizontal"
             title="Replace"
-            subtitle="Use only the backup’s layouts. You can undo this."
+            subtitle="Keep only the backup. You can undo this."
             onPress={replaceLibrary}
           />
         </RowGroup>
