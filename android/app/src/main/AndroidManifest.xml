@@ -3,6 +3,8 @@
 
     <!-- A backup write checks connectivity first. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <!-- Play Billing uses the network for its diagnostics, and a debug build for Metro. -->
+    <uses-permission android:name="android.permission.INTERNET" />
     <!-- A reboot clears the widgets' refresh alarm. -->
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <!-- react-native-fs merges in the first, which implies the second. -->

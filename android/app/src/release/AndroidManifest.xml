@@ -1,5 +1,0 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android"
-    xmlns:tools="http://schemas.android.com/tools">
-    <!-- Play Billing merges this in for its own telemetry. Purchases go through the Play Store app. -->
-    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
-</manifest>
