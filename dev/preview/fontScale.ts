@@ -1,4 +1,5 @@
 interface Fiber {
+  type: unknown;
   return: Fiber | null;
   memoizedProps: {
     allowFontScaling?: boolean;
@@ -6,19 +7,13 @@ interface Fiber {
   } | null;
 }
 
-/** A DOM node is at most this many React elements below the Text that rendered it. */
-const TEXT_DEPTH = 4;
-
 /** react-native-web drops the font scaling props, so they are read from the React tree. */
 function getMaxScale(element: Element): number {
   const fiberKey =
     Object.keys(element).find(key => key.startsWith('__reactFiber')) ?? '';
-  let fiber: Fiber | null = Reflect.get(element, fiberKey) ?? null;
-  for (
-    let depth = 0;
-    fiber && depth < TEXT_DEPTH;
-    depth++, fiber = fiber.return
-  ) {
+  let fiber: Fiber | null = Reflect.get(element, fiberKey)?.return ?? null;
+  // The Text that rendered `element` lies between it and the enclosing DOM node.
+  for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } =
       fiber.memoizedProps ?? {};
     if (allowFontScaling === false || maxFontSizeMultiplier) {
@@ -38,7 +33,7 @@ export function observeFontScale(
 
   function scaleNewText(): void {
     for (const element of root.querySelectorAll<HTMLElement>(
-      '[dir], span, input',
+      '[dir], span, input:not([type=date])',
     )) {
       if (!scaledElements.has(element)) {
         const scale = Math.min(fontScale, getMaxScale(element));

@@ -26,7 +26,11 @@ import {
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../hooks/useTheme';
-import { useIsCompactHeight, useViewport } from '../hooks/useViewport';
+import {
+  useIsCompactHeight,
+  useIsShortScreen,
+  useViewport,
+} from '../hooks/useViewport';
 import { AppText, CONTROL_FONT_SCALE } from './AppText';
 import { SheetCountContext } from './Screen';
 
@@ -107,7 +111,7 @@ export function BottomSheet({
     transform: [{ translateY: offset.get() }],
   }));
   const fullHeight =
-    viewport.height - insets.top - (viewport.height > 640 ? 56 : 8);
+    viewport.height - insets.top - (useIsShortScreen() ? 8 : 56);
 
   return (
     <View

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     marginRight: -8,
     marginBottom: -12,
   },
-  action: { paddingHorizontal: 8 },
+  action: { maxWidth: '100%', paddingHorizontal: 8 },
 });

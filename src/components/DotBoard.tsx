@@ -28,6 +28,7 @@ export function DotBoard({ style, children }: DotBoardProps): ReactElement {
   const imageCount = columnCount * Math.ceil(size.height / PATTERN_SIDE);
   return (
     <View
+      testID="dot-board"
       onLayout={handleLayout}
       style={[
         styles.board,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { resolveTile } from '../domain/widgetSnapshot';
-import { useViewport } from '../hooks/useViewport';
+import { useIsShortScreen } from '../hooks/useViewport';
 import type { ItemDraft } from '../types/library';
 import { DotBoard } from './DotBoard';
 import { sharedStyles } from './sharedStyles';
@@ -20,7 +20,7 @@ export function ItemPreview({
   cornerRadius,
   action,
 }: ItemPreviewProps): ReactElement {
-  const side = useViewport().height < 620 ? 60 : 84;
+  const side = useIsShortScreen() ? 60 : 84;
   return (
     <DotBoard style={[sharedStyles.center, styles.board]}>
       <View testID="item-preview">

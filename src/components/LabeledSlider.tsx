@@ -45,7 +45,7 @@ export function LabeledSlider({
         onSlidingComplete={next => onComplete?.(Math.round(next))}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outlineStrong}
-        thumbTintColor={colors.onSurface}
+        thumbTintColor={colors.sliderThumb}
         style={styles.slider}
       />
     </View>

@@ -5,12 +5,15 @@ import { sharedStyles } from './sharedStyles';
 
 interface ScrollColumnProps {
   children: ReactNode;
+  /** Centers content that is shorter than the available height. */
+  isCentered?: boolean;
   ref?: Ref<ScrollView>;
 }
 
 /** The scrolling content of a screen or sheet. Its buttons work while the keyboard is open. */
 export function ScrollColumn({
   children,
+  isCentered,
   ref,
 }: ScrollColumnProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 16;
@@ -21,6 +24,7 @@ export function ScrollColumn({
       contentContainerStyle={[
         sharedStyles.column,
         styles.content,
+        isCentered && styles.centered,
         { paddingBottom },
       ]}
     >
@@ -30,5 +34,6 @@ export function ScrollColumn({
 }
 
 const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
   content: { gap: 14 },
 });

@@ -4,7 +4,8 @@ import { TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADII } from '../constants/theme';
 import type { SymbolName } from '../domain/symbols';
 import { useColors } from '../hooks/useTheme';
-import { AppText, CONTROL_FONT_SCALE } from './AppText';
+import { useViewport } from '../hooks/useViewport';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
@@ -13,11 +14,6 @@ export interface Segment<Value> {
   label: string;
   /** Segments with icons are drawn as a tab bar, without a track. */
   icon?: SymbolName;
-}
-
-/** Segments are equally wide, except that a long label takes more. */
-function getBaseWidth(label: string): number {
-  return Math.max(8, label.length) * 8;
 }
 
 interface SegmentedControlProps<Value> {
@@ -34,6 +30,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const isNarrow = useViewport().width < 360;
   const hasIcons = segments.some(segment => segment.icon);
   const selectedStyle = {
     borderColor: colors.primary,
@@ -59,10 +56,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             borderless
             onPress={() => onChange(segment.value)}
-            style={[
-              hasIcons ? styles.iconSegment : styles.segment,
-              { flexBasis: getBaseWidth(segment.label) },
-            ]}
+            style={hasIcons ? styles.iconSegment : styles.segment}
           >
             <View
               style={[
@@ -77,7 +71,13 @@ export function SegmentedControl<Value extends string>({
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                isCentered
+                maxFontSizeMultiplier={1.15}
+                style={
+                  hasIcons
+                    ? styles.iconLabel
+                    : [styles.label, isNarrow && styles.narrowLabel]
+                }
               >
                 {segment.label}
               </AppText>
@@ -105,6 +105,10 @@ const styles = StyleSheet.create({
     minHeight: 58,
     borderRadius: RADII.input - 2,
   },
+  // A minimum width makes segments with short labels equally wide.
+  label: { minWidth: 60 },
+  narrowLabel: { fontSize: 13 },
+  iconLabel: { minWidth: 46 },
   outline: {
     flexGrow: 1,
     gap: 2,

@@ -11,5 +11,10 @@ export function useViewport(): Size {
 
 /** Returns whether height is so scarce, as above a keyboard, that only essentials should show. */
 export function useIsCompactHeight(): boolean {
-  return useViewport().height < 480;
+  return useViewport().height < 560;
+}
+
+/** Returns whether the screen is too short for large illustrations, as on the smallest phones. */
+export function useIsShortScreen(): boolean {
+  return useViewport().height < 640;
 }

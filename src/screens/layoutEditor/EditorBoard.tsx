@@ -1,7 +1,11 @@
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { WidgetSurface } from '../../components/WidgetSurface';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import { createEditorGrid, getEditorGridHeight } from '../../domain/editorGrid';
@@ -41,6 +45,10 @@ export function EditorBoard({
   children,
 }: EditorBoardProps): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.y);
+  });
   const [footerSize, handleFooterLayout] = useMeasuredSize();
   const grid = useMemo(
     () =>
@@ -58,6 +66,7 @@ export function EditorBoard({
     grid,
     itemIds,
     scrollRef,
+    scrollOffset,
     viewportHeight: boardSize.height,
     maxScrollOffset: Math.max(
       0,
@@ -78,6 +87,8 @@ export function EditorBoard({
       ref={scrollRef}
       testID="editor-board"
       alwaysBounceVertical={false}
+      onScroll={handleScroll}
+      scrollEventThrottle={1}
       contentContainerStyle={styles.content}
     >
       <GestureDetector gesture={gesture}>

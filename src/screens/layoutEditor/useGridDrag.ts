@@ -11,7 +11,6 @@ import {
   useAnimatedReaction,
   useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
   type DerivedValue,
@@ -59,6 +58,7 @@ interface GridDragOptions {
   grid: EditorGrid;
   itemIds: readonly string[];
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
   viewportHeight: number;
   maxScrollOffset: number;
   /** Returns whether the move was accepted. */
@@ -75,13 +75,14 @@ export function useGridDrag(options: GridDragOptions): {
     grid,
     itemIds,
     scrollRef,
+    scrollOffset,
     viewportHeight,
     maxScrollOffset,
     onMove,
     onLongPress,
   } = options;
   const { playImpact, playSelection } = useServices().haptics;
-  const scrollOffset = useScrollOffset(scrollRef);
+
   const displayedIds = useSharedValue(itemIds);
   const dragStart = useSharedValue<DragStart | null>(null);
   const translation = useSharedValue<Point>({ x: 0, y: 0 });

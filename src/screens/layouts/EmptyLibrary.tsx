@@ -9,7 +9,7 @@ import { sharedStyles } from '../../components/sharedStyles';
 import { ILLUSTRATION_LAYOUT } from '../../domain/showcaseLayout';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useViewport } from '../../hooks/useViewport';
+import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
 
 const PARTLY_FILLED_LAYOUT = {
   ...ILLUSTRATION_LAYOUT,
@@ -33,7 +33,8 @@ export function EmptyLibrary({
     useStores().recordStorage,
     state => state.unreadableKeys.length > 0,
   );
-  const previewHeight = Math.min(300, useViewport().height * 0.27);
+  const { height } = useViewport();
+  const previewHeight = useIsShortScreen() ? 100 : Math.min(300, height * 0.27);
   return (
     <>
       <ScrollView contentContainerStyle={[sharedStyles.column, styles.content]}>

@@ -24,7 +24,7 @@ import type { LayoutRecord } from '../../types/library';
 
 export const CARD_HEIGHT = 104;
 /** The card's height is fixed, so that the list can scroll to a card that is not mounted. */
-const CARD_FONT_SCALE = 1.25;
+const CARD_FONT_SCALE = 1.2;
 
 interface LayoutCardProps {
   record: LayoutRecord;
@@ -92,7 +92,8 @@ export const LayoutCard = memo(
                 numberOfLines={2}
                 maxFontSizeMultiplier={CARD_FONT_SCALE}
               >
-                {summary}
+                {/* A count never wraps away from its noun. */}
+                {summary.replace(/(\d) /g, '$1\u00A0')}
               </AppText>
             </View>
           </View>

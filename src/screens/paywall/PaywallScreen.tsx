@@ -13,7 +13,7 @@ import type { SymbolName } from '../../domain/symbols';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
-import { useViewport } from '../../hooks/useViewport';
+import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
 import type { ScreenProps } from '../../types/navigation';
 import { PurchaseControls } from './PurchaseControls';
 
@@ -33,6 +33,7 @@ export function PaywallScreen({
   const records = useStore(layouts, state => state.records);
   const dayCount = useRemainingTrialDayCount();
   const isPurchased = dayCount === null;
+  const isShortScreen = useIsShortScreen();
   const previewHeight = useViewport().height * 0.22;
 
   useEffect(() => {
@@ -55,12 +56,14 @@ export function PaywallScreen({
   );
   return (
     <Screen header={header}>
-      <ScrollColumn>
-        <LayoutPreview
-          layout={getShowcaseLayout(records)}
-          showsFreeCells
-          style={{ height: previewHeight }}
-        />
+      <ScrollColumn isCentered>
+        {!isShortScreen && (
+          <LayoutPreview
+            layout={getShowcaseLayout(records)}
+            showsFreeCells
+            style={{ height: previewHeight }}
+          />
+        )}
         <View style={styles.headline}>
           <AppText role="heading" variant="display" allowFontScaling={false}>
             Yours forever
