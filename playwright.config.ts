@@ -5,9 +5,10 @@ const PORT = process.env.PORT ?? '8090';
 const ORIGIN = `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({
+  testDir: 'e2e',
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'e2e', testIgnore: 'screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
   ],
   fullyParallel: true,
   forbidOnly: true,

@@ -127,11 +127,22 @@ export class Preview {
     return labels.map(label => label.replace(/, item \d+.*/, ''));
   }
 
-  async holdTile(name) {
+  async expectTiles(names) {
+    await expect.poll(() => this.getTileNames()).toEqual(names);
+  }
+
+  /** Creates the layout "Live" and opens the form for one kind of live tile. */
+  async addLiveTileLayout(kindLabel) {
+    await this.createLayout('Live');
+    await this.openAddTab('Live tile');
+    await this.press(kindLabel, 'tab');
+  }
+
+  async holdTile(name, holdDurationMs = HOLD_DURATION_MS) {
     const { x, y } = await getCenter(this.getTile(name));
     await this.page.mouse.move(x, y);
     await this.page.mouse.down();
-    await this.page.waitForTimeout(HOLD_DURATION_MS);
+    await this.page.waitForTimeout(holdDurationMs);
   }
 
   async openItemMenu(name) {
@@ -139,9 +150,9 @@ export class Preview {
     await this.page.mouse.up();
   }
 
-  async dragTile(name, targetName) {
+  async dragTile(name, targetName, { holdDurationMs = HOLD_DURATION_MS } = {}) {
     const target = await getCenter(this.getTile(targetName));
-    await this.holdTile(name);
+    await this.holdTile(name, holdDurationMs);
     await this.page.mouse.move(target.x, target.y, { steps: 10 });
     await this.page.waitForTimeout(HOLD_DURATION_MS);
     await this.page.mouse.up();
@@ -159,10 +170,13 @@ export class Preview {
     return widget;
   }
 
-  getWidgetTileNames(widget) {
-    return widget
-      .getByRole('link')
-      .evaluateAll(links => links.map(link => link.ariaLabel));
+  async expectWidgetTiles(widget, names) {
+    const links = widget.getByRole('link');
+    await expect
+      .poll(() =>
+        links.evaluateAll(elements => elements.map(link => link.ariaLabel)),
+      )
+      .toEqual(names);
   }
 
   async expectOpenedUrl(url) {

@@ -1,9 +1,9 @@
-import { createSampleState, type Tour } from './tour';
+import { createStateWithWidget, type Tour } from './tour';
 
 export const ITEM_TOURS: Tour[] = [
   {
     name: 'add-app',
-    getDeviceState: createSampleState,
+    getDeviceState: createStateWithWidget,
     async visit(preview, capture, isIos) {
       await preview.openLayout('Travel');
       await preview.press('Add item');
@@ -29,7 +29,7 @@ export const ITEM_TOURS: Tour[] = [
   },
   {
     name: 'add-other',
-    getDeviceState: createSampleState,
+    getDeviceState: createStateWithWidget,
     async visit(preview, capture) {
       await preview.openLayout('Travel');
       await preview.openAddTab('Website');
@@ -54,7 +54,7 @@ export const ITEM_TOURS: Tour[] = [
   {
     name: 'item',
     getDeviceState: platform => ({
-      ...createSampleState(platform),
+      ...createStateWithWidget(platform),
       missingTargets: ['whatsapp://', 'android-app://com.whatsapp'],
     }),
     async visit(preview, capture) {

@@ -1,6 +1,6 @@
 import { createFullRecords, createLayoutEntries } from '../../dev/sampleData';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
-import { createSampleState, type Tour } from './tour';
+import { createStateWithWidget, type Tour } from './tour';
 
 export const LAYOUT_TOURS: Tour[] = [
   {
@@ -10,6 +10,7 @@ export const LAYOUT_TOURS: Tour[] = [
       await capture('empty');
       await preview.press('Create');
       await preview.press('Create');
+      await preview.getControl('textbox', 'Name').focus();
       await capture('name-missing');
       await preview.fillField('Name', 'Desk');
       await preview.press('Create');
@@ -23,7 +24,7 @@ export const LAYOUT_TOURS: Tour[] = [
   },
   {
     name: 'list',
-    getDeviceState: createSampleState,
+    getDeviceState: createStateWithWidget,
     async visit(preview, capture) {
       await preview.press('Actions for Home');
       await capture('actions');
@@ -42,7 +43,7 @@ export const LAYOUT_TOURS: Tour[] = [
   },
   {
     name: 'editor',
-    getDeviceState: createSampleState,
+    getDeviceState: createStateWithWidget,
     async visit(preview, capture) {
       await preview.openLayout('Home');
       await capture('medium');
@@ -82,7 +83,7 @@ export const LAYOUT_TOURS: Tour[] = [
   {
     name: 'storage',
     getDeviceState: platform => ({
-      ...createSampleState(platform),
+      ...createStateWithWidget(platform),
       storageMode: 'slowReads',
     }),
     async visit(preview, capture) {

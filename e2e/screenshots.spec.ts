@@ -1,9 +1,7 @@
-import { DEVICE_MODELS } from '../../dev/fakes/deviceState';
-import { test } from '../preview';
-import { ITEM_TOURS } from './itemTours';
-import { LAYOUT_TOURS } from './layoutTours';
-import { SETTINGS_TOURS } from './settingsTours';
-import { createSampleState } from './tour';
+import { DEVICE_MODELS } from '../dev/fakes/deviceState';
+import { test } from './preview';
+import { TOURS } from './tours/allTours';
+import { createStateWithWidget } from './tours/tour';
 
 const ANIMATION_DURATION_MS = 800;
 const VARIANTS = {
@@ -25,7 +23,7 @@ test.use({ viewport: { width: 2400, height: 1300 }, deviceScaleFactor: 1.5 });
 
 for (const [variant, variantState] of Object.entries(VARIANTS)) {
   const { platform } = DEVICE_MODELS[variantState.model];
-  for (const tour of [...LAYOUT_TOURS, ...ITEM_TOURS, ...SETTINGS_TOURS]) {
+  for (const tour of TOURS) {
     test(`${variant}: ${tour.name}`, async ({ preview, page }) => {
       let captureCount = 0;
       async function capture(name) {
@@ -48,7 +46,7 @@ for (const [variant, variantState] of Object.entries(VARIANTS)) {
 
 for (const appearance of ['dark', 'light']) {
   test(`${appearance}: widgets`, async ({ preview, page }) => {
-    await preview.open({ ...createSampleState('ios'), appearance });
+    await preview.open({ ...createStateWithWidget('ios'), appearance });
     await preview.createLayout('Desk');
     await preview.addWidget('Medium', 'Work');
     await preview.addWidget('Small', 'Desk');

@@ -1,10 +1,10 @@
-import { createSampleState, type Tour } from './tour';
+import { createStateWithWidget, type Tour } from './tour';
 
 export const SETTINGS_TOURS: Tour[] = [
   {
     name: 'paywall',
     getDeviceState: platform => ({
-      ...createSampleState(platform, 31),
+      ...createStateWithWidget(platform, 31),
       billingMode: 'slow',
     }),
     async visit(preview, capture) {
@@ -38,7 +38,7 @@ export const SETTINGS_TOURS: Tour[] = [
   {
     name: 'settings',
     getDeviceState: platform => ({
-      ...createSampleState(platform),
+      ...createStateWithWidget(platform),
       documentName: 'Pegboard backup.json',
     }),
     async visit(preview, capture, isIos) {
@@ -70,7 +70,7 @@ export const SETTINGS_TOURS: Tour[] = [
   },
   {
     name: 'help',
-    getDeviceState: createSampleState,
+    getDeviceState: createStateWithWidget,
     async visit(preview, capture) {
       await preview.press('Widgets help');
       await capture('steps');

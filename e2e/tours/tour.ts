@@ -1,8 +1,5 @@
-import {
-  createLayoutEntries,
-  createSampleRecords,
-  createTrialEntry,
-} from '../../dev/sampleData';
+import { createSampleRecords } from '../../dev/sampleData';
+import { createLibraryState } from '../../dev/testing/sampleState';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import type { Preview } from '../preview';
 
@@ -17,13 +14,10 @@ export interface Tour {
   ): Promise<void>;
 }
 
-export function createSampleState(platform, trialAge = 6) {
+export function createStateWithWidget(platform, trialAge = 6) {
   const records = createSampleRecords(TEST_TIMESTAMP, platform);
   return {
-    storageEntries: {
-      ...createLayoutEntries(records),
-      ...createTrialEntry(TEST_TIMESTAMP, trialAge),
-    },
+    ...createLibraryState(records, trialAge),
     widgets: [{ size: 'medium', layoutId: records[0].layout.id }],
   };
 }
