@@ -4,12 +4,17 @@ import type { Item } from '../types/library';
 import type { Result } from '../types/result';
 import type { PlatformName } from '../types/services';
 import { createFailure, createSuccess } from './result';
-import { removeAccents, sanitizeText } from './text';
+import { sanitizeText } from './text';
+import { toSearchText } from './textFilter';
 
 const SCHEME_AND_PATH = /^([a-z][a-z0-9+.-]*):\/\/(.*)$/i;
 /** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
 const EXPLICIT_SCHEME = /^[a-z][a-z0-9+.-]*:(?!\d+(?:[/?#]|$))/i;
-const UNSAFE_URL_CHARACTERS = /[^!#-[\]-~]+/g;
+/** A domain name or an IP address. The URL standard also allows punctuation, as in "example.org,". */
+const HOSTNAME = /^(?:[\w-]+(?:\.[\w-]+)*\.?|\[.+\])$/;
+/** What RFC 3986 forbids in a path or a query, including a "%" that starts no escape. */
+const UNSAFE_URL_CHARACTERS = /[^\w\-.~:/?#@!$&'()*+,;=%]+|%(?![\da-f]{2})/gi;
+const ENCODED_IPV6_HOST = /^([^/]+\/\/(?:[^/?#]*@)?)%5B([\da-f:.]+)%5D/i;
 const INVALID_WEB_URL = createFailure(
   'Enter a web address, such as example.org.',
 );
@@ -17,8 +22,15 @@ const TARGET_TOO_LONG = createFailure(
   `This is too long. The limit is ${MAX_TARGET_LENGTH} characters, and accents, emoji and spaces count as several.`,
 );
 
+/**
+ * Encodes more than the URL standard does. Given one character that RFC 3986 forbids, such as
+ * "|", Swift's URL(string:) encodes the whole component again and turns "%20" into "%2520".
+ */
 function encodeUrl(url: string): Result<string> {
-  const encodedUrl = url.replace(UNSAFE_URL_CHARACTERS, encodeURIComponent);
+  const encodedUrl = url
+    .replace(UNSAFE_URL_CHARACTERS, encodeURIComponent)
+    .replace(/#(.*)/, (_, fragment) => `#${fragment.replaceAll('#', '%23')}`)
+    .replace(ENCODED_IPV6_HOST, '$1[$2]');
   return encodedUrl.length > MAX_TARGET_LENGTH
     ? TARGET_TOO_LONG
     : createSuccess(encodedUrl);
@@ -36,10 +48,19 @@ export function normalizeWebUrl(input: string): Result<string> {
       `A website starts with https:// or http://, not ${url.protocol}`,
     );
   }
-  // Without a scheme, "a@example.org" is an email address and "5551234" is not an IPv4 address.
-  const isAmbiguous = !hasScheme && (url.username !== '' || /^\d+$/.test(text));
-  const hasEmptyLabel = /^\.|\.\./.test(url.hostname);
-  return isAmbiguous || hasEmptyLabel ? INVALID_WEB_URL : encodeUrl(url.href);
+  const isEmailAddress = !hasScheme && url.username !== '';
+  // The parser expands a number such as "5551234" or "192.168.1" to some IPv4 address.
+  const isPartialAddress =
+    /^[\d.]+$/.test(url.hostname) && !text.includes(url.hostname);
+  // "https//example.org" and "https://https://example.org" parse with the host "https".
+  const hasSchemeAsHost =
+    /^https?$/.test(url.hostname) && url.pathname.startsWith('//');
+  return isEmailAddress ||
+    isPartialAddress ||
+    hasSchemeAsHost ||
+    !HOSTNAME.test(url.hostname)
+    ? INVALID_WEB_URL
+    : encodeUrl(url.href);
 }
 
 export function normalizeAppUrl(input: string): Result<string> {
@@ -90,9 +111,7 @@ export function getDisplayHost(webUrl: string): string {
 
 /** Returns the valid candidates among "<name>://" and "<name>app://". */
 export function guessSchemes(appName: string): string[] {
-  const stem = removeAccents(appName)
-    .toLowerCase()
-    .replace(/[^a-z0-9+.-]/g, '');
+  const stem = toSearchText(appName).replace(/[^a-z0-9+.-]/g, '');
   if (stem === '') {
     return [];
   }

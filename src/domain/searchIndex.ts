@@ -1,5 +1,5 @@
 import uFuzzy from '@leeoniya/ufuzzy';
-import { removeAccents } from './text';
+import { toSearchText } from './textFilter';
 
 export interface SearchDocument<Value> {
   value: Value;
@@ -23,38 +23,13 @@ interface SearchIndex {
 const MAX_QUERY_LENGTH = 64;
 const MIN_INFIX_LENGTH = 3;
 const MIN_SUBSTITUTION_LENGTH = 4;
-const NON_ASCII_CHARACTER = /[^ -~]/;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 const WORDS = /[\p{L}\p{N}]+/gu;
 const ASCII_WORD = /^[a-z\d]+$/;
 
-/** Latin letters that have no Unicode decomposition. */
-const ASCII_BY_LETTER: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  ð: 'd',
-  ø: 'o',
-  þ: 'th',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  œ: 'oe',
-};
-
-function removeDiacritics(text: string): string {
-  // Most indexed text is ASCII, and Unicode normalization is a native call in Hermes.
-  return NON_ASCII_CHARACTER.test(text)
-    ? removeAccents(text).replace(
-        /[ß-œ]/g,
-        letter => ASCII_BY_LETTER[letter] ?? letter,
-      )
-    : text;
-}
-
 /** Returns the lower-case words of `text`, without accents and punctuation, except a suffix "+". */
 function splitWords(text: string): string[] {
-  const plainText = removeDiacritics(text.toLowerCase());
+  const plainText = toSearchText(text);
   return (
     plainText.replace(APOSTROPHES, '').replace(/\b\+/g, ' plus').match(WORDS) ??
     []

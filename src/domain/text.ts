@@ -5,13 +5,25 @@ import { UNPRINTABLE_CHARACTER } from '../types/primitives';
 const GRAPHEME =
   /\p{Regional_Indicator}{2}|[^](?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}\u1160-\u11FF]|\u200D[^]?)*/gu;
 
+/** Whitespace, and the zero-width and direction marks that surround text copied from other apps. */
+const INVISIBLE_EDGES =
+  /^[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]+|[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]+$/g;
+
 export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
 /** Turns typed or pasted text into one trimmed, printable line. */
 export function sanitizeText(text: string): string {
-  return text.split(UNPRINTABLE_CHARACTER).filter(Boolean).join(' ').trim();
+  // Each code point is tested alone: as compiled by Babel, the pattern for an unpaired surrogate
+  // also consumes the UTF-16 unit before it.
+  return [...text]
+    .map(character =>
+      UNPRINTABLE_CHARACTER.test(character) ? '\n' : character,
+    )
+    .join('')
+    .replace(/[\n\u2028\u2029]+/g, ' ')
+    .replace(INVISIBLE_EDGES, '');
 }
 
 /** Shortens `text` to at most `maxLength` code points without splitting a grapheme. */
@@ -24,10 +36,6 @@ export function truncateText(text: string, maxLength: number): string {
     result += grapheme;
   }
   return result.trimEnd();
-}
-
-export function removeAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
 }
 
 /** Returns, for example, "1 item" or "3 items". */
