@@ -123,9 +123,10 @@ export function findCellIndex(grid: EditorGrid, point: Point): number {
   'worklet';
   const index = getNearestCellIndex(grid, point);
   const center = getCellCenter(grid, index);
+  const block = index < grid.capacity ? grid.visibleBlock : grid.overflowBlock;
   const isInside =
     Math.abs(point.x - center.x) <= grid.metrics.cellWidth / 2 &&
-    Math.abs(point.y - center.y) <= grid.metrics.cellHeight / 2;
+    Math.abs(point.y - center.y) <= block.cellHeight / 2;
   return isInside ? index : -1;
 }
 
