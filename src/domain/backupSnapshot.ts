@@ -5,8 +5,9 @@ import {
   backupSnapshotSchema,
   type BackupSnapshot,
 } from '../types/backup';
-import type { LayoutRecord } from '../types/library';
+import type { Item, LayoutRecord } from '../types/library';
 import type { Result } from '../types/result';
+import { normalizeTarget } from './itemInput';
 import { parseJson } from './json';
 import { getNameKey } from './layoutName';
 import { createFailure, createSuccess } from './result';
@@ -89,6 +90,25 @@ function describeIssue(issue: v.BaseIssue<unknown>): string {
     : `“${field}” of ${entry} is ${problem}`;
 }
 
+function createDamageFailure(cause: string): Result<never> {
+  return createFailure(`The backup is damaged: ${cause}.`);
+}
+
+/** Accepts, refuses and normalizes each target exactly as if the user had typed it. */
+function normalizeTargets(snapshot: BackupSnapshot): Result<BackupSnapshot> {
+  const items: Item[] = [];
+  for (const item of snapshot.items) {
+    const target = normalizeTarget(item.kind, item.target ?? '');
+    if (!target.ok) {
+      return createDamageFailure(
+        `“target” of item ${items.length + 1} is not valid`,
+      );
+    }
+    items.push({ ...item, target: target.value });
+  }
+  return createSuccess({ ...snapshot, items });
+}
+
 export function parseBackupSnapshot(
   snapshotJson: string,
 ): Result<BackupSnapshot> {
@@ -121,12 +141,10 @@ export function parseBackupSnapshot(
   }
   const parsed = v.safeParse(backupSnapshotSchema, json, { abortEarly: true });
   if (!parsed.success) {
-    return createFailure(
-      `The backup is damaged: ${describeIssue(parsed.issues[0])}.`,
-    );
+    return createDamageFailure(describeIssue(parsed.issues[0]));
   }
   const referenceError = findReferenceError(parsed.output);
   return referenceError === null
-    ? createSuccess(parsed.output)
-    : createFailure(`The backup is damaged: ${referenceError}.`);
+    ? normalizeTargets(parsed.output)
+    : createDamageFailure(referenceError);
 }

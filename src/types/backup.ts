@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_LAYOUT_COUNT } from '../constants/limits';
-import { itemSchema, layoutSchema } from './library';
+import { itemFieldsSchema, layoutSchema } from './library';
 import { isoDateTimeSchema } from './primitives';
 
 export const BACKUP_VERSION = 1;
@@ -9,7 +9,8 @@ export const backupSnapshotSchema = v.object({
   version: v.literal(BACKUP_VERSION),
   createdAt: isoDateTimeSchema,
   layouts: v.pipe(v.array(layoutSchema), v.maxLength(MAX_LAYOUT_COUNT)),
-  items: v.array(itemSchema),
+  /** `parseBackupSnapshot` checks the targets, with the rules for typed ones. */
+  items: v.array(itemFieldsSchema),
 });
 
 export type BackupSnapshot = v.InferOutput<typeof backupSnapshotSchema>;

@@ -25,7 +25,8 @@ const backgroundSchema = v.object({
   angle: createIntegerSchema(ANGLE_RANGE),
 });
 
-export const itemSchema = v.pipe(
+/** An item whose target is not checked yet. */
+export const itemFieldsSchema = v.pipe(
   v.object({
     id: idSchema,
     kind: v.picklist([
@@ -48,17 +49,18 @@ export const itemSchema = v.pipe(
   }),
   v.forward(
     v.check(
-      item => isValidTarget(item.kind, item.target),
-      'target is not valid for this kind of item',
-    ),
-    ['target'],
-  ),
-  v.forward(
-    v.check(
       item => item.kind !== 'countdownTile' || item.countdownDate !== null,
       'countdownDate is required when kind is countdownTile',
     ),
     ['countdownDate'],
+  ),
+);
+
+export const itemSchema = v.pipe(
+  itemFieldsSchema,
+  v.check(
+    item => isValidTarget(item.kind, item.target),
+    'target is not valid for this kind of item',
   ),
 );
 

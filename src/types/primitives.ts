@@ -12,7 +12,15 @@ export const hexColorSchema = v.pipe(
   v.toUpperCase(),
 );
 
-export const isoDateTimeSchema = v.pipe(v.string(), v.isoTimestamp());
+export const isoDateTimeSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(
+    // isoTimestamp also accepts forms that Date does not, such as the offset "+01".
+    isoDateTime => !Number.isNaN(Date.parse(isoDateTime)),
+    'Date.parse rejects this timestamp',
+  ),
+);
 
 export const isoDateSchema = v.pipe(
   v.string(),
