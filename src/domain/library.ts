@@ -2,6 +2,7 @@ import { MAX_LAYOUT_COUNT } from '../constants/limits';
 import type { LayoutRecord } from '../types/library';
 import type { Result } from '../types/result';
 import { createCopyName, getNameKey } from './layoutName';
+import { createItem, replaceItems } from './layoutRecord';
 import { createFailure, createSuccess } from './result';
 
 export function getLayoutNames(records: readonly LayoutRecord[]): string[] {
@@ -40,9 +41,7 @@ export function insertRecord(
 }
 
 /** Gives the copy name to each record whose name an earlier record already has. */
-export function renameCollisions(
-  records: readonly LayoutRecord[],
-): LayoutRecord[] {
+function renameCollisions(records: readonly LayoutRecord[]): LayoutRecord[] {
   const names = getLayoutNames(records);
   const usedKeys = new Set<string>();
   return records.map(record => {
@@ -55,6 +54,33 @@ export function renameCollisions(
     names.push(name);
     return { ...record, layout: { ...record.layout, name } };
   });
+}
+
+/** Gives a new ID to each item whose ID an earlier record already uses. */
+function renewDuplicateItemIds(
+  records: readonly LayoutRecord[],
+): LayoutRecord[] {
+  const usedIds = new Set<string>();
+  return records.map(record => {
+    const hasDuplicate = record.items.some(item => usedIds.has(item.id));
+    const uniqueRecord = hasDuplicate
+      ? replaceItems(
+          record,
+          record.items.map(item =>
+            usedIds.has(item.id) ? createItem(item) : item,
+          ),
+        )
+      : record;
+    record.items.forEach(item => usedIds.add(item.id));
+    return uniqueRecord;
+  });
+}
+
+/** Makes layout names and item IDs unique, as a backup requires. The earlier record keeps its own. */
+export function resolveCollisions(
+  records: readonly LayoutRecord[],
+): LayoutRecord[] {
+  return renewDuplicateItemIds(renameCollisions(records));
 }
 
 /** Sorts by `layoutIds`. Records that it omits, after an interrupted save, follow by age. */

@@ -2,8 +2,8 @@ import { MAX_LAYOUT_COUNT } from '../constants/limits';
 import type { LayoutRecord } from '../types/library';
 import type { Result } from '../types/result';
 import { getLayoutContentKey } from './contentKey';
-import { copyLayoutRecord, createItem, replaceItems } from './layoutRecord';
-import { renameCollisions } from './library';
+import { copyLayoutRecord } from './layoutRecord';
+import { resolveCollisions } from './library';
 import { createFailure, createSuccess } from './result';
 
 export interface RestoreInput {
@@ -35,17 +35,11 @@ export function mergeRecords(
     ...records.map(record => record.layout.id),
     ...unreadableLayoutIds,
   ]);
-  const itemIds = new Set(records.flatMap(record => record.layout.itemIds));
   const contentKeys = new Set(records.map(getLayoutContentKey));
 
   const addedRecords = backupRecords.flatMap(record => {
     if (!layoutIds.has(record.layout.id)) {
-      return replaceItems(
-        record,
-        record.items.map(item =>
-          itemIds.has(item.id) ? createItem(item) : item,
-        ),
-      );
+      return record;
     }
     return contentKeys.has(getLayoutContentKey(record))
       ? []
@@ -58,5 +52,5 @@ export function mergeRecords(
       `Merging would make ${layoutCount} layouts, and the limit is ${MAX_LAYOUT_COUNT}. Delete some first, or replace.`,
     );
   }
-  return createSuccess(renameCollisions([...records, ...addedRecords]));
+  return createSuccess(resolveCollisions([...records, ...addedRecords]));
 }

@@ -1,9 +1,16 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createCopyName, normalizeLayoutName } from '../domain/layoutName';
 import { copyLayoutRecord, createLayoutRecord } from '../domain/layoutRecord';
 import { findRecord, getLayoutNames, insertRecord } from '../domain/library';
 import { createFailure, createSuccess } from '../domain/result';
-import type { Layout, LayoutRecord, LayoutSettings } from '../types/library';
+import {
+  itemSchema,
+  layoutSchema,
+  type Layout,
+  type LayoutRecord,
+  type LayoutSettings,
+} from '../types/library';
 import type { Result } from '../types/result';
 import type { Clock } from '../types/services';
 import type { EntitlementStore } from './entitlementStore';
@@ -12,6 +19,18 @@ import { loadRecords, saveRecords } from './libraryPersistence';
 import type { RecordStorage } from './recordStorage';
 
 const LAYOUT_NOT_FOUND = createFailure('This layout no longer exists.');
+const INVALID_EDIT = createFailure('This change can’t be saved.');
+
+/** An invalid value would make the whole record unreadable at the next start. */
+function isValidEdit(edited: LayoutRecord, previous: LayoutRecord): boolean {
+  const previousItems = new Set(previous.items);
+  return (
+    v.is(layoutSchema, edited.layout) &&
+    edited.items.every(
+      item => previousItems.has(item) || v.is(itemSchema, item),
+    )
+  );
+}
 
 interface LayoutState {
   records: readonly LayoutRecord[];
@@ -66,9 +85,15 @@ export function createLayoutStore(
   const editRecord: LayoutStore['editRecord'] = (layoutId, edit) =>
     editRecords(records => {
       const record = findRecord(records, layoutId);
-      const result = record ? edit(record) : LAYOUT_NOT_FOUND;
+      if (!record) {
+        return LAYOUT_NOT_FOUND;
+      }
+      const result = edit(record);
       if (!result.ok) {
         return result;
+      }
+      if (!isValidEdit(result.value, record)) {
+        return INVALID_EDIT;
       }
       const { layout, items } = result.value;
       const editedRecord = {

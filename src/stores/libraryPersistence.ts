@@ -1,4 +1,4 @@
-import { renameCollisions, sortRecords } from '../domain/library';
+import { resolveCollisions, sortRecords } from '../domain/library';
 import type { LayoutRecord } from '../types/library';
 import { layoutOrderSchema, layoutRecordSchema } from '../types/storage';
 import type { RecordStorage } from './recordStorage';
@@ -10,10 +10,14 @@ function getLayoutIds(records: readonly LayoutRecord[]): string[] {
   return records.map(record => record.layout.id);
 }
 
+export function isLayoutKey(key: string): boolean {
+  return key.startsWith(LAYOUT_KEY_PREFIX);
+}
+
 export function getUnreadableLayoutIds(recordStorage: RecordStorage): string[] {
   return recordStorage
     .getState()
-    .unreadableKeys.filter(key => key.startsWith(LAYOUT_KEY_PREFIX))
+    .unreadableKeys.filter(isLayoutKey)
     .map(key => key.slice(LAYOUT_KEY_PREFIX.length));
 }
 
@@ -21,9 +25,7 @@ export function getUnreadableLayoutIds(recordStorage: RecordStorage): string[] {
 export async function loadRecords(
   recordStorage: RecordStorage,
 ): Promise<LayoutRecord[]> {
-  const keys = (await recordStorage.listKeys()).filter(key =>
-    key.startsWith(LAYOUT_KEY_PREFIX),
-  );
+  const keys = (await recordStorage.listKeys()).filter(isLayoutKey);
   const [order, records] = await Promise.all([
     recordStorage.readRecord(ORDER_KEY, layoutOrderSchema),
     Promise.all(
@@ -31,8 +33,10 @@ export async function loadRecords(
     ),
   ]);
   const readableRecords = records.filter(record => record !== null);
-  // An interrupted restore can leave an old and a restored layout with the same name.
-  return renameCollisions(sortRecords(readableRecords, order?.layoutIds ?? []));
+  // An interrupted restore can leave an old and a restored layout with the same name or item ID.
+  return resolveCollisions(
+    sortRecords(readableRecords, order?.layoutIds ?? []),
+  );
 }
 
 /** Queues only what differs between the two lists. */
