@@ -16,6 +16,7 @@ import type { Services } from '../types/services';
 import { backupSettingsSchema, type BackupSettings } from '../types/storage';
 import { getIsoTimestamp } from './isoTimestamp';
 import type { LayoutStore } from './layoutStore';
+import { isLayoutKey } from './libraryPersistence';
 import type { RecordStorage } from './recordStorage';
 import { createSerialTask } from './serialTask';
 import { rejectAfterTimeout } from './timeout';
@@ -44,12 +45,22 @@ export interface CloudBackupStore extends StoreApi<BackupState> {
   markChanged(): void;
   runPendingBackup(): Promise<void>;
   backUpNow(): Promise<void>;
-  /** Backs up although `conflict` was reported. */
+  /** Backs up despite the reported `conflict`. A cloud file that has changed since is reported again. */
   overwriteBackup(): Promise<void>;
   /** Sets which cloud file may be overwritten without asking; null means none. */
   setKnownBackup(createdAt: string | null): void;
   /** Resolves null when the cloud holds no backup. Rejects when the cloud cannot be read. */
   readCloudBackup(): Promise<Result<BackupSnapshot> | null>;
+}
+
+function isSameConflict(
+  first: BackupConflict,
+  second: BackupConflict | null,
+): boolean {
+  return (
+    first.cause === second?.cause &&
+    first.existingBackup?.createdAt === second.existingBackup?.createdAt
+  );
 }
 
 export function createBackupStore(
@@ -63,20 +74,25 @@ export function createBackupStore(
       isPending: false,
       lastBackupAt: null,
       knownCreatedAt: null,
+      attemptedCreatedAt: null,
     },
     isBackingUp: false,
     failureMessage: null,
     conflict: null,
   }));
   const getSettings = (): BackupSettings => store.getState().settings;
-  let isOverwriteAllowed = false;
-  /** Lets a write that is in progress notice that a restore was undone meanwhile. */
-  let knownBackupRevision = 0;
+  /** Set by Back up now and Overwrite, and taken by the next run. */
+  let manualRequest: { approvedConflict: BackupConflict | null } | null = null;
 
   function saveSettings(changes: Partial<BackupSettings>): void {
     const settings = { ...getSettings(), ...changes };
     recordStorage.writeRecord(SETTINGS_KEY, settings);
     store.setState({ settings });
+  }
+
+  function setKnownBackup(knownCreatedAt: string | null): void {
+    saveSettings({ knownCreatedAt, attemptedCreatedAt: null });
+    store.setState({ conflict: null });
   }
 
   function findLibraryProblem(): BackupConflict['cause'] | null {
@@ -102,6 +118,18 @@ export function createBackupStore(
     }
   }
 
+  /** Recognizes a write that reached the cloud although it timed out or the app was stopped. */
+  function confirmAttempt(createdAt: string): void {
+    // A restore or its undo clears the attempt, and so overrules a write that is in progress.
+    if (createdAt === getSettings().attemptedCreatedAt) {
+      saveSettings({
+        lastBackupAt: createdAt,
+        knownCreatedAt: createdAt,
+        attemptedCreatedAt: null,
+      });
+    }
+  }
+
   function findConflict(
     cloudBackup: Result<BackupSnapshot> | null,
   ): BackupConflict | null {
@@ -123,32 +151,49 @@ export function createBackupStore(
       });
       return;
     }
-    const revision = knownBackupRevision;
     const createdAt = getIsoTimestamp(clock);
     const snapshotJson = JSON.stringify(
       createBackupSnapshot(records, createdAt),
     );
+    saveSettings({ attemptedCreatedAt: createdAt });
+    // A storage failure does not stop the backup, which may then be the only copy of an edit.
+    await recordStorage.flushWrites();
     await rejectAfterTimeout(backupStore.write(snapshotJson), CLOUD_TIMEOUT_MS);
+    confirmAttempt(createdAt);
     saveSettings({
       lastBackupAt: createdAt,
-      knownCreatedAt: revision === knownBackupRevision ? createdAt : null,
       isPending:
         getSettings().isAutomatic && records !== layouts.getState().records,
     });
   }
 
   const runBackup = createSerialTask(async () => {
-    const skipsConflictCheck = isOverwriteAllowed;
-    isOverwriteAllowed = false;
-    if (!getSettings().isPending && !skipsConflictCheck) {
+    const request = manualRequest;
+    manualRequest = null;
+    const isDue = (): boolean =>
+      request !== null ||
+      (getSettings().isPending && findLibraryProblem() === null);
+    if (!isDue()) {
       return;
+    }
+    if (request) {
+      saveSettings({ isPending: true });
     }
     store.setState({ isBackingUp: true, failureMessage: null, conflict: null });
     try {
-      const conflict = skipsConflictCheck
-        ? null
-        : findConflict(await readCloudBackup());
-      if (conflict) {
+      const cloudBackup = await readCloudBackup();
+      if (cloudBackup?.ok) {
+        confirmAttempt(cloudBackup.value.createdAt);
+      }
+      // The read takes seconds, during which the user can turn backup off or empty the library.
+      if (!isDue()) {
+        return;
+      }
+      const conflict = findConflict(cloudBackup);
+      if (
+        conflict &&
+        !isSameConflict(conflict, request?.approvedConflict ?? null)
+      ) {
         store.setState({ conflict });
         saveSettings({ isPending: getSettings().isAutomatic });
       } else {
@@ -163,22 +208,30 @@ export function createBackupStore(
     }
   });
 
-  async function runPendingBackup(): Promise<void> {
-    if (findLibraryProblem() === null) {
-      await runBackup();
-    }
-  }
-
-  function backUpNow(): Promise<void> {
-    saveSettings({ isPending: true });
+  function requestBackup(
+    approvedConflict: BackupConflict | null,
+  ): Promise<void> {
+    manualRequest = { approvedConflict };
     return runBackup();
   }
+
+  recordStorage.subscribe((state, previousState) => {
+    // The backup may hold the only good copy of an unreadable layout that the user discards.
+    if (
+      previousState.unreadableKeys.some(isLayoutKey) &&
+      !state.unreadableKeys.some(isLayoutKey)
+    ) {
+      setKnownBackup(null);
+    }
+  });
 
   return {
     ...store,
     readCloudBackup,
-    runPendingBackup,
-    backUpNow,
+    setKnownBackup,
+    runPendingBackup: runBackup,
+    backUpNow: () => requestBackup(null),
+    overwriteBackup: () => requestBackup(store.getState().conflict),
 
     async loadSettings() {
       const settings = await recordStorage.readRecord(
@@ -191,24 +244,13 @@ export function createBackupStore(
     setAutomatic(isAutomatic) {
       saveSettings({ isAutomatic, isPending: isAutomatic });
       store.setState({ failureMessage: null, conflict: null });
-      return runPendingBackup();
+      return runBackup();
     },
 
     markChanged() {
       if (getSettings().isAutomatic && !getSettings().isPending) {
         saveSettings({ isPending: true });
       }
-    },
-
-    overwriteBackup() {
-      isOverwriteAllowed = true;
-      return backUpNow();
-    },
-
-    setKnownBackup(knownCreatedAt) {
-      knownBackupRevision++;
-      saveSettings({ knownCreatedAt });
-      store.setState({ conflict: null });
     },
   };
 }

@@ -98,11 +98,14 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     },
 
     discardUnreadableRecords() {
-      const { unreadableKeys } = store.getState();
+      store
+        .getState()
+        .unreadableKeys.forEach(key =>
+          queue.set(key, withheldRecords.get(key) ?? null),
+        );
+      // After queuing, so that a record written by a listener replaces the withheld one.
       store.setState({ unreadableKeys: [] });
-      unreadableKeys.forEach(key =>
-        writeRecord(key, withheldRecords.get(key) ?? null),
-      );
+      flushWrites();
     },
   };
 }

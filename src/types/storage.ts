@@ -20,6 +20,8 @@ export const backupSettingsSchema = v.object({
   lastBackupAt: v.nullable(isoDateTimeSchema),
   /** The `createdAt` of the last backup file that this install wrote or restored. */
   knownCreatedAt: v.nullable(isoDateTimeSchema),
+  /** The `createdAt` of a write that was started and not confirmed. It may have reached the cloud. */
+  attemptedCreatedAt: v.nullish(isoDateTimeSchema, null),
 });
 
 export type BackupSettings = v.InferOutput<typeof backupSettingsSchema>;
