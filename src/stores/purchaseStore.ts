@@ -40,6 +40,7 @@ export function createPurchaseStore(
   }));
   /** A request that timed out is awaited again, and is not sent a second time. */
   const openRequests = new Map<Operation, Promise<BillingResult>>();
+  let priceRequestCount = 0;
 
   function handleBillingResult(result: BillingResult): void {
     entitlement.applyBillingResult(result);
@@ -49,13 +50,9 @@ export function createPurchaseStore(
   }
 
   async function sendRequest(operation: Operation): Promise<BillingResult> {
-    try {
-      const result = await billing[operation]();
-      handleBillingResult(result);
-      return result;
-    } finally {
-      openRequests.delete(operation);
-    }
+    const result = await billing[operation]();
+    handleBillingResult(result);
+    return result;
   }
 
   async function runOperation(
@@ -67,7 +64,9 @@ export function createPurchaseStore(
       return;
     }
     store.setState({ activeOperation: operation, problem: null });
-    const request = openRequests.get(operation) ?? sendRequest(operation);
+    const request =
+      openRequests.get(operation) ??
+      sendRequest(operation).finally(() => openRequests.delete(operation));
     openRequests.set(operation, request);
     const problem = await rejectAfterTimeout(
       request,
@@ -89,21 +88,26 @@ export function createPurchaseStore(
       runOperation('restore', 'nothingToRestore', 'restoreFailed'),
 
     async loadPrice() {
+      const requestNumber = ++priceRequestCount;
       store.setState({ priceStatus: 'loading', price: null, problem: null });
-      try {
-        const price = await rejectAfterTimeout(
-          billing.getPrice(),
-          PRICE_TIMEOUT_MS,
-        );
-        store.setState({ priceStatus: 'ready', price });
-      } catch {
-        store.setState({ priceStatus: 'unreachable', price: null });
+      const price = await rejectAfterTimeout(
+        billing.getPrice(),
+        PRICE_TIMEOUT_MS,
+      ).catch(() => null);
+      if (requestNumber === priceRequestCount) {
+        store.setState({
+          priceStatus: price === null ? 'unreachable' : 'ready',
+          price,
+        });
       }
     },
 
     async refreshEntitlement() {
+      const cachedEntitlement = entitlement.getState().entitlement;
       const result = await billing.checkEntitlement().catch(() => null);
-      if (result) {
+      // Closing the store's sheet starts a check, whose answer can predate the purchase.
+      const isStale = cachedEntitlement !== entitlement.getState().entitlement;
+      if (result && (result.purchased || !isStale)) {
         handleBillingResult(result);
       }
     },
