@@ -2,7 +2,7 @@ import type { ItemDraft, ItemKind } from '../types/library';
 import { findCity } from './cities';
 import { formatDate } from './dateFormat';
 
-export const LABEL_BY_KIND: Record<ItemKind, string> = {
+const LABEL_BY_KIND: Record<ItemKind, string> = {
   app: 'App',
   web: 'Website',
   automation: 'Automation',

@@ -74,7 +74,7 @@ export type BackupErrorCode =
   | 'io_failure';
 
 /** The system file picker for the backup document. Both pickers resolve false on cancellation. */
-export interface BackupDocumentPicker {
+interface BackupDocumentPicker {
   createDocument(): Promise<boolean>;
   openDocument(): Promise<boolean>;
   /** Returns the picked document's display name, or null when none is picked. */
