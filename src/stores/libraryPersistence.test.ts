@@ -1,0 +1,233 @@
+import fc from 'fast-check';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createFakeDevice } from '../../dev/fakes/fakeDevice';
+import {
+  createBackupJson,
+  createLayoutEntries,
+  createSampleRecords,
+} from '../../dev/sampleData';
+import {
+  applyEdit,
+  libraryArbitrary,
+  libraryEditsArbitrary,
+} from '../../dev/testing/arbitraries';
+import { delayNextResult } from '../../dev/testing/serviceFaults';
+import {
+  enterForeground,
+  getNames,
+  getRecords,
+  getValue,
+  restartStores,
+  runPendingTasks,
+  startWithRecords,
+} from '../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
+import storageFixture from '../../fixtures/storage-v1.json';
+import { replaceItems } from '../domain/layoutRecord';
+import { loadStores } from './loadStores';
+import { BACKUP_DEBOUNCE_MS } from './startSynchronization';
+
+jest.useFakeTimers();
+
+const [home, work, travel] = createSampleRecords(TEST_TIMESTAMP);
+const homeKey = `layout:${home.layout.id}`;
+
+test('the version 1 fixture loads completely', async () => {
+  const storageEntries = Object.fromEntries(
+    Object.entries(storageFixture).map(([key, record]) => [
+      key,
+      JSON.stringify(record),
+    ]),
+  );
+  const app = await startWithRecords([], { storageEntries });
+  expect(getNames(app)).toEqual(['Home', 'Work', 'Empty']);
+  expect({ version: 1, ...app.backup.getState().settings }).toEqual(
+    storageFixture.backupSettings,
+  );
+  expect(app.recordStorage.getState().unreadableKeys).toEqual([]);
+});
+
+test('whatever the app writes is loaded again unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      libraryArbitrary,
+      libraryEditsArbitrary,
+      async (records, edits) => {
+        const app = await startWithRecords(records);
+        edits.forEach(edit => applyEdit(app, edit));
+        await app.backup.backUpNow();
+        await app.purchase.purchaseUnlock();
+        const restarted = await restartStores(app);
+        expect(restarted.recordStorage.getState().unreadableKeys).toEqual([]);
+        expect(getRecords(restarted)).toEqual(getRecords(app));
+        expect(restarted.backup.getState()).toEqual(app.backup.getState());
+      },
+    ),
+  );
+});
+
+test.each([
+  [
+    'an item edit',
+    app =>
+      app.items.updateItem(home.layout.id, {
+        ...home.items[0],
+        title: 'Today',
+      }),
+  ],
+  ['a reorder', app => app.items.moveItem(home.layout.id, home.items[2].id, 0)],
+  [
+    'a style change',
+    app => app.layouts.updateSettings(home.layout.id, { iconSize: 50 }),
+  ],
+  ['a rename', app => app.layouts.renameLayout(home.layout.id, 'Cabin')],
+  ['Uniform Icon Style', app => app.items.applyUniformStyle(home.layout.id)],
+])('%s writes exactly one record', async (_name, runEdit) => {
+  const app = await startWithRecords([home, work, travel]);
+  const setItem = jest.spyOn(app.services.storage, 'setItem');
+  runEdit(app);
+  await runPendingTasks(BACKUP_DEBOUNCE_MS);
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual([homeKey]);
+});
+
+test('a write waits for the previous one, and the latest state wins', async () => {
+  const app = await startWithRecords([home]);
+  const setItem = jest.spyOn(app.services.storage, 'setItem');
+  const releaseWrite = delayNextResult(app.services.storage, 'setItem');
+  for (const name of ['One', 'Two', 'Three']) {
+    app.layouts.renameLayout(home.layout.id, name);
+    await runPendingTasks();
+  }
+  expect(setItem).toHaveBeenCalledTimes(1);
+  releaseWrite();
+  expect(getNames(await restartStores(app))).toEqual(['Three']);
+  expect(setItem).toHaveBeenCalledTimes(2);
+});
+
+test.each([0, 1, 2, 3, 4])(
+  'loading rejects and writes nothing when read %i fails',
+  async failingIndex => {
+    const storageEntries = createLayoutEntries([home]);
+    const device = createFakeDevice({ storageEntries });
+    const services = createFakeServices(device);
+    let callCount = 0;
+    for (const methodName of ['getAllKeys', 'getItem']) {
+      const method = services.storage[methodName];
+      services.storage[methodName] = key =>
+        callCount++ === failingIndex
+          ? Promise.reject(new Error('read failed'))
+          : method(key);
+    }
+    await expect(loadStores(services)).rejects.toThrow('read failed');
+    await runPendingTasks();
+    expect(device.getState().storageEntries).toBe(storageEntries);
+  },
+);
+
+describe('a failed write', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startWithRecords([home, work], {
+      storageMode: 'failingWrites',
+    });
+    app.layouts.renameLayout(home.layout.id, 'Cabin');
+    await runPendingTasks();
+    app.device.setState({ storageMode: 'working' });
+  });
+
+  test('is reported until a retry succeeds', async () => {
+    expect(app.recordStorage.getState().hasWriteFailure).toBe(true);
+    await app.widgets.saveAndPublish();
+    expect(app.recordStorage.getState().hasWriteFailure).toBe(false);
+  });
+
+  test('is retried on foreground', async () => {
+    await enterForeground(app);
+    expect(getNames(await restartStores(app))).toEqual(['Cabin', 'Work']);
+  });
+
+  test('is retried with the next edit of another layout', async () => {
+    app.layouts.renameLayout(work.layout.id, 'Office');
+    expect(getNames(await restartStores(app))).toEqual(['Cabin', 'Office']);
+  });
+});
+
+describe.each([
+  ['is not JSON', '{"version":1,"lay'],
+  ['is empty', ''],
+  ['is from a newer version', JSON.stringify({ version: 2, ...home })],
+  [
+    'lacks an item',
+    JSON.stringify({ version: 1, ...home, items: home.items.slice(1) }),
+  ],
+  [
+    'has a value out of range',
+    JSON.stringify({
+      version: 1,
+      ...home,
+      layout: { ...home.layout, iconSize: 0 },
+    }),
+  ],
+])('a layout record that %s', (_description, recordText) => {
+  const state = { storageEntries: { [homeKey]: recordText } };
+
+  test('is reported while the other layouts open', async () => {
+    const app = await startWithRecords([home, work], state);
+    expect(getRecords(app)).toEqual([work]);
+    expect(app.recordStorage.getState().unreadableKeys).toEqual([homeKey]);
+  });
+
+  test('stays untouched through edits and a restore of its ID', async () => {
+    const cloudFile = createBackupJson([home], TEST_TIMESTAMP);
+    const app = await startWithRecords([home, work], { ...state, cloudFile });
+    app.layouts.duplicateLayout(work.layout.id);
+    const snapshot = getValue(await app.restore.readBackup());
+    await app.restore.mergeBackup(snapshot);
+    await app.restore.replaceWithBackup(snapshot);
+    expect(getNames(await restartStores(app))).toEqual(['Home']);
+    expect(app.device.getState().storageEntries[homeKey]).toBe(recordText);
+  });
+});
+
+test.each(['layoutOrder', 'entitlement', 'backupSettings'])(
+  'an unreadable %s record is never overwritten',
+  async key => {
+    const app = await startWithRecords([home], {
+      storageEntries: { [key]: '{"version":2}' },
+    });
+    app.layouts.createLayout('Desk');
+    await app.purchase.purchaseUnlock();
+    await app.backup.setAutomatic(true);
+    expect(getNames(await restartStores(app))).toEqual(['Home', 'Desk']);
+    expect(app.device.getState().storageEntries[key]).toBe('{"version":2}');
+  },
+);
+
+test('discarding removes an unreadable layout record', async () => {
+  const app = await startWithRecords([home], {
+    storageEntries: { [homeKey]: '' },
+  });
+  app.recordStorage.discardUnreadableRecords();
+  await runPendingTasks();
+  expect(Object.keys(app.device.getState().storageEntries)).not.toContain(
+    homeKey,
+  );
+});
+
+test('discarding an unreadable entitlement stores the one in use', async () => {
+  const app = await startWithRecords([], {
+    storageEntries: { entitlement: '' },
+  });
+  await app.purchase.purchaseUnlock();
+  app.recordStorage.discardUnreadableRecords();
+  app.device.setState({ isAirplaneMode: true });
+  const { entitlement } = await restartStores(app);
+  expect(entitlement.getState().entitlement.purchased).toBe(true);
+});
+
+test('stored layouts that share item IDs load with unique ones', async () => {
+  const app = await startWithRecords([home, replaceItems(work, home.items)]);
+  const itemIds = getRecords(app).flatMap(record => record.layout.itemIds);
+  expect(new Set(itemIds).size).toBe(20);
+});
