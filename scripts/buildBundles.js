@@ -40,6 +40,7 @@ function buildBundle(platform) {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   checkSources(`${bundlePath}.map`);

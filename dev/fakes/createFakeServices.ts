@@ -62,6 +62,7 @@ export function createFakeServices(
       getInitialUrl: async () => initialUrl,
       subscribeToUrl: device.events.url.subscribe,
       subscribeToForeground: device.events.foreground.subscribe,
+      subscribeToBackground: device.events.background.subscribe,
     },
     haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
   };

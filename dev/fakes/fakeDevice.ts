@@ -19,6 +19,7 @@ function createEmitter<Payload = void>() {
 function createEvents() {
   return {
     foreground: createEmitter(),
+    background: createEmitter(),
     minuteTick: createEmitter(),
     url: createEmitter<string>(),
     transaction: createEmitter<BillingResult>(),

@@ -16,7 +16,8 @@ const DARK_COLORS = {
   errorContainer: '#1D0B0B',
   warning: '#FFB547',
   widgetBackground: '#141414',
-  board: '#080808', sliderThumb: '#FFFFFF',
+  board: '#080808',
+  sliderThumb: '#FFFFFF',
 
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
@@ -39,7 +40,8 @@ const LIGHT_COLORS: ThemeColors = {
   errorContainer: '#FDEDED',
   warning: '#8A5300',
   widgetBackground: '#FFFFFF',
-  board: '#ECECEF', sliderThumb: '#08753A',
+  board: '#ECECEF',
+  sliderThumb: '#08753A',
 
   scrim: 'rgba(0, 0, 0, 0.4)',
 };

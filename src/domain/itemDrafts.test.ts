@@ -17,6 +17,8 @@ test.each([
     'https://a-very-long-subdomain.example.org/',
     'a-very-long-subdomain.ex',
   ],
+  ['', 'https://xn--mnchen-3ya.de/', 'münchen.de'],
+  ['', 'https://xn--0.example/', 'xn--0.example'],
   [' Menu ', 'https://example.org/', 'Menu'],
 ])(
   'a website with the title %p and the URL %s is titled %p',

@@ -1,3 +1,4 @@
+import { toUnicode } from 'punycode/';
 import { URL } from 'whatwg-url-minimum';
 import { FORBIDDEN_SCHEMES, MAX_TARGET_LENGTH } from '../constants/limits';
 import type { Item } from '../types/library';
@@ -106,7 +107,13 @@ export function getLaunchUrl(
 
 /** Returns the host of a normalized web URL, without "www.". */
 export function getDisplayHost(webUrl: string): string {
-  return new URL(webUrl).hostname.replace(/^www\./, '');
+  const host = new URL(webUrl).hostname.replace(/^www\./, '');
+  try {
+    return toUnicode(host);
+  } catch {
+    // The URL parser accepts labels such as "xn--0" that are not valid Punycode.
+    return host;
+  }
 }
 
 /** Returns the valid candidates among "<name>://" and "<name>app://". */

@@ -55,3 +55,11 @@ test('only the active state counts as a foreground entry', () => {
   ['inactive', 'background', 'active'].forEach(state => emitState(state));
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('only the background state counts as a background entry', () => {
+  const listener = jest.fn();
+  lifecycle.subscribeToBackground(listener);
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  ['inactive', 'background', 'active'].forEach(state => emitState(state));
+  expect(listener).toHaveBeenCalledTimes(1);
+});

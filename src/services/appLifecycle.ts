@@ -1,5 +1,17 @@
-import { AppState, Linking } from 'react-native';
-import type { AppLifecycle } from '../types/services';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
+import type { AppLifecycle, Unsubscribe } from '../types/services';
+
+function subscribeToAppState(
+  expectedState: AppStateStatus,
+  listener: () => void,
+): Unsubscribe {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === expectedState) {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
 
 /** Call this while the bundle loads: React Native drops a link that has no listener yet. */
 export function createAppLifecycle(): AppLifecycle {
@@ -30,13 +42,8 @@ export function createAppLifecycle(): AppLifecycle {
       };
     },
 
-    subscribeToForeground(listener) {
-      const subscription = AppState.addEventListener('change', state => {
-        if (state === 'active') {
-          listener();
-        }
-      });
-      return () => subscription.remove();
-    },
+    subscribeToForeground: listener => subscribeToAppState('active', listener),
+    subscribeToBackground: listener =>
+      subscribeToAppState('background', listener),
   };
 }

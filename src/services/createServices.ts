@@ -1,6 +1,6 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import LinearGradient from 'react-native-linear-gradient';
+
 import type { Services } from '../types/services';
 import { createAppLifecycle } from './appLifecycle';
 import { backupStore } from './backupStore';
@@ -9,6 +9,7 @@ import { createClock } from './clock';
 import { DatePicker } from './DatePicker';
 import { deviceInfo } from './deviceInfo';
 import { haptics } from './haptics';
+import { LinearGradient } from './LinearGradient';
 import NativeClock from './specs/NativeClock';
 import NativeLauncherAndroid from './specs/NativeLauncherAndroid';
 import NativeWidgetHost from './specs/NativeWidgetHost';

@@ -187,3 +187,11 @@ describe('automatic backup', () => {
     expect(getCloudNames()).toEqual(['Two', 'Work']);
   });
 });
+
+test('entering the background starts a debounced backup at once', async () => {
+  await app.backup.setAutomatic(true);
+  app.layouts.renameLayout(home.layout.id, 'House');
+  app.device.events.background.emit();
+  await runPendingTasks();
+  expect(getCloudNames()).toEqual(['House', 'Work']);
+});

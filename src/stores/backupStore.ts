@@ -9,7 +9,7 @@ import {
   createBackupSnapshot,
   parseBackupSnapshot,
 } from '../domain/backupSnapshot';
-import { createFailure } from '../domain/result';
+import { createFailure, createSuccess } from '../domain/result';
 import type { BackupSnapshot } from '../types/backup';
 import type { Result } from '../types/result';
 import type { Services } from '../types/services';
@@ -84,6 +84,10 @@ export function createBackupStore(
   /** Set by Back up now and Overwrite, and taken by the next run. */
   let manualRequest: { approvedConflict: BackupConflict | null } | null = null;
 
+  /** The cloud usually returns this text again, and validating it would take several frames. */
+  let lastWrite: { snapshotJson: string; snapshot: BackupSnapshot } | null =
+    null;
+
   function saveSettings(changes: Partial<BackupSettings>): void {
     const settings = { ...getSettings(), ...changes };
     recordStorage.writeRecord(SETTINGS_KEY, settings);
@@ -107,9 +111,13 @@ export function createBackupStore(
       return null;
     }
     try {
-      return parseBackupSnapshot(
-        await rejectAfterTimeout(backupStore.read(), CLOUD_TIMEOUT_MS),
+      const snapshotJson = await rejectAfterTimeout(
+        backupStore.read(),
+        CLOUD_TIMEOUT_MS,
       );
+      return snapshotJson === lastWrite?.snapshotJson
+        ? createSuccess(lastWrite.snapshot)
+        : parseBackupSnapshot(snapshotJson);
     } catch (error) {
       if (getBackupErrorCode(error) !== 'too_large') {
         throw error;
@@ -152,9 +160,9 @@ export function createBackupStore(
       return;
     }
     const createdAt = getIsoTimestamp(clock);
-    const snapshotJson = JSON.stringify(
-      createBackupSnapshot(records, createdAt),
-    );
+    const snapshot = createBackupSnapshot(records, createdAt);
+    const snapshotJson = JSON.stringify(snapshot);
+    lastWrite = { snapshotJson, snapshot };
     saveSettings({ attemptedCreatedAt: createdAt });
     // A storage failure does not stop the backup, which may then be the only copy of an edit.
     await recordStorage.flushWrites();

@@ -31,6 +31,8 @@ export function startSynchronization(
 
   const subscriptions = [
     services.appLifecycle.subscribeToForeground(handleForeground),
+    // Timers stop in the background, so a debounced backup starts when the user leaves.
+    services.appLifecycle.subscribeToBackground(backup.runPendingBackup),
     services.billing.subscribeToTransactions(purchase.handleBillingResult),
     layouts.subscribe((state, previousState) => {
       if (state.records !== previousState.records) {

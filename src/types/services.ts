@@ -57,6 +57,7 @@ export interface AppLifecycle {
   getInitialUrl(): Promise<string | null>;
   subscribeToUrl(listener: (url: string) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  subscribeToBackground(listener: () => void): Unsubscribe;
 }
 
 /** The `code` property of an error with which `BackupStore` rejects. */
@@ -119,10 +120,10 @@ export interface Haptics {
 }
 
 export interface LinearGradientProps {
-  colors: (string | number)[];
+  colors: string[];
   /** Fractions of the view's size, with the origin at the top left. */
-  start?: Point;
-  end?: Point;
+  start: Point;
+  end: Point;
   style?: StyleProp<ViewStyle>;
 }
 
