@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
@@ -25,6 +25,19 @@ export function LabeledSlider({
   onComplete,
 }: LabeledSliderProps): ReactElement {
   const colors = useColors();
+  // iOS applies a new `value` even during a drag, so a late render would pull the thumb back.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+
+  function changeValue(nextValue: number): void {
+    setDragStartValue(dragStartValue ?? value);
+    onChange(Math.round(nextValue));
+  }
+
+  function completeDrag(finalValue: number): void {
+    setDragStartValue(null);
+    onComplete?.(Math.round(finalValue));
+  }
+
   return (
     <View>
       <View aria-hidden style={sharedStyles.row}>
@@ -39,10 +52,10 @@ export function LabeledSlider({
         minimumValue={range.min}
         maximumValue={range.max}
         step={1}
-        value={value}
+        value={dragStartValue ?? value}
         tapToSeek
-        onValueChange={next => onChange(Math.round(next))}
-        onSlidingComplete={next => onComplete?.(Math.round(next))}
+        onValueChange={changeValue}
+        onSlidingComplete={completeDrag}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outlineStrong}
         thumbTintColor={colors.sliderThumb}

@@ -131,6 +131,17 @@ test('a slider drag saves once', async () => {
   expect(savedIconSizes).toEqual([60]);
 });
 
+test('a slider receives no new value until its drag ends', async () => {
+  await openHome();
+  await pressControl('Style');
+  const slider = screen.getByLabelText('Icon size');
+  fireEvent(slider, 'valueChange', 60);
+  expect(slider).toHaveProp('value', 90);
+  fireEvent(slider, 'slidingComplete', 60);
+  await advanceTime();
+  expect(slider).toHaveProp('value', 60);
+});
+
 test('a slider change without a drag is saved when the sheet closes', async () => {
   const device = await openHome();
   await pressControl('Style');
