@@ -158,6 +158,25 @@ export class Preview {
     await this.page.mouse.up();
   }
 
+  /** Touches a tile for `holdDurationMs`, moves the finger by `step` ten times if given, and lifts it. */
+  async touchTile(
+    name,
+    { holdDurationMs = HOLD_DURATION_MS, step = null } = {},
+  ) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const sendTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const { x, y } = await getCenter(this.getTile(name));
+    await sendTouch('touchStart', [{ x, y }]);
+    await this.page.waitForTimeout(holdDurationMs);
+    for (let index = 1; step && index <= 10; index++) {
+      await sendTouch('touchMove', [
+        { x: x + index * step.x, y: y + index * step.y },
+      ]);
+    }
+    await sendTouch('touchEnd', []);
+  }
+
   async addWidget(sizeLabel, layoutName) {
     await this.homeScreen
       .getByRole('button', { name: `Add ${sizeLabel} widget` })

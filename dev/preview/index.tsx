@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { MINUTE_MS } from '../../src/constants/time';
 import { createFakeDevice } from '../fakes/fakeDevice';
+import { emulateBoardTouches } from './boardTouches';
 import { DEVICE_STORAGE_KEY } from './deviceStorageKey';
 import { Preview } from './Preview';
 
@@ -20,6 +21,7 @@ function scheduleMinuteTick(): void {
 }
 
 scheduleMinuteTick();
+emulateBoardTouches();
 createRoot(document.getElementById('root')!).render(
   <Preview device={device} />,
 );

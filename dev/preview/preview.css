@@ -73,6 +73,11 @@ body {
   flex-direction: column;
   min-height: 0;
   overflow: hidden;
+  user-select: none;
+}
+/* Gesture Handler turns off touch scrolling; see boardTouches.ts. */
+[data-testid='editor-board'] * {
+  touch-action: pan-y !important;
 }
 .app * {
   scrollbar-width: none;

@@ -43,7 +43,7 @@ export const EditorCell = memo(
     onOpenMenu,
     onMove,
   }: EditorCellProps) => {
-    const { itemIds, draggedTile, isActiveRef } = dragState;
+    const { itemIds, draggedTile } = dragState;
     const itemId = item.id;
     const width = grid.metrics.cellWidth;
     const height = grid.overflowBlock.cellHeight;
@@ -103,7 +103,7 @@ export const EditorCell = memo(
           aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
           accessibilityActions={accessibilityActions}
           onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => !isActiveRef.current && onEdit(itemId)}
+          onPress={() => onEdit(itemId)}
           style={[sharedStyles.fill, sharedStyles.center]}
         >
           <View style={styles.content}>

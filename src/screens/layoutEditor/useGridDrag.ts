@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -29,6 +29,8 @@ import type { Point } from '../../types/geometry';
 
 /** A finger that moves less than this, in points, has not started to drag. */
 const DRAG_THRESHOLD = 8;
+/** Well above the distance at which a hold fails. By default the two are equal, and a swipe can start a held drag. */
+const HELD_DRAG_MIN_DISTANCE = 100;
 const AUTO_SCROLL_EDGE = 56;
 const AUTO_SCROLL_POINTS_PER_MS = 0.6;
 
@@ -50,8 +52,6 @@ interface DraggedTile {
 export interface DragState {
   itemIds: SharedValue<readonly string[]>;
   draggedTile: DerivedValue<DraggedTile | null>;
-  /** True from the start of a drag until just after its end, when a press is not a tap. */
-  isActiveRef: { current: boolean };
 }
 
 interface GridDragOptions {
@@ -87,7 +87,6 @@ export function useGridDrag(options: GridDragOptions): {
   const dragStart = useSharedValue<DragStart | null>(null);
   const translation = useSharedValue<Point>({ x: 0, y: 0 });
   const hasMoved = useSharedValue(false);
-  const isActiveRef = useRef(false);
 
   useEffect(() => displayedIds.set(itemIds), [displayedIds, itemIds]);
 
@@ -153,7 +152,6 @@ export function useGridDrag(options: GridDragOptions): {
   }, false);
 
   function handleStart(): void {
-    isActiveRef.current = true;
     autoScroll.setActive(true);
     playImpact();
   }
@@ -164,7 +162,6 @@ export function useGridDrag(options: GridDragOptions): {
     isLongPress: boolean,
   ): void {
     autoScroll.setActive(false);
-    setTimeout(() => (isActiveRef.current = false));
     const isMoved = toIndex !== start.index && onMove(start.itemId, toIndex);
     if (!isMoved) {
       displayedIds.set(itemIds);
@@ -241,6 +238,7 @@ export function useGridDrag(options: GridDragOptions): {
     onUpdate,
     onDeactivate,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    minDistance: HELD_DRAG_MIN_DISTANCE,
   });
   // Without a hold, a vertical swipe scrolls the board if it can scroll.
   const immediateDrag = usePanGesture({
@@ -254,7 +252,7 @@ export function useGridDrag(options: GridDragOptions): {
   });
 
   const dragState = useMemo(
-    () => ({ itemIds: displayedIds, draggedTile: drag, isActiveRef }),
+    () => ({ itemIds: displayedIds, draggedTile: drag }),
     [displayedIds, drag],
   );
   return { gesture: useCompetingGestures(heldDrag, immediateDrag), dragState };
