@@ -1,11 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeOut,
@@ -23,7 +17,8 @@ import {
   SCREEN_MARGIN,
   SPRING_CONFIG,
 } from '../constants/theme';
-import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useBackButton } from '../hooks/useBackButton';
+import { useModal } from '../hooks/useModal';
 import { useStores } from '../hooks/useStores';
 import { useColors } from '../hooks/useTheme';
 import {
@@ -32,7 +27,6 @@ import {
   useViewport,
 } from '../hooks/useViewport';
 import { AppText, CONTROL_FONT_SCALE } from './AppText';
-import { SheetCountContext } from './Screen';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -62,11 +56,8 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const viewport = useViewport();
   const isCompact = useIsCompactHeight();
+  const isShortScreen = useIsShortScreen();
   const { notices } = useStores();
-  const setSheetCount = useRequiredContext(
-    SheetCountContext,
-    'SheetCountContext',
-  );
   const offset = useSharedValue(viewport.height / 2);
   const opacity = useSharedValue(0);
 
@@ -74,22 +65,10 @@ export function BottomSheet({
     offset.set(withSpring(0, SHEET_SPRING_CONFIG));
     opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
     notices.dismissNotice();
-    setSheetCount(count => count + 1);
-    return () => setSheetCount(count => count - 1);
-  }, [notices, offset, opacity, setSheetCount]);
+  }, [notices, offset, opacity]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onClose();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useModal('sheet', title);
+  useBackButton(onClose);
 
   const dragGesture = usePanGesture({
     onUpdate: event => {
@@ -110,8 +89,8 @@ export function BottomSheet({
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
-  const fullHeight =
-    viewport.height - insets.top - (useIsShortScreen() ? 8 : 56);
+  const isTitleVisible = !(isFullHeight && isCompact);
+  const fullHeight = viewport.height - insets.top - (isShortScreen ? 8 : 56);
 
   return (
     <View
@@ -164,7 +143,7 @@ export function BottomSheet({
                   { backgroundColor: colors.outlineStrong },
                 ]}
               />
-              {!isCompact && (
+              {isTitleVisible && (
                 <AppText
                   role="heading"
                   variant="title"

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -40,12 +41,7 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const colors = useColors();
   const { icon, accent, fill } = APPEARANCE_BY_TONE[tone];
-
-  useEffect(() => {
-    if (tone !== 'info') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [tone, message]);
+  useAnnouncement(tone === 'info' ? undefined : message);
 
   return (
     <View

@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADII } from '../constants/theme';
+import { useModal } from '../hooks/useModal';
 import { useColors } from '../hooks/useTheme';
+import { useViewport } from '../hooks/useViewport';
 import { AppText } from './AppText';
 import { Button } from './Button';
+
+const MAX_WIDTH = 400;
+const WIDTH_RATIO = 0.88;
+const MAX_HEIGHT_RATIO = 0.85;
 
 interface ConfirmDialogProps {
   title: string;
@@ -25,6 +31,14 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const colors = useColors();
+  const viewport = useViewport();
+  useModal('dialog', title);
+  useEffect(() => Keyboard.dismiss(), []);
+  // On iOS, Paper applies `width` and `maxWidth` to different views, which moves the dialog off center.
+  const size = {
+    width: Math.min(MAX_WIDTH, viewport.width * WIDTH_RATIO),
+    maxHeight: viewport.height * MAX_HEIGHT_RATIO,
+  };
   return (
     <Portal>
       <Dialog
@@ -32,10 +46,14 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         style={[
           styles.dialog,
+          size,
           { backgroundColor: colors.surface, borderColor: colors.outline },
         ]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
@@ -57,9 +75,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '90%',
     marginHorizontal: 0,
     borderRadius: RADII.sheet,
     borderWidth: 1,

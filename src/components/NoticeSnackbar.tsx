@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStores } from '../hooks/useStores';
 
 interface NoticeSnackbarProps {
@@ -14,6 +15,7 @@ export function NoticeSnackbar({
 }: NoticeSnackbarProps): ReactElement | null {
   const { notices } = useStores();
   const notice = useStore(notices, state => state.notice);
+  useAnnouncement(notice?.message);
   if (notice === null) {
     return null;
   }
@@ -22,6 +24,7 @@ export function NoticeSnackbar({
     <Snackbar
       key={id}
       visible
+      accessibilityLiveRegion="none"
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       action={action && { ...action, contentStyle: styles.action }}
       onDismiss={() => notices.dismissNotice(id)}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOpenTarget } from '../hooks/useOpenTarget';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,11 +24,12 @@ export function SchemeCandidate({
   const [status, setStatus] =
     useState<keyof typeof RESULT_BY_STATUS>('untested');
   const result = RESULT_BY_STATUS[status];
+  useAnnouncement(status === 'untested' ? undefined : result.text);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
         <AppText numberOfLines={2}>{scheme}</AppText>
-        <AppText aria-live="polite" variant="secondary" color={result.color}>
+        <AppText variant="secondary" color={result.color}>
           {result.text}
         </AppText>
       </View>

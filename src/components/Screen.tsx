@@ -1,23 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import {
-  createContext,
-  useState,
-  type Dispatch,
-  type ReactElement,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalCountsContext } from '../hooks/useModal';
 import { useColors } from '../hooks/useTheme';
+import type { AppNavigation } from '../types/navigation';
 import { NoticeSnackbar } from './NoticeSnackbar';
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { sharedStyles } from './sharedStyles';
-
-/** Lets a sheet hide the screen behind it from screen readers. */
-export const SheetCountContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
 
 interface ScreenProps {
   header: ReactNode;
@@ -37,27 +27,42 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [sheetCount, setSheetCount] = useState(0);
+  const navigation = useNavigation<AppNavigation>();
+  const [modalCounts, setModalCounts] = useState({ sheet: 0, dialog: 0 });
+  const hasSheet = modalCounts.sheet > 0;
+
+  // On iOS, a swipe back would remove the screen together with the sheet and its typed text.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !hasSheet }),
+    [hasSheet, navigation],
+  );
+
   // The bottom inset is left to the content, so that lists scroll under the home indicator.
   const padding = {
     paddingTop: insets.top,
-
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
   return (
-    <View style={[sharedStyles.fill, { backgroundColor: colors.background }]}>
+    <ModalCountsContext value={setModalCounts}>
+      {/* Paper draws a dialog outside the screen, so it hides the sheets too. */}
       <View
-        aria-hidden={sheetCount > 0}
+        aria-hidden={modalCounts.dialog > 0}
         collapsable={false}
-        style={[sharedStyles.fill, padding]}
+        style={[sharedStyles.fill, { backgroundColor: colors.background }]}
       >
-        {header}
-        <SaveFailureBanner />
-        {children}
+        <View
+          aria-hidden={hasSheet}
+          collapsable={false}
+          style={[sharedStyles.fill, padding]}
+        >
+          {header}
+          <SaveFailureBanner />
+          {children}
+        </View>
+        {isFocused && <NoticeSnackbar bottomOffset={footerHeight} />}
+        {overlay}
       </View>
-      {isFocused && <NoticeSnackbar bottomOffset={footerHeight} />}
-      <SheetCountContext value={setSheetCount}>{overlay}</SheetCountContext>
-    </View>
+    </ModalCountsContext>
   );
 }

@@ -46,6 +46,7 @@ export function SwitchRow({
     <TouchableRipple
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -46,6 +46,7 @@ export function GridControls({
 
   function saveColumnCount(nextCount: number): void {
     haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(`${nextCount} columns`);
     onSave({ columnsBySize: { ...layout.columnsBySize, [size]: nextCount } });
   }
 
@@ -81,7 +82,6 @@ export function GridControls({
           />
           <AppText
             aria-label={`${columnCount} columns`}
-            aria-live="polite"
             variant="header"
             isCentered
             maxFontSizeMultiplier={CONTROL_FONT_SCALE}

@@ -1,0 +1,33 @@
+import {
+  createContext,
+  useEffect,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+import { useAnnouncement } from './useAnnouncement';
+import { useRequiredContext } from './useRequiredContext';
+
+/** The number of open sheets and dialogs on one screen. */
+export interface ModalCounts {
+  sheet: number;
+  dialog: number;
+}
+
+export const ModalCountsContext = createContext<Dispatch<
+  SetStateAction<ModalCounts>
+> | null>(null);
+
+/** Announces `title`, and counts the caller as open on its `Screen` while it is mounted. */
+export function useModal(kind: keyof ModalCounts, title: string): void {
+  const setCounts = useRequiredContext(
+    ModalCountsContext,
+    'ModalCountsContext',
+  );
+  useAnnouncement(title);
+  useEffect(() => {
+    const addToCount = (delta: number): void =>
+      setCounts(counts => ({ ...counts, [kind]: counts[kind] + delta }));
+    addToCount(1);
+    return () => addToCount(-1);
+  }, [kind, setCounts]);
+}
