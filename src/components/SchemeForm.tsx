@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { guessSchemes, normalizeAppUrl } from '../domain/launchTarget';
+import { useAlternativeLabel } from '../hooks/useAlternativeLabel';
 import { useFormValidation } from '../hooks/useFormValidation';
-import { useServices } from '../hooks/useServices';
 import { Button } from './Button';
 import { Callout } from './Callout';
 import { RowGroup } from './RowGroup';
@@ -9,16 +9,9 @@ import { SchemeCandidate } from './SchemeCandidate';
 import { ScrollColumn } from './ScrollColumn';
 import { TextField, URL_INPUT_PROPS } from './TextField';
 
-export interface SchemeInput {
+interface SchemeInput {
   appName: string;
   scheme: string;
-}
-
-/** The route for an app without a working scheme, which differs by platform. */
-export function useAlternativeLabel(): string {
-  return useServices().deviceInfo.platform === 'ios'
-    ? 'Use automation instead'
-    : 'Pick an installed app';
 }
 
 interface SchemeFormProps {

@@ -1,5 +1,11 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -33,7 +39,6 @@ export function SearchList<Entry>({
   ...listProps
 }: SearchListProps<Entry>): ReactElement {
   const listRef = useRef<FlatList<Entry>>(null);
-
   const paddingBottom = useSafeAreaInsets().bottom;
 
   function changeQuery(text: string): void {
@@ -73,6 +78,7 @@ export function SearchList<Entry>({
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         style={sharedStyles.fill}
         contentContainerStyle={{ paddingBottom }}
       />

@@ -1,14 +1,16 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
-  AccessibilityInfo,
-  StyleSheet,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADII } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './ScrollColumn';
 
 /** For text that must reach the app exactly as typed. */
 export const VERBATIM_INPUT_PROPS: TextInputProps = {
@@ -39,17 +41,19 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const appearance = useAppearance();
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
+  useAnnouncement(error);
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  function changeFocus(hasFocus: boolean): void {
+    setFocused(hasFocus);
+    setFocusedField?.(hasFocus ? fieldRef.current : null);
+  }
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="label" color="onSurfaceVariant">
           {label}
@@ -73,8 +77,8 @@ export function TextField({
           cursorColor={colors.primary}
           returnKeyType="done"
           {...inputProps}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, { color: colors.onSurface }]}
         />
         {trailing}

@@ -6,7 +6,6 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 import { ItemPreview } from '../../components/ItemPreview';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useAlternativeLabel } from '../../components/SchemeForm';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollColumn } from '../../components/ScrollColumn';
@@ -16,6 +15,7 @@ import { normalizeTarget, normalizeTitle } from '../../domain/itemInput';
 import { getLaunchUrl, getOpenFailureMessage } from '../../domain/launchTarget';
 import { isLiveTile } from '../../domain/liveTiles';
 import { getFailureReason } from '../../domain/result';
+import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useFormValidation } from '../../hooks/useFormValidation';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
@@ -110,6 +110,11 @@ export function ItemEditor({
     setPicker(nextPicker);
   }
 
+  function openRepairSheet(route: RepairRoute): void {
+    Keyboard.dismiss();
+    setRepairRoute(route);
+  }
+
   function removeItem(): void {
     leaveGuard.leaveScreen();
     deleteItem(layout, savedItem);
@@ -181,11 +186,11 @@ export function ItemEditor({
             actions={[
               {
                 label: 'Guess scheme',
-                onPress: () => setRepairRoute('scheme'),
+                onPress: () => openRepairSheet('scheme'),
               },
               {
                 label: alternativeLabel,
-                onPress: () => setRepairRoute('alternative'),
+                onPress: () => openRepairSheet('alternative'),
               },
             ]}
           />
@@ -197,6 +202,7 @@ export function ItemEditor({
           onChange={updateDraft}
           onChooseCity={() => openPicker('city')}
         />
+        {isCompact && testButton}
         <AppearanceFields
           draft={draft}
           onChange={updateDraft}

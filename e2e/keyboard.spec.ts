@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { createSampleState } from '../dev/testing/sampleState';
+import { test } from './preview';
+
+test.beforeEach(async ({ preview }) => {
+  await preview.open({
+    ...createSampleState(),
+    model: 'smallIphone',
+    showsKeyboard: true,
+  });
+  await preview.openLayout('Home');
+});
+
+async function focusField(preview, label) {
+  const field = preview.getControl('textbox', label);
+  await field.click();
+  await expect(preview.getText(/^Keyboard$/)).toBeVisible();
+  return field;
+}
+
+test('a focused field stays in view when the keyboard opens', async ({
+  preview,
+}) => {
+  await preview.press('Add item');
+  await preview.press('Not listed');
+  const field = await focusField(preview, 'Or type its scheme');
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
+
+test('Test is available while the keyboard hides the item preview', async ({
+  preview,
+}) => {
+  await preview.getTile('Spotify').click();
+  await focusField(preview, 'Opens');
+  await expect(preview.app.getByTestId('item-preview')).toHaveCount(0);
+  await preview.press('Test');
+  await preview.expectOpenedUrl('spotify://');
+});
+
+test('the name sheet keeps its title above the keyboard', async ({
+  preview,
+}) => {
+  await preview.press('Layout actions');
+  await preview.press('Rename');
+  await focusField(preview, 'Name');
+  await expect(preview.getControl('heading', 'Rename layout')).toBeInViewport();
+});
