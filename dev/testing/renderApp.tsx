@@ -11,7 +11,13 @@ const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 const TEST_VIEWS = {
   LinearGradient: props => <View {...props} testID="gradient" />,
-  DatePicker: ({ isoDate, onChange, accessibilityLabel }) => <TextInput aria-label={accessibilityLabel} value={isoDate} onChangeText={onChange} />,
+  DatePicker: ({ isoDate, onChange, accessibilityLabel }) => (
+    <TextInput
+      aria-label={accessibilityLabel}
+      value={isoDate}
+      onChangeText={onChange}
+    />
+  ),
 };
 
 const measuredBoards = new WeakSet();
@@ -19,20 +25,30 @@ const measuredBoards = new WeakSet();
 /** Runs pending promises and timers for `durationMs`, and gives each new dotted board a size. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  for (const board of screen.queryAllByTestId('dot-board', { includeHiddenElements: true })) {
+  for (const board of screen.queryAllByTestId('dot-board', {
+    includeHiddenElements: true,
+  })) {
     if (!measuredBoards.has(board)) {
       measuredBoards.add(board);
-      await act(async () => board.props.onLayout({ nativeEvent: { layout: { ...FRAME, height: 500 } } }));
+      await act(async () =>
+        board.props.onLayout({
+          nativeEvent: { layout: { ...FRAME, height: 500 } },
+        }),
+      );
     }
   }
 }
 
-
-
 /** Starts the real app on a fake device. `overrideServices` may wrap the fakes to observe them. */
-export async function renderApp(deviceState = {}, { initialUrl = null, overrideServices = () => ({}) } = {}) {
+export async function renderApp(
+  deviceState = {},
+  { initialUrl = null, overrideServices = () => ({}) } = {},
+) {
   jest.useFakeTimers();
-  const device = createFakeDevice({ fixedTimestamp: TEST_TIMESTAMP, ...deviceState });
+  const device = createFakeDevice({
+    fixedTimestamp: TEST_TIMESTAMP,
+    ...deviceState,
+  });
   const services = createFakeServices(device, TEST_VIEWS, initialUrl);
   render(
     <SafeAreaProvider initialMetrics={{ frame: FRAME, insets: INSETS }}>
@@ -77,17 +93,25 @@ export async function pressTile(name) {
 }
 
 export async function runTileAction(name, actionName) {
-  fireEvent(getTile(name), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(getTile(name), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
   await advanceTime();
 }
 
 /** Returns the stored layout records in list order, as the next start would find them. */
 export function getStoredRecords(device) {
   const { storageEntries } = device.getState();
-  const { layoutIds } = JSON.parse(storageEntries.layoutOrder ?? '{"layoutIds":[]}');
-  return layoutIds.map(layoutId => JSON.parse(storageEntries[`layout:${layoutId}`]));
+  const { layoutIds } = JSON.parse(
+    storageEntries.layoutOrder ?? '{"layoutIds":[]}',
+  );
+  return layoutIds.map(layoutId =>
+    JSON.parse(storageEntries[`layout:${layoutId}`]),
+  );
 }
 
 export function getStoredItems(device, layoutName) {
-  return getStoredRecords(device).find(record => record.layout.name === layoutName).items;
+  return getStoredRecords(device).find(
+    record => record.layout.name === layoutName,
+  ).items;
 }

@@ -35,7 +35,6 @@ export function FloatingToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     position: 'absolute',
-
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

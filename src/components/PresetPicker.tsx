@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { STYLE_PRESETS } from '../constants/presets';
 import { RADII, SCREEN_MARGIN } from '../constants/theme';
@@ -25,8 +25,8 @@ export function PresetPicker({
   onSelect,
 }: PresetPickerProps): ReactElement {
   const colors = useColors();
-  const selectedIndex = STYLE_PRESETS.findIndex(
-    preset => preset.id === selectedId,
+  const [initialIndex] = useState(() =>
+    STYLE_PRESETS.findIndex(preset => preset.id === selectedId),
   );
   return (
     <FlatList
@@ -41,7 +41,7 @@ export function PresetPicker({
         length: OPTION_WIDTH,
         offset: index * OPTION_WIDTH,
       })}
-      initialScrollIndex={Math.max(0, selectedIndex - 2)}
+      initialScrollIndex={Math.max(0, initialIndex - 2)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.list}

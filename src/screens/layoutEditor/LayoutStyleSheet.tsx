@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { LabeledSlider } from '../../components/LabeledSlider';
 import { PresetPicker } from '../../components/PresetPicker';
-import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { SectionLabel } from '../../components/SectionLabel';

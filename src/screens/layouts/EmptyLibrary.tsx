@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { LayoutPreview } from '../../components/LayoutPreview';
 import { sharedStyles } from '../../components/sharedStyles';
 import { ILLUSTRATION_LAYOUT } from '../../domain/showcaseLayout';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
-import { useStores } from '../../hooks/useStores';
 import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
 
 const PARTLY_FILLED_LAYOUT = {
@@ -29,10 +28,7 @@ export function EmptyLibrary({
 }: EmptyLibraryProps): ReactElement {
   const thirdKind =
     useServices().deviceInfo.platform === 'ios' ? 'automations' : 'live tiles';
-  const hasUnreadableData = useStore(
-    useStores().recordStorage,
-    state => state.unreadableKeys.length > 0,
-  );
+  const hasUnreadableData = useHasUnreadableData();
   const { height } = useViewport();
   const previewHeight = useIsShortScreen() ? 100 : Math.min(300, height * 0.27);
   return (

@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Callout } from '../../components/Callout';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { formatCount } from '../../domain/text';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useStores } from '../../hooks/useStores';
 import { getUnreadableLayoutIds } from '../../stores/libraryPersistence';
 
 export function UnreadableDataNotice(): ReactElement | null {
   const { recordStorage } = useStores();
-  const hasUnreadableData = useStore(
-    recordStorage,
-    state => state.unreadableKeys.length > 0,
-  );
+  const hasUnreadableData = useHasUnreadableData();
   const [isConfirming, setConfirming] = useState(false);
   if (!hasUnreadableData) {
     return null;

@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import type { BackupFlow } from './useBackupFlow';
@@ -17,14 +18,11 @@ interface BackupSectionProps {
 
 export function BackupSection({ flow }: BackupSectionProps): ReactElement {
   const usesDocument = useServices().backupStore.documentPicker !== null;
-  const { backup, restore, layouts, recordStorage, notices } = useStores();
+  const { backup, restore, layouts, notices } = useStores();
   const { settings, isBackingUp, failureMessage, conflict } = useStore(backup);
   const { isReading, replacedRecords } = useStore(restore);
   const isLibraryEmpty = useStore(layouts, state => state.records.length === 0);
-  const hasUnreadableData = useStore(
-    recordStorage,
-    state => state.unreadableKeys.length > 0,
-  );
+  const hasUnreadableData = useHasUnreadableData();
   const formatTimestamp = useTimestampFormatter();
   const isBusy = isBackingUp || isReading;
   const spinner = <ActivityIndicator size={20} />;
