@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { BottomSheet } from './BottomSheet';
 import { DiscardDialog } from './DiscardDialog';
 
@@ -11,7 +12,7 @@ interface FormSheetProps {
   children(requestClose: () => void): ReactNode;
 }
 
-/** A sheet that asks before it closes on typed text. */
+/** A sheet that asks before it, or the screen beneath it, closes on typed text. */
 export function FormSheet({
   title,
   hasUnsavedInput,
@@ -20,6 +21,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   const [isConfirming, setConfirming] = useState(false);
+  const leaveGuard = useLeaveGuard(hasUnsavedInput);
   const requestClose = (): void =>
     hasUnsavedInput ? setConfirming(true) : onClose();
   return (
@@ -31,10 +33,16 @@ export function FormSheet({
       >
         {children(requestClose)}
       </BottomSheet>
-      {isConfirming && (
+      {isConfirming && !leaveGuard.isConfirming && (
         <DiscardDialog
           onDiscard={onClose}
           onCancel={() => setConfirming(false)}
+        />
+      )}
+      {leaveGuard.isConfirming && (
+        <DiscardDialog
+          onDiscard={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
         />
       )}
     </>

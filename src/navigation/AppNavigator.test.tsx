@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createSampleRecords } from '../../dev/sampleData';
 import {
   changeDevice,
+  fillField,
   getControl,
   pressControl,
   renderApp,
@@ -59,4 +60,23 @@ describe.each(Object.entries(OPENERS))('on a %s start', (_, openLink) => {
       expect(getControl('New layout')).toBeOnTheScreen();
     },
   );
+});
+
+describe('when a link arrives while a sheet holds typed text', () => {
+  beforeEach(async () => {
+    const device = await renderApp(createLibraryState(records));
+    await pressControl('New layout');
+    await fillField('Name', 'Desk');
+    await changeDevice(() => device.events.url.emit(LAYOUT_LINK));
+  });
+
+  test('Keep editing keeps the text', async () => {
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Desk');
+  });
+
+  test('Discard follows the link', async () => {
+    await pressControl('Discard');
+    expect(getControl('Work', 'heading')).toBeOnTheScreen();
+  });
 });

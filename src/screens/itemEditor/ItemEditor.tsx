@@ -18,6 +18,7 @@ import { getFailureReason } from '../../domain/result';
 import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useFormValidation } from '../../hooks/useFormValidation';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
@@ -27,7 +28,6 @@ import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
 import { PickerSheets, type Picker } from './PickerSheets';
 import { RepairSheet, type RepairRoute } from './RepairSheet';
-import { useLeaveGuard } from './useLeaveGuard';
 
 interface ItemEditorProps {
   layout: Layout;
