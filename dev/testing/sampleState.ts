@@ -1,13 +1,36 @@
-import { createLayoutEntries, createSampleRecords, createTrialEntry } from '../sampleData';
+import {
+  createLayoutEntries,
+  createSampleRecords,
+  createTrialEntry,
+} from '../sampleData';
 import { TEST_TIMESTAMP } from './testTime';
 
 /** The state of a device that holds the sample layouts and has no widget. */
 export function createSampleState(platform = 'ios', trialAge = 6) {
-  return createLibraryState(createSampleRecords(TEST_TIMESTAMP, platform), trialAge);
+  return createLibraryState(
+    createSampleRecords(TEST_TIMESTAMP, platform),
+    trialAge,
+  );
 }
 
 export function createLibraryState(records, trialAge = 6) {
-  return { storageEntries: { ...createLayoutEntries(records), ...createTrialEntry(TEST_TIMESTAMP, trialAge) } };
+  return {
+    storageEntries: {
+      ...createLayoutEntries(records),
+      ...createTrialEntry(TEST_TIMESTAMP, trialAge),
+    },
+  };
 }
 
-export const HOME_TILE_NAMES = ['Date and week', 'Mail', 'WhatsApp', 'Maps', 'Tokyo', 'Spotify', 'Photos', 'Lisbon', 'Wikipedia', 'Lights off'];
+export const HOME_TILE_NAMES = [
+  'Date and week',
+  'Mail',
+  'WhatsApp',
+  'Maps',
+  'Tokyo',
+  'Spotify',
+  'Photos',
+  'Lisbon',
+  'Wikipedia',
+  'Lights off',
+];

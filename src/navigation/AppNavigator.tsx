@@ -20,7 +20,7 @@ import { resolveLinkRoute } from './linkRoutes';
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator(): ReactElement {
-  const { appLifecycle } = useServices();
+  const { appLifecycle, deviceInfo } = useServices();
   const stores = useStores();
   const { background } = useColors();
   const isDark = useAppearance() === 'dark';
@@ -70,6 +70,7 @@ export function AppNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           fullScreenGestureEnabled: false,
+          orientation: deviceInfo.isTablet ? undefined : 'portrait_up',
           title: 'Pegboard',
         }}
       >

@@ -116,10 +116,10 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
           actions={documentActions}
         />
       )}
-      {conflict && settings.isAutomatic && (
+      {conflict && (
         <Callout
           tone="warning"
-          message="Backup is paused, so that the backup already in your cloud isn’t lost."
+          message="Nothing was backed up, so that the backup already in your cloud isn’t lost."
           actions={[
             { label: 'Restore it', onPress: flow.startRestore },
             {

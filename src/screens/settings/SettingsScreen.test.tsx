@@ -113,3 +113,14 @@ test("Widgets help names the user's own layouts", async () => {
     screen.getAllByText('Travel', { includeHiddenElements: true }),
   ).toHaveLength(2);
 });
+
+test("a deferred backup that finds another device's backup says so", async () => {
+  const device = await openSettings({
+    cloudFile: OTHER_BACKUP,
+    isAirplaneMode: true,
+  });
+  await pressControl(/^Back up now/);
+  device.setState({ isAirplaneMode: false });
+  await changeDevice(device.events.foreground.emit);
+  expect(screen.getByText(/^Nothing was backed up/)).toBeOnTheScreen();
+});
