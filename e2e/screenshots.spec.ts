@@ -30,9 +30,9 @@ for (const [variant, variantState] of Object.entries(VARIANTS)) {
         await page.mouse.move(0, 0);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await preview.app.screenshot({
-          path: `screenshots/${variant}/${
-            tour.name
-          }-${++captureCount}-${name}.png`,
+          path: `screenshots/${variant}/${tour.name}-${String(
+            ++captureCount,
+          ).padStart(2, '0')}-${name}.png`,
         });
       }
       await preview.open({

@@ -83,6 +83,14 @@ export const ITEM_TOURS: Tour[] = [
       await preview.press('Discard');
       await preview.getTile('Tokyo').click();
       await capture('clock');
+      await preview.press(/^City/);
+      await preview.fillField('Search cities', 'san');
+      await capture('city');
+      await preview.closeSheet();
+      await preview.press('Back');
+      await preview.getTile('Lisbon').click();
+      await preview.press('Solid', 'tab');
+      await capture('countdown');
     },
   },
 ];

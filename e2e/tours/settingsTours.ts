@@ -45,6 +45,10 @@ export const SETTINGS_TOURS: Tour[] = [
       await preview.press('Settings');
       await preview.press(/^Back up now/);
       await capture('backed-up');
+      await preview.controls.getByLabel('Airplane mode').check();
+      await preview.press(/^Back up now/);
+      await capture('offline');
+      await preview.controls.getByLabel('Airplane mode').uncheck();
       await preview.pressPreviewControl('Backup from another device');
       await preview.press('Cloud backup', 'switch');
       await capture('paused');

@@ -172,8 +172,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1 },
   frame: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {
-    marginHorizontal: -1,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

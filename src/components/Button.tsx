@@ -21,7 +21,11 @@ interface ButtonColors {
 const COLORS_BY_VARIANT = {
   primary: { content: 'onPrimary', fill: 'primary' },
   tonal: { content: 'primary', fill: 'primaryContainer' },
-  neutral: { content: 'onSurface', fill: 'surfaceVariant', border: 'outline' },
+  neutral: {
+    content: 'onSurface',
+    fill: 'surfaceVariant',
+    border: 'outlineStrong',
+  },
   dashed: { content: 'onSurface', border: 'outlineStrong' },
   text: { content: 'primary' },
   plain: { content: 'onSurface' },

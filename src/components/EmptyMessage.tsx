@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SymbolName } from '../domain/symbols';
+import { useIsCompactHeight } from '../hooks/useViewport';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -17,9 +18,10 @@ export function EmptyMessage({
   message,
   children,
 }: EmptyMessageProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   return (
     <View style={styles.container}>
-      <Icon name={icon} size={36} color="onSurfaceVariant" />
+      {!isCompact && <Icon name={icon} size={36} color="onSurfaceVariant" />}
       <AppText variant="header" isCentered>
         {title}
       </AppText>

@@ -6,6 +6,8 @@ import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useStores } from '../hooks/useStores';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface NoticeSnackbarProps {
   bottomOffset: number;
 }
@@ -26,9 +28,15 @@ export function NoticeSnackbar({
       visible
       accessibilityLiveRegion="none"
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-      action={action && { ...action, contentStyle: styles.action }}
+      action={
+        action && {
+          ...action,
+          contentStyle: styles.action,
+          maxFontSizeMultiplier: MAX_FONT_SCALE,
+        }
+      }
       onDismiss={() => notices.dismissNotice(id)}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
       style={styles.snackbar}
     >

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOpenTarget } from '../hooks/useOpenTarget';
-import { AppText } from './AppText';
+import { AppText, CONTROL_FONT_SCALE } from './AppText';
 import { Button } from './Button';
 
 const RESULT_BY_STATUS = {
@@ -28,8 +28,14 @@ export function SchemeCandidate({
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText numberOfLines={2}>{scheme}</AppText>
-        <AppText variant="secondary" color={result.color}>
+        <AppText numberOfLines={2} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
+          {scheme}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color={result.color}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        >
           {result.text}
         </AppText>
       </View>

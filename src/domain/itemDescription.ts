@@ -1,6 +1,7 @@
 import type { ItemDraft, ItemKind } from '../types/library';
 import { findCity } from './cities';
 import { formatDate } from './dateFormat';
+import { buildAndroidAppUrl } from './launchTarget';
 
 const LABEL_BY_KIND: Record<ItemKind, string> = {
   app: 'App',
@@ -25,6 +26,10 @@ export function getCityLabel(cityId: string | null): string {
 export function getItemDetail(item: ItemDraft): string {
   switch (item.kind) {
     case 'app':
+      // A package name says little to the user.
+      return item.target?.startsWith(buildAndroidAppUrl(''))
+        ? LABEL_BY_KIND.app
+        : item.target ?? '';
     case 'web':
       return item.target ?? '';
     case 'automation':

@@ -1,4 +1,10 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -16,6 +22,8 @@ import { EditorCell } from './EditorCell';
 import { FreeCells } from './FreeCells';
 import { OverflowDivider } from './OverflowDivider';
 import { useGridDrag } from './useGridDrag';
+
+const URGENT_OVERFLOW_ROW_COUNT = 3;
 
 interface EditorBoardProps {
   items: readonly Item[];
@@ -59,6 +67,10 @@ export function EditorBoard({
       ),
     [boardSize.width, columnsBySize, cornerRadius, iconSize, showLabels, size],
   );
+  // Cells far below the divider follow a style change later, so that a slider stays responsive.
+  const deferredGrid = useDeferredValue(grid);
+  const urgentCellCount =
+    grid.capacity + URGENT_OVERFLOW_ROW_COUNT * grid.overflowBlock.columnCount;
   const itemIds = useMemo(() => items.map(item => item.id), [items]);
   const gridHeight = getEditorGridHeight(grid, items.length);
   const sizeLabel = LABEL_BY_SIZE[size];
@@ -107,7 +119,7 @@ export function EditorBoard({
               item={item}
               index={index}
               isLast={index === items.length - 1}
-              grid={grid}
+              grid={index < urgentCellCount ? grid : deferredGrid}
               sizeLabel={sizeLabel}
               dragState={dragState}
               onEdit={onEdit}

@@ -51,6 +51,7 @@ export function useBackupFlow(): BackupFlow {
 
   async function ensureDocument(action: DocumentAction): Promise<boolean> {
     setRestoreError(null);
+    notices.dismissNotice();
     return (
       documentPicker === null || documentName !== null || pickDocument(action)
     );
