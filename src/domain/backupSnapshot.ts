@@ -10,6 +10,7 @@ import type { Result } from '../types/result';
 import { normalizeTarget } from './itemInput';
 import { parseJson } from './json';
 import { getNameKey } from './layoutName';
+import { memoizeByIdentity } from './memoize';
 import { createFailure, createSuccess } from './result';
 
 export const BACKUP_TOO_LARGE_MESSAGE = `The backup file is larger than ${
@@ -28,6 +29,23 @@ export function createBackupSnapshot(
     layouts: records.map(record => record.layout),
     items: records.flatMap(record => record.items),
   };
+}
+
+const serializeItems = memoizeByIdentity((items: Item[]): string =>
+  items.map(item => JSON.stringify(item)).join(),
+);
+
+/** Equals JSON.stringify of `createBackupSnapshot`, but serializes only the items of changed layouts again. */
+export function serializeBackup(
+  records: readonly LayoutRecord[],
+  createdAt: string,
+): string {
+  const layoutsJson = JSON.stringify(records.map(record => record.layout));
+  const itemsJson = records
+    .map(record => serializeItems(record.items))
+    .filter(Boolean)
+    .join();
+  return `{"version":${BACKUP_VERSION},"createdAt":"${createdAt}","layouts":${layoutsJson},"items":[${itemsJson}]}`;
 }
 
 /** `snapshot` must come from `parseBackupSnapshot`, which checks that every item ID resolves. */

@@ -8,6 +8,7 @@ import {
 import {
   createBackupSnapshot,
   parseBackupSnapshot,
+  serializeBackup,
 } from '../domain/backupSnapshot';
 import { createFailure, createSuccess } from '../domain/result';
 import type { BackupSnapshot } from '../types/backup';
@@ -161,7 +162,7 @@ export function createBackupStore(
     }
     const createdAt = getIsoTimestamp(clock);
     const snapshot = createBackupSnapshot(records, createdAt);
-    const snapshotJson = JSON.stringify(snapshot);
+    const snapshotJson = serializeBackup(records, createdAt);
     lastWrite = { snapshotJson, snapshot };
     saveSettings({ attemptedCreatedAt: createdAt });
     // A storage failure does not stop the backup, which may then be the only copy of an edit.
