@@ -155,3 +155,11 @@ test('the backup resumes when a lost document is chosen again', async () => {
   await pressControl(/^Create a new file/);
   expect(JSON.parse(device.getState().cloudFile).layouts).toHaveLength(3);
 });
+
+test('an offline backup does not ask for another file', async () => {
+  await renderAndroidApp({ documentName: 'Old.json', isAirplaneMode: true });
+  await pressControl('Settings');
+  await pressControl(/^Back up now/);
+  expect(screen.getByText('Backup will run when online')).toBeOnTheScreen();
+  expect(screen.queryByText('Choose a file')).toBeNull();
+});

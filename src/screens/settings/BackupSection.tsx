@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
+import { BACKUP_RETRY_MESSAGE } from '../../domain/backupMessages';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
@@ -113,7 +114,9 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
         <Callout
           tone="warning"
           message={failureMessage}
-          actions={documentActions}
+          actions={
+            failureMessage === BACKUP_RETRY_MESSAGE ? [] : documentActions
+          }
         />
       )}
       {conflict && (
