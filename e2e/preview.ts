@@ -158,10 +158,10 @@ export class Preview {
     await this.page.mouse.up();
   }
 
-  /** Touches a tile for `holdDurationMs`, moves the finger by `step` ten times if given, and lifts it. */
+  /** Touches a tile for `holdDurationMs`, moves the finger `stepCount` times by `step` if given, and lifts it. */
   async touchTile(
     name,
-    { holdDurationMs = HOLD_DURATION_MS, step = null } = {},
+    { holdDurationMs = HOLD_DURATION_MS, step = null, stepCount = 10 } = {},
   ) {
     const session = await this.page.context().newCDPSession(this.page);
     const sendTouch = (type, touchPoints) =>
@@ -169,7 +169,7 @@ export class Preview {
     const { x, y } = await getCenter(this.getTile(name));
     await sendTouch('touchStart', [{ x, y }]);
     await this.page.waitForTimeout(holdDurationMs);
-    for (let index = 1; step && index <= 10; index++) {
+    for (let index = 1; step && index <= stepCount; index++) {
       await sendTouch('touchMove', [
         { x: x + index * step.x, y: y + index * step.y },
       ]);

@@ -32,6 +32,8 @@ test('a vertical swipe scrolls the board and moves no tile', async ({
   await preview.touchTile('Spotify', {
     holdDurationMs: 0,
     step: { x: 0, y: -15 },
+    // Covers the whole scroll range without any momentum.
+    stepCount: 15,
   });
   await expect(preview.getText('Drag to reorder')).toBeInViewport();
   await preview.expectTiles(HOME_TILE_NAMES);
