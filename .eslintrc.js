@@ -81,7 +81,7 @@ module.exports = {
       [...UI_LAYERS, 'stores', 'services'],
       REACT_PACKAGES,
     ),
-    restrictImports('{types,constants}', [
+    restrictImports('{utils,types,constants}', [
       ...UI_LAYERS,
       'stores',
       'services',

@@ -1,8 +1,8 @@
 import { DAY_MS } from '../src/constants/time';
-import { createBackupSnapshot } from '../src/domain/backupSnapshot';
-import { getCatalogTarget } from '../src/domain/catalog';
-import { searchCatalog } from '../src/domain/catalogSearch';
-import { searchCities } from '../src/domain/citySearch';
+import { createBackupSnapshot } from '../src/domain/backup/backupSnapshot';
+import { resolvePreset } from '../src/domain/icons/presets';
+import { getCatalogTarget } from '../src/domain/items/catalog';
+import type { ItemDraft } from '../src/domain/items/item';
 import {
   createAppDraft,
   createAutomationDraft,
@@ -10,17 +10,18 @@ import {
   createCountdownDraft,
   createDateDraft,
   createWebDraft,
-} from '../src/domain/itemDrafts';
+} from '../src/domain/items/itemDrafts';
+import type { LayoutRecord } from '../src/domain/layouts/layout';
 import {
   createItem,
   createLayoutRecord,
   replaceItems,
-} from '../src/domain/layoutRecord';
-import { getIsoDate } from '../src/domain/liveTiles';
-import { resolvePreset } from '../src/domain/presets';
-import { applyUniformStyle } from '../src/domain/uniformStyle';
+} from '../src/domain/layouts/layoutRecord';
+import { applyUniformStyle } from '../src/domain/layouts/uniformStyle';
+import { searchCatalog } from '../src/domain/search/catalogSearch';
+import { searchCities } from '../src/domain/search/citySearch';
+import { getIsoDate } from '../src/domain/widgets/liveTiles';
 import type { CatalogApp } from '../src/types/catalog';
-import type { ItemDraft, LayoutRecord } from '../src/types/library';
 import type { PlatformName } from '../src/types/services';
 
 function createRecord(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from './components/ThemeProvider';
-import { Viewport } from './components/Viewport';
+import { ThemeProvider } from './components/screen/ThemeProvider';
+import { Viewport } from './components/screen/Viewport';
 import { ServicesContext } from './hooks/useServices';
-import { StoresContext } from './hooks/useStores';
 import { useStoreLoader } from './hooks/useStoreLoader';
+import { StoresContext } from './hooks/useStores';
 import { AppNavigator } from './navigation/AppNavigator';
 import { StartupScreen } from './screens/startup/StartupScreen';
 import type { Services } from './types/services';

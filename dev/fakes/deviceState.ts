@@ -1,4 +1,4 @@
-import type { WidgetSize } from '../../src/types/library';
+import type { WidgetSize } from '../../src/types/geometry';
 import type { Appearance, PlatformName } from '../../src/types/services';
 
 export const DEVICE_MODELS = {

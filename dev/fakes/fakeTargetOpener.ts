@@ -2,8 +2,8 @@ import { QUERIED_APPS } from '../../src/constants/queriedApps';
 import {
   findCatalogAppByTarget,
   getCatalogTarget,
-} from '../../src/domain/catalog';
-import { searchCatalog } from '../../src/domain/catalogSearch';
+} from '../../src/domain/items/catalog';
+import { searchCatalog } from '../../src/domain/search/catalogSearch';
 import type { InstalledApp, TargetOpener } from '../../src/types/services';
 import { DEVICE_MODELS } from './deviceState';
 import type { FakeDevice } from './fakeDevice';

@@ -6,7 +6,8 @@ import {
   ICON_SIZE_RANGE,
 } from '../../src/constants/limits';
 import { STYLE_PRESETS } from '../../src/constants/presets';
-import { CITY_ROWS, createCity } from '../../src/domain/cities';
+import { CITY_ROWS, createCity } from '../../src/domain/items/cities';
+import type { ItemDraft, ItemKind } from '../../src/domain/items/item';
 import {
   createAppDraft,
   createAutomationDraft,
@@ -15,22 +16,20 @@ import {
   createDateDraft,
   createWebDraft,
   deriveTitle,
-} from '../../src/domain/itemDrafts';
-import { normalizeTarget } from '../../src/domain/itemInput';
+} from '../../src/domain/items/itemDrafts';
+import { normalizeTarget } from '../../src/domain/items/itemInput';
+import type {
+  LayoutRecord,
+  LayoutSettings,
+} from '../../src/domain/layouts/layout';
 import {
   createItem,
   createLayoutRecord,
   replaceItems,
-} from '../../src/domain/layoutRecord';
-import { resolveCollisions } from '../../src/domain/library';
+} from '../../src/domain/layouts/layoutRecord';
+import { resolveCollisions } from '../../src/domain/layouts/library';
 import type { Stores } from '../../src/stores/loadStores';
-import type {
-  IconColors,
-  ItemDraft,
-  ItemKind,
-  LayoutRecord,
-  LayoutSettings,
-} from '../../src/types/library';
+import type { IconColors } from '../../src/types/icon';
 import { TEST_TIMESTAMP } from './testTime';
 
 const DIFFICULT_CHARACTERS = [

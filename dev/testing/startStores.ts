@@ -1,9 +1,9 @@
+import type { LayoutRecord } from '../../src/domain/layouts/layout';
+import type { WidgetSnapshot } from '../../src/domain/widgets/snapshotFormat';
 import { loadStores, type Stores } from '../../src/stores/loadStores';
 import { startSynchronization } from '../../src/stores/startSynchronization';
-import type { LayoutRecord } from '../../src/types/library';
 import type { Result } from '../../src/types/result';
 import type { Services } from '../../src/types/services';
-import type { WidgetSnapshot } from '../../src/types/widgetSnapshot';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { DeviceState } from '../fakes/deviceState';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';

@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../domain/color';
+import { getContrastRatio } from '../domain/icons/color';
 import { STYLE_PRESETS } from './presets';
 
 test('there are at least 24 presets, with unique IDs', () => {

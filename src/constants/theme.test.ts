@@ -1,4 +1,4 @@
-import { getContrastRatio } from '../domain/color';
+import { getContrastRatio } from '../domain/icons/color';
 import { COLORS_BY_APPEARANCE } from './theme';
 
 const NEUTRAL_SURFACES = [

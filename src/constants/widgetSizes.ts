@@ -1,5 +1,4 @@
-import type { Size } from '../types/geometry';
-import type { WidgetSize } from '../types/library';
+import type { Size, WidgetSize } from '../types/geometry';
 
 export const ROW_COUNT_BY_SIZE: Record<WidgetSize, number> = {
   small: 1,

@@ -1,5 +1,6 @@
-import { getItemName } from '../domain/itemDescription';
-import type { Item, Layout } from '../types/library';
+import type { Item } from '../domain/items/item';
+import { getItemName } from '../domain/items/itemDescription';
+import type { Layout } from '../domain/layouts/layout';
 import { useStores } from './useStores';
 
 /** Returns a function that deletes an item and offers Undo. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { TimeContext } from '../domain/liveTiles';
+import type { TimeContext } from '../domain/widgets/liveTiles';
 import type { Services } from '../types/services';
 import { useServices } from './useServices';
 

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import {
   getRemainingTrialDayCount,
   getTrialEndTimestamp,
-} from '../domain/trial';
+} from '../domain/purchase/trial';
 import { useStores } from './useStores';
 import { useTime } from './useTime';
 

@@ -1,5 +1,5 @@
-import { parseAppLink } from '../domain/appLink';
-import { findRecord, findRecordByItemId } from '../domain/library';
+import { findRecord, findRecordByItemId } from '../domain/layouts/library';
+import { parseAppLink } from '../domain/widgets/appLink';
 import type { Stores } from '../stores/loadStores';
 import type { RouteParams } from '../types/navigation';
 

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button } from 'react-native-paper';
 import { COLORS_BY_APPEARANCE } from '../constants/theme';
-import { formatDate } from '../domain/dateFormat';
-import { getIsoDate } from '../domain/liveTiles';
+import { formatDate } from '../domain/items/dateFormat';
+import { getIsoDate } from '../domain/widgets/liveTiles';
 import type { DatePickerProps } from '../types/services';
 
 /** The picker runs in UTC, so that the stored date is the one picked in every time zone. */

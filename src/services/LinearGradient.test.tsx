@@ -1,4 +1,4 @@
-import { resolveGradient } from '../domain/color';
+import { resolveGradient } from '../domain/icons/color';
 import { LinearGradient } from './LinearGradient';
 
 test.each([

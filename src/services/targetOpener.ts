@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { QUERIED_APPS } from '../constants/queriedApps';
-import { buildAndroidAppUrl } from '../domain/launchTarget';
+import { buildAndroidAppUrl } from '../domain/items/launchTarget';
 import type { TargetOpener } from '../types/services';
 import type { Spec as AndroidLauncher } from './specs/NativeLauncherAndroid';
 

@@ -1,6 +1,6 @@
 import snapshotFixture from '../../fixtures/widget-snapshot-v1.json';
 import { APP_GROUP_ID } from '../constants/appIdentity';
-import { serializeAsciiJson } from '../domain/json';
+import { serializeAsciiJson } from '../utils/json';
 import { createWidgetHost } from './widgetHost';
 
 const snapshotJson = serializeAsciiJson(snapshotFixture);

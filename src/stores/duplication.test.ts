@@ -11,8 +11,8 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { MAX_ITEM_COUNT, MAX_LAYOUT_COUNT } from '../constants/limits';
-import { createReusedDraft } from '../domain/itemDrafts';
-import { findRecord } from '../domain/library';
+import { createReusedDraft } from '../domain/items/itemDrafts';
+import { findRecord } from '../domain/layouts/library';
 
 jest.useFakeTimers();
 

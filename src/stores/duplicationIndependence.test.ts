@@ -16,9 +16,9 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { DEFAULT_PRESET } from '../constants/presets';
-import { createDateDraft } from '../domain/itemDrafts';
-import { copyIconColors } from '../domain/presets';
-import { hasUniformStyle } from '../domain/uniformStyle';
+import { copyIconColors } from '../domain/icons/presets';
+import { createDateDraft } from '../domain/items/itemDrafts';
+import { hasUniformStyle } from '../domain/layouts/uniformStyle';
 
 jest.useFakeTimers();
 

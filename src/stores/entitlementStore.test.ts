@@ -12,8 +12,8 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { DAY_MS, TRIAL_DAY_COUNT } from '../constants/time';
-import { createBackupSnapshot } from '../domain/backupSnapshot';
-import { createReusedDraft } from '../domain/itemDrafts';
+import { createBackupSnapshot } from '../domain/backup/backupSnapshot';
+import { createReusedDraft } from '../domain/items/itemDrafts';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getTrialEndTimestamp, isLocked } from '../domain/trial';
-import { entitlementSchema, type Entitlement } from '../types/entitlement';
+import {
+  entitlementSchema,
+  type Entitlement,
+} from '../domain/purchase/entitlement';
+import { getTrialEndTimestamp, isLocked } from '../domain/purchase/trial';
 import type { BillingResult, Clock } from '../types/services';
 import { getIsoTimestamp } from './isoTimestamp';
 import type { RecordStorage } from './recordStorage';

@@ -12,9 +12,9 @@ import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import {
   createBackupSnapshot,
   getBackupRecords,
-} from '../domain/backupSnapshot';
-import { getLayoutContentKey } from '../domain/contentKey';
-import { createLayoutRecord, removeItem } from '../domain/layoutRecord';
+} from '../domain/backup/backupSnapshot';
+import { getLayoutContentKey } from '../domain/layouts/contentKey';
+import { createLayoutRecord, removeItem } from '../domain/layouts/layoutRecord';
 
 jest.useFakeTimers();
 

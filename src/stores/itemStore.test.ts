@@ -8,8 +8,8 @@ import {
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { MAX_ITEM_COUNT } from '../constants/limits';
 import { DEFAULT_PRESET } from '../constants/presets';
-import { createDateDraft, createReusedDraft } from '../domain/itemDrafts';
-import { resolvePreset } from '../domain/presets';
+import { resolvePreset } from '../domain/icons/presets';
+import { createDateDraft, createReusedDraft } from '../domain/items/itemDrafts';
 
 jest.useFakeTimers();
 

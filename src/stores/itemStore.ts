@@ -1,21 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createReusedDraft } from '../domain/itemDrafts';
+import type { Item, ItemDraft } from '../domain/items/item';
+import { createReusedDraft } from '../domain/items/itemDrafts';
+import type { LayoutRecord } from '../domain/layouts/layout';
 import {
   createItem,
   insertItem,
   moveItem,
   removeItem,
   replaceItem,
-} from '../domain/layoutRecord';
-import { findRecord } from '../domain/library';
-import { createSuccess } from '../domain/result';
+} from '../domain/layouts/layoutRecord';
+import { findRecord } from '../domain/layouts/library';
 import {
   applyUniformStyle,
   hasUniformStyle,
   revertUniformStyle,
-} from '../domain/uniformStyle';
-import type { Item, ItemDraft, LayoutRecord } from '../types/library';
+} from '../domain/layouts/uniformStyle';
 import type { Result } from '../types/result';
+import { createSuccess } from '../utils/result';
 import type { LayoutStore } from './layoutStore';
 
 interface ItemState {

@@ -1,18 +1,28 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createCopyName, normalizeLayoutName } from '../domain/layoutName';
-import { copyLayoutRecord, createLayoutRecord } from '../domain/layoutRecord';
-import { findRecord, getLayoutNames, insertRecord } from '../domain/library';
-import { createFailure, createSuccess } from '../domain/result';
+import { itemSchema } from '../domain/items/item';
 import {
-  itemSchema,
   layoutSchema,
   type Layout,
   type LayoutRecord,
   type LayoutSettings,
-} from '../types/library';
+} from '../domain/layouts/layout';
+import {
+  createCopyName,
+  normalizeLayoutName,
+} from '../domain/layouts/layoutName';
+import {
+  copyLayoutRecord,
+  createLayoutRecord,
+} from '../domain/layouts/layoutRecord';
+import {
+  findRecord,
+  getLayoutNames,
+  insertRecord,
+} from '../domain/layouts/library';
 import type { Result } from '../types/result';
 import type { Clock } from '../types/services';
+import { createFailure, createSuccess } from '../utils/result';
 import type { EntitlementStore } from './entitlementStore';
 import { getIsoTimestamp } from './isoTimestamp';
 import { loadRecords, saveRecords } from './libraryPersistence';

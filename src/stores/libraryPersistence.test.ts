@@ -23,7 +23,7 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import storageFixture from '../../fixtures/storage-v1.json';
-import { replaceItems } from '../domain/layoutRecord';
+import { replaceItems } from '../domain/layouts/layoutRecord';
 import { loadStores } from './loadStores';
 import { BACKUP_DEBOUNCE_MS } from './startSynchronization';
 

@@ -1,7 +1,7 @@
-import { resolveCollisions, sortRecords } from '../domain/library';
-import type { LayoutRecord } from '../types/library';
-import { layoutOrderSchema, layoutRecordSchema } from '../types/storage';
+import type { LayoutRecord } from '../domain/layouts/layout';
+import { resolveCollisions, sortRecords } from '../domain/layouts/library';
 import type { RecordStorage } from './recordStorage';
+import { layoutOrderSchema, layoutRecordSchema } from './storageSchemas';
 
 const LAYOUT_KEY_PREFIX = 'layout:';
 const ORDER_KEY = 'layoutOrder';

@@ -1,5 +1,5 @@
 import type { Services } from '../types/services';
-import { createBackupStore, type CloudBackupStore } from './backupStore';
+import { createBackupStore, type CloudBackupStore } from './cloudBackupStore';
 import {
   createEntitlementStore,
   type EntitlementStore,

@@ -1,4 +1,4 @@
-import { createFailure } from '../domain/result';
+import { createFailure } from '../utils/result';
 import { createNoticeStore } from './noticeStore';
 
 test('a failed result is shown with its reason', () => {

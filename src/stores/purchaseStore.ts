@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PurchaseProblem } from '../domain/purchaseMessages';
+import type { PurchaseProblem } from '../domain/purchase/purchaseMessages';
 import type { Billing, BillingResult } from '../types/services';
+import { rejectAfterTimeout } from '../utils/timeout';
 import type { EntitlementStore } from './entitlementStore';
-import { rejectAfterTimeout } from './timeout';
 
 export const PRICE_TIMEOUT_MS = 10_000;
 /** Includes the time that the user spends in the store's own sheet. */

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseJson } from '../domain/json';
 import type { KeyValueStorage } from '../types/services';
-import { createSerialTask } from './serialTask';
+import { parseJson } from '../utils/json';
+import { createSerialTask } from '../utils/serialTask';
 
 const STORAGE_VERSION = 1;
 const versionSchema = v.object({ version: v.literal(STORAGE_VERSION) });

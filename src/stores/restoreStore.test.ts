@@ -15,9 +15,9 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import backupFixture from '../../fixtures/backup-v1.json';
-import { parseBackupSnapshot } from '../domain/backupSnapshot';
-import { getLayoutContentKey } from '../domain/contentKey';
-import { CLOUD_TIMEOUT_MS } from './backupStore';
+import { parseBackupSnapshot } from '../domain/backup/backupSnapshot';
+import { getLayoutContentKey } from '../domain/layouts/contentKey';
+import { CLOUD_TIMEOUT_MS } from './cloudBackupStore';
 
 jest.useFakeTimers();
 

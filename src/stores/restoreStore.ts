@@ -1,17 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getBackupErrorMessage } from '../domain/backupMessages';
-import { getBackupRecords } from '../domain/backupSnapshot';
+import { getBackupErrorMessage } from '../domain/backup/backupMessages';
+import type { BackupSnapshot } from '../domain/backup/backupSchema';
+import { getBackupRecords } from '../domain/backup/backupSnapshot';
 import {
   mergeRecords,
   replaceRecords,
   type RestoreInput,
-} from '../domain/restore';
-import { createFailure, createSuccess } from '../domain/result';
-import type { BackupSnapshot } from '../types/backup';
-import type { LayoutRecord } from '../types/library';
+} from '../domain/backup/restore';
+import type { LayoutRecord } from '../domain/layouts/layout';
 import type { Result } from '../types/result';
 import type { Clock } from '../types/services';
-import type { CloudBackupStore } from './backupStore';
+import { createFailure, createSuccess } from '../utils/result';
+import type { CloudBackupStore } from './cloudBackupStore';
 import { getIsoTimestamp } from './isoTimestamp';
 import type { LayoutStore } from './layoutStore';
 import { getUnreadableLayoutIds } from './libraryPersistence';

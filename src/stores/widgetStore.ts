@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getTrialEndTimestamp } from '../domain/trial';
-import { serializeWidgetSnapshot } from '../domain/widgetSnapshot';
+import { getTrialEndTimestamp } from '../domain/purchase/trial';
+import { serializeWidgetSnapshot } from '../domain/widgets/widgetSnapshot';
 import type { WidgetHost } from '../types/services';
+import { createSerialTask } from '../utils/serialTask';
 import type { EntitlementStore } from './entitlementStore';
 import type { LayoutStore } from './layoutStore';
 import type { RecordStorage } from './recordStorage';
-import { createSerialTask } from './serialTask';
 
 interface WidgetState {
   /** One layout ID per placed widget, or null while the system has not reported them. */

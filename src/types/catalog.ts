@@ -1,4 +1,4 @@
-import type { IconColors } from './library';
+import type { IconColors } from './icon';
 
 export interface CatalogApp extends IconColors {
   id: string;

@@ -7,3 +7,5 @@ export interface Size {
   width: number;
   height: number;
 }
+
+export type WidgetSize = 'small' | 'medium' | 'large' | 'extraLarge';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../../src/constants/time';
-import type { LayoutRecord } from '../../../src/types/library';
+import type { LayoutRecord } from '../../../src/domain/layouts/layout';
 import { DEVICE_MODELS } from '../../fakes/deviceState';
 import { emitTransaction } from '../../fakes/fakeBilling';
 import { getDeviceTimestamp } from '../../fakes/fakeClock';

@@ -4,13 +4,13 @@ import {
   DIMENSIONS_BY_SIZE,
   LABEL_BY_SIZE,
 } from '../../../src/constants/widgetSizes';
-import { isLocked } from '../../../src/domain/trial';
-import { ServicesContext } from '../../../src/hooks/useServices';
-import type { WidgetSize } from '../../../src/types/library';
+import { isLocked } from '../../../src/domain/purchase/trial';
 import type {
   WidgetSnapshot,
   WidgetTile,
-} from '../../../src/types/widgetSnapshot';
+} from '../../../src/domain/widgets/snapshotFormat';
+import { ServicesContext } from '../../../src/hooks/useServices';
+import type { WidgetSize } from '../../../src/types/geometry';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { DEVICE_MODELS, type PlacedWidget } from '../../fakes/deviceState';
 import { getDeviceTimestamp } from '../../fakes/fakeClock';

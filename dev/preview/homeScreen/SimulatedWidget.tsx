@@ -1,21 +1,21 @@
-import { Icon } from '../../../src/components/Icon';
-import { WidgetGrid } from '../../../src/components/WidgetGrid';
-import { WidgetSurface } from '../../../src/components/WidgetSurface';
+import { WidgetGrid } from '../../../src/components/tiles/WidgetGrid';
+import { WidgetSurface } from '../../../src/components/tiles/WidgetSurface';
+import { Icon } from '../../../src/components/ui/Icon';
 import { DIMENSIONS_BY_SIZE } from '../../../src/constants/widgetSizes';
+import type { SymbolName } from '../../../src/domain/icons/symbols';
+import { getItemName } from '../../../src/domain/items/itemDescription';
 import {
   getCapacity,
   getCellFrame,
   getGridMetrics,
-} from '../../../src/domain/gridMetrics';
-import { getItemName } from '../../../src/domain/itemDescription';
-import type { SymbolName } from '../../../src/domain/symbols';
-import { useColors } from '../../../src/hooks/useTheme';
-import type { WidgetSize } from '../../../src/types/library';
-import type { PlatformName } from '../../../src/types/services';
+} from '../../../src/domain/widgets/gridMetrics';
 import type {
   WidgetLayout,
   WidgetTile,
-} from '../../../src/types/widgetSnapshot';
+} from '../../../src/domain/widgets/snapshotFormat';
+import { useColors } from '../../../src/hooks/useTheme';
+import type { WidgetSize } from '../../../src/types/geometry';
+import type { PlatformName } from '../../../src/types/services';
 
 interface SimulatedWidgetProps {
   size: WidgetSize;

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Footer } from '../../components/Footer';
-import { FormSheet } from '../../components/FormSheet';
+import { Footer } from '../../components/screen/Footer';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { FormSheet } from '../../components/ui/FormSheet';
 import {
   SegmentedControl,
   type Segment,
-} from '../../components/SegmentedControl';
-import { sharedStyles } from '../../components/sharedStyles';
+} from '../../components/ui/SegmentedControl';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useServices } from '../../hooks/useServices';
 import { useIsCompactHeight } from '../../hooks/useViewport';
-import type { LayoutRecord } from '../../types/library';
+import { EMPTY_FORM, hasTypedText, type AddItemForm } from './addItemForm';
 import { AppTab, type AppSource } from './AppTab';
 import { AutomationTab, type AutomatedApp } from './AutomationTab';
-import { EMPTY_FORM, hasTypedText, type AddItemForm } from './addItemForm';
 import { LiveTileTab } from './LiveTileTab';
 import { ReuseTab } from './ReuseTab';
 import { useItemAdder } from './useItemAdder';

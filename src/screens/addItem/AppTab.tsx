@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { InstalledAppList } from '../../components/InstalledAppList';
-import { SchemeForm } from '../../components/SchemeForm';
-import { createAppDraft } from '../../domain/itemDrafts';
+import { InstalledAppList } from '../../components/forms/InstalledAppList';
+import { SchemeForm } from '../../components/forms/SchemeForm';
+import type { Item } from '../../domain/items/item';
+import { createAppDraft } from '../../domain/items/itemDrafts';
 import { useServices } from '../../hooks/useServices';
-import type { Item } from '../../types/library';
 import type { AddItemTabProps } from './addItemForm';
 import type { AutomatedApp } from './AutomationTab';
 import { CatalogList } from './CatalogList';

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { AutomationForm } from '../../components/AutomationForm';
-import { createAutomationDraft, deriveTitle } from '../../domain/itemDrafts';
+import { AutomationForm } from '../../components/forms/AutomationForm';
+import {
+  createAutomationDraft,
+  deriveTitle,
+} from '../../domain/items/itemDrafts';
 import type { CatalogApp } from '../../types/catalog';
 import type { AddItemTabProps } from './addItemForm';
 

@@ -1,18 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyMessage } from '../../components/EmptyMessage';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { SearchList } from '../../components/SearchList';
-import { Tile } from '../../components/Tile';
-import { getCatalogTarget } from '../../domain/catalog';
-import { searchCatalog } from '../../domain/catalogSearch';
-import { createAppDraft } from '../../domain/itemDrafts';
-import { resolveSymbolTile } from '../../domain/symbolTile';
+import { Tile } from '../../components/tiles/Tile';
+import { Button } from '../../components/ui/Button';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { SearchList } from '../../components/ui/SearchList';
+import { resolveSymbolTile } from '../../domain/icons/symbolTile';
+import { getCatalogTarget } from '../../domain/items/catalog';
+import type { Item } from '../../domain/items/item';
+import { createAppDraft } from '../../domain/items/itemDrafts';
+import { searchCatalog } from '../../domain/search/catalogSearch';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { useServices } from '../../hooks/useServices';
 import type { CatalogApp } from '../../types/catalog';
-import type { Item } from '../../types/library';
 import type { ItemAdder } from './useItemAdder';
 
 interface CatalogListProps {

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { DateRow } from '../../components/DateRow';
-import { ItemPreview } from '../../components/ItemPreview';
-import { RowGroup } from '../../components/RowGroup';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { TextField } from '../../components/TextField';
+import { DateRow } from '../../components/forms/DateRow';
+import { ItemPreview } from '../../components/tiles/ItemPreview';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { TextField } from '../../components/ui/TextField';
 import { DAY_MS } from '../../constants/time';
-import { createCountdownDraft } from '../../domain/itemDrafts';
-import { normalizeTitle } from '../../domain/itemInput';
-import { getIsoDate } from '../../domain/liveTiles';
-import { getFailureReason } from '../../domain/result';
+import { createCountdownDraft } from '../../domain/items/itemDrafts';
+import { normalizeTitle } from '../../domain/items/itemInput';
+import { getIsoDate } from '../../domain/widgets/liveTiles';
 import { useTime } from '../../hooks/useTime';
 import { useIsCompactHeight } from '../../hooks/useViewport';
+import { getFailureReason } from '../../utils/result';
 import type { AddItemTabProps } from './addItemForm';
 
 const DEFAULT_DAY_COUNT = 7;

@@ -1,16 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { CityList } from '../../components/CityList';
-import { ItemPreview } from '../../components/ItemPreview';
-import { ScrollColumn } from '../../components/ScrollColumn';
+import { CityList } from '../../components/forms/CityList';
+import { ItemPreview } from '../../components/tiles/ItemPreview';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import {
   SegmentedControl,
   type Segment,
-} from '../../components/SegmentedControl';
-import { sharedStyles } from '../../components/sharedStyles';
-import { createClockDraft, createDateDraft } from '../../domain/itemDrafts';
+} from '../../components/ui/SegmentedControl';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import {
+  createClockDraft,
+  createDateDraft,
+} from '../../domain/items/itemDrafts';
 import type { City } from '../../types/catalog';
 import type { AddItemTabProps } from './addItemForm';
 import { CountdownForm } from './CountdownForm';

@@ -1,13 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { EmptyMessage } from '../../components/EmptyMessage';
-import { ListRow } from '../../components/ListRow';
-import { SearchList } from '../../components/SearchList';
-import { Tile } from '../../components/Tile';
-import { getItemContentKey } from '../../domain/contentKey';
-import { getItemDetail, getItemName } from '../../domain/itemDescription';
-import { createReusedDraft } from '../../domain/itemDrafts';
-import { filterItems, listReusableItems } from '../../domain/reusableItems';
-import { resolveTile } from '../../domain/widgetSnapshot';
+import { Tile } from '../../components/tiles/Tile';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { ListRow } from '../../components/ui/ListRow';
+import { SearchList } from '../../components/ui/SearchList';
+import { getItemDetail, getItemName } from '../../domain/items/itemDescription';
+import { createReusedDraft } from '../../domain/items/itemDrafts';
+import {
+  filterItems,
+  listReusableItems,
+} from '../../domain/items/reusableItems';
+import { getItemContentKey } from '../../domain/layouts/contentKey';
+import { resolveTile } from '../../domain/widgets/widgetSnapshot';
 import { useStores } from '../../hooks/useStores';
 import type { ItemAdder } from './useItemAdder';
 

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { TextField, URL_INPUT_PROPS } from '../../components/TextField';
-import { createWebDraft } from '../../domain/itemDrafts';
-import { normalizeTitle } from '../../domain/itemInput';
-import { getDisplayHost, normalizeWebUrl } from '../../domain/launchTarget';
-import { getFailureReason } from '../../domain/result';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { TextField, URL_INPUT_PROPS } from '../../components/ui/TextField';
+import { createWebDraft } from '../../domain/items/itemDrafts';
+import { normalizeTitle } from '../../domain/items/itemInput';
+import {
+  getDisplayHost,
+  normalizeWebUrl,
+} from '../../domain/items/launchTarget';
 import { useFormValidation } from '../../hooks/useFormValidation';
+import { getFailureReason } from '../../utils/result';
 import type { AddItemTabProps } from './addItemForm';
 
 export function WebsiteTab({

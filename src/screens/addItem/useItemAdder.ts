@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { getItemName } from '../../domain/itemDescription';
-import { resolvePreset } from '../../domain/presets';
+import { resolvePreset } from '../../domain/icons/presets';
+import type { ItemDraft } from '../../domain/items/item';
+import { getItemName } from '../../domain/items/itemDescription';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import type { IconColors, ItemDraft, LayoutRecord } from '../../types/library';
+import type { IconColors } from '../../types/icon';
 
 export interface ItemAdder {
   /** The colors of a new item that has none of its own. */

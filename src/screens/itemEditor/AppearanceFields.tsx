@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { LabeledSlider } from '../../components/LabeledSlider';
-import { PresetPicker } from '../../components/PresetPicker';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
+import { ColorDot } from '../../components/forms/ColorDot';
+import { PresetPicker } from '../../components/forms/PresetPicker';
+import { Icon } from '../../components/ui/Icon';
+import { LabeledSlider } from '../../components/ui/LabeledSlider';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionLabel } from '../../components/ui/SectionLabel';
 import {
   SegmentedControl,
   type Segment,
-} from '../../components/SegmentedControl';
-import { sharedStyles } from '../../components/sharedStyles';
-import { SpringPressable } from '../../components/SpringPressable';
+} from '../../components/ui/SegmentedControl';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { SpringPressable } from '../../components/ui/SpringPressable';
 import { ANGLE_RANGE } from '../../constants/limits';
 import { STYLE_PRESETS } from '../../constants/presets';
 import { ICON_BORDER_COLOR, MIN_TOUCH_SIZE } from '../../constants/theme';
-import { changeBackgroundType, resolveGradient } from '../../domain/color';
-import { isLiveTile } from '../../domain/liveTiles';
-import { copyIconColors, haveEqualColors } from '../../domain/presets';
-import { resolveSymbolName } from '../../domain/symbols';
+import {
+  changeBackgroundType,
+  resolveGradient,
+} from '../../domain/icons/color';
+import { copyIconColors, haveEqualColors } from '../../domain/icons/presets';
+import { resolveSymbolName } from '../../domain/icons/symbols';
+import type { Item } from '../../domain/items/item';
+import { isLiveTile } from '../../domain/widgets/liveTiles';
 import { useServices } from '../../hooks/useServices';
-import type { Background, Item } from '../../types/library';
-import { ColorDot } from './ColorDot';
+import type { Background } from '../../types/icon';
 import type { Picker } from './PickerSheets';
 
 const BACKGROUND_TYPES: Segment<Background['type']>[] = [

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { DateRow } from '../../components/DateRow';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { DateRow } from '../../components/forms/DateRow';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
 import {
   TextField,
   URL_INPUT_PROPS,
   type TextFieldProps,
-} from '../../components/TextField';
-import { getCityLabel } from '../../domain/itemDescription';
-import type { Item, ItemKind } from '../../types/library';
+} from '../../components/ui/TextField';
+import type { Item, ItemKind } from '../../domain/items/item';
+import { getCityLabel } from '../../domain/items/itemDescription';
 
 const TARGET_FIELD_BY_KIND: Partial<Record<ItemKind, TextFieldProps>> = {
   app: { ...URL_INPUT_PROPS, label: 'Opens', placeholder: 'appname://' },

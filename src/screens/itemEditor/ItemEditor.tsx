@@ -1,20 +1,24 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { DiscardDialog } from '../../components/DiscardDialog';
-import { ItemPreview } from '../../components/ItemPreview';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { sharedStyles } from '../../components/sharedStyles';
-import { getItemContentKey } from '../../domain/contentKey';
-import { normalizeTarget, normalizeTitle } from '../../domain/itemInput';
-import { getLaunchUrl, getOpenFailureMessage } from '../../domain/launchTarget';
-import { isLiveTile } from '../../domain/liveTiles';
-import { getFailureReason } from '../../domain/result';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { ItemPreview } from '../../components/tiles/ItemPreview';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { DiscardDialog } from '../../components/ui/DiscardDialog';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import type { Item } from '../../domain/items/item';
+import { normalizeTarget, normalizeTitle } from '../../domain/items/itemInput';
+import {
+  getLaunchUrl,
+  getOpenFailureMessage,
+} from '../../domain/items/launchTarget';
+import { getItemContentKey } from '../../domain/layouts/contentKey';
+import type { Layout } from '../../domain/layouts/layout';
+import { isLiveTile } from '../../domain/widgets/liveTiles';
 import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useFormValidation } from '../../hooks/useFormValidation';
@@ -23,7 +27,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useIsCompactHeight } from '../../hooks/useViewport';
-import type { Item, Layout } from '../../types/library';
+import { getFailureReason } from '../../utils/result';
 import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
 import { PickerSheets, type Picker } from './PickerSheets';

@@ -9,7 +9,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { createSampleState } from '../../../dev/testing/sampleState';
-import { resolvePreset } from '../../domain/presets';
+import { resolvePreset } from '../../domain/icons/presets';
 
 /** Returns the item as stored before the test, and a function that reads it again by index. */
 async function openItem(title, deviceState = {}) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { findRecordByItemId } from '../../domain/library';
+import { findRecordByItemId } from '../../domain/layouts/library';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/navigation';
 import { ItemEditor } from './ItemEditor';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../components/BottomSheet';
-import { CityList } from '../../components/CityList';
-import { findCity } from '../../domain/cities';
-import { resolveGradient } from '../../domain/color';
-import { deriveTitle } from '../../domain/itemDrafts';
-import { isLiveTile } from '../../domain/liveTiles';
+import { CityList } from '../../components/forms/CityList';
+import { ColorPickerSheet } from '../../components/forms/ColorPickerSheet';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { resolveGradient } from '../../domain/icons/color';
+import { findCity } from '../../domain/items/cities';
+import type { Item } from '../../domain/items/item';
+import { deriveTitle } from '../../domain/items/itemDrafts';
+import { isLiveTile } from '../../domain/widgets/liveTiles';
 import type { City } from '../../types/catalog';
-import type { Item } from '../../types/library';
-import { ColorPickerSheet } from './ColorPickerSheet';
 import { SymbolPickerSheet } from './SymbolPickerSheet';
 
 export type Picker =

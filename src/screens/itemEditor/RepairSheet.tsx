@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { AutomationForm } from '../../components/AutomationForm';
-import { FormSheet } from '../../components/FormSheet';
-import { InstalledAppList } from '../../components/InstalledAppList';
-import { SchemeForm } from '../../components/SchemeForm';
+import { AutomationForm } from '../../components/forms/AutomationForm';
+import { InstalledAppList } from '../../components/forms/InstalledAppList';
+import { SchemeForm } from '../../components/forms/SchemeForm';
+import { FormSheet } from '../../components/ui/FormSheet';
+import type { Item } from '../../domain/items/item';
 import { useServices } from '../../hooks/useServices';
-import type { Item } from '../../types/library';
 
 /** The alternative is an automation on iOS and an installed app on Android. */
 export type RepairRoute = 'scheme' | 'alternative';

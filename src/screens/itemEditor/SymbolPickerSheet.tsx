@@ -1,14 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { EmptyMessage } from '../../components/EmptyMessage';
-import { Icon } from '../../components/Icon';
-import { SearchList } from '../../components/SearchList';
-import { sharedStyles } from '../../components/sharedStyles';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Button } from '../../components/ui/Button';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { Icon } from '../../components/ui/Icon';
+import { SearchList } from '../../components/ui/SearchList';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
-import { searchSymbols, SYMBOL_CATEGORIES } from '../../domain/symbolSearch';
+import {
+  searchSymbols,
+  SYMBOL_CATEGORIES,
+} from '../../domain/search/symbolSearch';
 import { useColors } from '../../hooks/useTheme';
 import { useViewport } from '../../hooks/useViewport';
 

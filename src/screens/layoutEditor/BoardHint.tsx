@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { DIMENSIONS_BY_SIZE, LABEL_BY_SIZE } from '../../constants/widgetSizes';
-import { getGridMetrics } from '../../domain/gridMetrics';
+import type { Layout } from '../../domain/layouts/layout';
+import { getGridMetrics } from '../../domain/widgets/gridMetrics';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useStores } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
-import type { Layout, WidgetSize } from '../../types/library';
+import type { WidgetSize } from '../../types/geometry';
 import type { AppNavigation } from '../../types/navigation';
 
 interface BoardHintProps {

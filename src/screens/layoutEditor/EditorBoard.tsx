@@ -12,12 +12,16 @@ import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
-import { WidgetSurface } from '../../components/WidgetSurface';
+import { WidgetSurface } from '../../components/tiles/WidgetSurface';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
-import { createEditorGrid, getEditorGridHeight } from '../../domain/editorGrid';
+import type { Item } from '../../domain/items/item';
+import {
+  createEditorGrid,
+  getEditorGridHeight,
+} from '../../domain/layouts/editorGrid';
+import type { GridStyle } from '../../domain/layouts/layout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import type { Size } from '../../types/geometry';
-import type { GridStyle, Item, WidgetSize } from '../../types/library';
+import type { Size, WidgetSize } from '../../types/geometry';
 import { EditorCell } from './EditorCell';
 import { FreeCells } from './FreeCells';
 import { OverflowDivider } from './OverflowDivider';

@@ -6,14 +6,17 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { GridTile } from '../../components/GridTile';
-import { sharedStyles } from '../../components/sharedStyles';
-import { SpringPressable } from '../../components/SpringPressable';
+import { GridTile } from '../../components/tiles/GridTile';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { SpringPressable } from '../../components/ui/SpringPressable';
 import { SPRING_CONFIG } from '../../constants/theme';
-import { getCellCenter, type EditorGrid } from '../../domain/editorGrid';
-import { getItemName } from '../../domain/itemDescription';
-import { resolveTile } from '../../domain/widgetSnapshot';
-import type { Item } from '../../types/library';
+import type { Item } from '../../domain/items/item';
+import { getItemName } from '../../domain/items/itemDescription';
+import {
+  getCellCenter,
+  type EditorGrid,
+} from '../../domain/layouts/editorGrid';
+import { resolveTile } from '../../domain/widgets/widgetSnapshot';
 import type { DragState } from './useGridDrag';
 
 const DRAGGED_SCALE = 1.15;

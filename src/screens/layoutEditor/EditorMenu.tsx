@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { LayoutActions } from '../../components/LayoutActions';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { LayoutActions } from '../../components/forms/LayoutActions';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useStores } from '../../hooks/useStores';
-import type { LayoutRecord } from '../../types/library';
 import type { AppNavigation } from '../../types/navigation';
 
 interface EditorMenuProps {

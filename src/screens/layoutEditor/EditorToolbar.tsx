@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { FloatingToolbar } from '../../components/FloatingToolbar';
-import { Icon } from '../../components/Icon';
-import { sharedStyles } from '../../components/sharedStyles';
-import { SpringPressable } from '../../components/SpringPressable';
-import { resolvePreset } from '../../domain/presets';
-import type { SymbolName } from '../../domain/symbols';
+import { FloatingToolbar } from '../../components/screen/FloatingToolbar';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { SpringPressable } from '../../components/ui/SpringPressable';
+import { resolvePreset } from '../../domain/icons/presets';
+import type { SymbolName } from '../../domain/icons/symbols';
+import type { Layout, LayoutSettings } from '../../domain/layouts/layout';
 import { useStores } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
-import type { Layout, LayoutSettings } from '../../types/library';
 
 interface ToolbarButtonProps {
   icon: SymbolName;

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GridTile } from '../../components/GridTile';
-import { Icon } from '../../components/Icon';
-import { sharedStyles } from '../../components/sharedStyles';
-import { SpringPressable } from '../../components/SpringPressable';
+import { GridTile } from '../../components/tiles/GridTile';
+import { Icon } from '../../components/ui/Icon';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { SpringPressable } from '../../components/ui/SpringPressable';
 import { LABEL_HEIGHT } from '../../constants/widgetSizes';
-import { getCellCenter, type EditorGrid } from '../../domain/editorGrid';
+import {
+  getCellCenter,
+  type EditorGrid,
+} from '../../domain/layouts/editorGrid';
 
 interface FreeCellsProps {
   grid: EditorGrid;

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { AppText, CONTROL_FONT_SCALE } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { sharedStyles } from '../../components/sharedStyles';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import { COLUMN_COUNT_RANGE } from '../../constants/limits';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
-import { getCapacity } from '../../domain/gridMetrics';
-import { formatCount } from '../../domain/text';
+import type { Layout, LayoutSettings } from '../../domain/layouts/layout';
+import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
-import type { Layout, LayoutSettings, WidgetSize } from '../../types/library';
+import type { WidgetSize } from '../../types/geometry';
+import { formatCount } from '../../utils/text';
 
 const PHONE_SIZES: WidgetSize[] = ['small', 'medium', 'large'];
 const TABLET_SIZES: WidgetSize[] = [...PHONE_SIZES, 'extraLarge'];

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../components/BottomSheet';
-import { ItemPreview } from '../../components/ItemPreview';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { getItemName } from '../../domain/itemDescription';
+import { ItemPreview } from '../../components/tiles/ItemPreview';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import type { Item } from '../../domain/items/item';
+import { getItemName } from '../../domain/items/itemDescription';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useStores } from '../../hooks/useStores';
-import type { Item, LayoutRecord } from '../../types/library';
 
 interface ItemMenuProps {
   record: LayoutRecord;

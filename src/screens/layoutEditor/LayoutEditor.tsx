@@ -2,18 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DotBoard } from '../../components/DotBoard';
-import { TOOLBAR_CLEARANCE } from '../../components/FloatingToolbar';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { sharedStyles } from '../../components/sharedStyles';
+import { TOOLBAR_CLEARANCE } from '../../components/screen/FloatingToolbar';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { DotBoard } from '../../components/tiles/DotBoard';
+import { IconButton } from '../../components/ui/IconButton';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import type { LayoutRecord, LayoutSettings } from '../../domain/layouts/layout';
 import { useStores } from '../../hooks/useStores';
-import type {
-  LayoutRecord,
-  LayoutSettings,
-  WidgetSize,
-} from '../../types/library';
+import type { WidgetSize } from '../../types/geometry';
 import type { AppNavigation } from '../../types/navigation';
 import { AddItemSheet } from '../addItem/AddItemSheet';
 import { BoardHint } from './BoardHint';

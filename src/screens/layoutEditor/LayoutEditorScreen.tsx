@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { findRecord } from '../../domain/library';
+import { findRecord } from '../../domain/layouts/library';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/navigation';
 import { LayoutEditor } from './LayoutEditor';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { LabeledSlider } from '../../components/LabeledSlider';
-import { PresetPicker } from '../../components/PresetPicker';
-import { RowGroup } from '../../components/RowGroup';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { SectionLabel } from '../../components/SectionLabel';
-import { SwitchRow } from '../../components/SwitchRow';
+import { PresetPicker } from '../../components/forms/PresetPicker';
+import { AppText } from '../../components/ui/AppText';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { LabeledSlider } from '../../components/ui/LabeledSlider';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SwitchRow } from '../../components/ui/SwitchRow';
 import { CORNER_RADIUS_RANGE, ICON_SIZE_RANGE } from '../../constants/limits';
-import { resolvePreset } from '../../domain/presets';
+import { resolvePreset } from '../../domain/icons/presets';
+import type { LayoutSettings } from '../../domain/layouts/layout';
 import { useViewport } from '../../hooks/useViewport';
-import type { LayoutSettings } from '../../types/library';
 
 /** The rest of the screen is left to the grid. */
 const MAX_HEIGHT_RATIO = 0.58;

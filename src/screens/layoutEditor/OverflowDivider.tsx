@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CONTROL_FONT_SCALE } from '../../components/AppText';
-import { DIVIDER_HEIGHT, type EditorGrid } from '../../domain/editorGrid';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
+import {
+  DIVIDER_HEIGHT,
+  type EditorGrid,
+} from '../../domain/layouts/editorGrid';
 import { useColors } from '../../hooks/useTheme';
 
 interface OverflowDividerProps {

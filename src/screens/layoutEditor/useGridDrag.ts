@@ -23,7 +23,7 @@ import {
   getCellCenter,
   getNearestCellIndex,
   type EditorGrid,
-} from '../../domain/editorGrid';
+} from '../../domain/layouts/editorGrid';
 import { useServices } from '../../hooks/useServices';
 import type { Point } from '../../types/geometry';
 

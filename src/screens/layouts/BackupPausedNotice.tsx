@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { Callout } from '../../components/Callout';
-import { BACKUP_RETRY_MESSAGE } from '../../domain/backupMessages';
+import { Callout } from '../../components/ui/Callout';
+import { BACKUP_RETRY_MESSAGE } from '../../domain/backup/backupMessages';
 import { useStores } from '../../hooks/useStores';
 
 interface BackupPausedNoticeProps {

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Footer } from '../../components/Footer';
-import { LayoutPreview } from '../../components/LayoutPreview';
-import { sharedStyles } from '../../components/sharedStyles';
-import { ILLUSTRATION_LAYOUT } from '../../domain/showcaseLayout';
+import { Footer } from '../../components/screen/Footer';
+import { LayoutPreview } from '../../components/tiles/LayoutPreview';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { ILLUSTRATION_LAYOUT } from '../../domain/widgets/illustrationLayout';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
 import { useIsShortScreen, useViewport } from '../../hooks/useViewport';

@@ -1,26 +1,26 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { TouchableRipple } from 'react-native-paper';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { LayoutPreview } from '../../components/LayoutPreview';
-import { sharedStyles } from '../../components/sharedStyles';
+import { LayoutPreview } from '../../components/tiles/LayoutPreview';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import {
   LONG_PRESS_DURATION_MS,
   RADII,
   SPRING_CONFIG,
 } from '../../constants/theme';
-import { formatCount } from '../../domain/text';
-import { resolveWidgetLayout } from '../../domain/widgetSnapshot';
+import type { LayoutRecord } from '../../domain/layouts/layout';
+import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { useColors } from '../../hooks/useTheme';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
-import type { LayoutRecord } from '../../types/library';
+import { formatCount } from '../../utils/text';
 
 export const CARD_HEIGHT = 104;
 /** The card's height is fixed, so that the list can scroll to a card that is not mounted. */

@@ -3,12 +3,12 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { TOOLBAR_CLEARANCE } from '../../components/FloatingToolbar';
+import { TOOLBAR_CLEARANCE } from '../../components/screen/FloatingToolbar';
 import { SCREEN_MARGIN } from '../../constants/theme';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useStores } from '../../hooks/useStores';
 import { useViewport } from '../../hooks/useViewport';
-import type { LayoutRecord } from '../../types/library';
 import { CARD_HEIGHT, LayoutCard } from './LayoutCard';
 
 const CARD_GAP = 10;

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { LayoutActions } from '../../components/forms/LayoutActions';
+import { LayoutNameSheet } from '../../components/forms/LayoutNameSheet';
 import {
   FloatingToolbar,
   TOOLBAR_CLEARANCE,
-} from '../../components/FloatingToolbar';
-import { IconButton } from '../../components/IconButton';
-import { LayoutActions } from '../../components/LayoutActions';
-import { LayoutNameSheet } from '../../components/LayoutNameSheet';
-import { Screen } from '../../components/Screen';
-import { sharedStyles } from '../../components/sharedStyles';
+} from '../../components/screen/FloatingToolbar';
+import { Screen } from '../../components/screen/Screen';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import { findRecord } from '../../domain/library';
+import { findRecord } from '../../domain/layouts/library';
 import { useOpenLayout } from '../../hooks/useOpenLayout';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/navigation';

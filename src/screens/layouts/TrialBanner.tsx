@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { sharedStyles } from '../../components/sharedStyles';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import { TRIAL_DAY_COUNT } from '../../constants/time';
-import { formatCount } from '../../domain/text';
 import { useColors } from '../../hooks/useTheme';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
+import { formatCount } from '../../utils/text';
 
 interface TrialBannerProps {
   onUnlock(): void;

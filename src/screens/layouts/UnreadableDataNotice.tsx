@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { formatCount } from '../../domain/text';
+import { Callout } from '../../components/ui/Callout';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useStores } from '../../hooks/useStores';
 import { getUnreadableLayoutIds } from '../../stores/libraryPersistence';
+import { formatCount } from '../../utils/text';
 
 export function UnreadableDataNotice(): ReactElement | null {
   const { recordStorage } = useStores();

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { AppText, CONTROL_FONT_SCALE } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Footer } from '../../components/Footer';
+import { Footer } from '../../components/screen/Footer';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
 import {
   getPurchaseProblemMessage,
   STORE_NAME_BY_PLATFORM,
-} from '../../domain/purchaseMessages';
-import { formatCount } from '../../domain/text';
+} from '../../domain/purchase/purchaseMessages';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { formatCount } from '../../utils/text';
 
 function describeTrial(dayCount: number): string {
   return dayCount === 0

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { Callout } from '../../components/Callout';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
-import { SwitchRow } from '../../components/SwitchRow';
-import { BACKUP_RETRY_MESSAGE } from '../../domain/backupMessages';
+import { Callout } from '../../components/ui/Callout';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { BACKUP_RETRY_MESSAGE } from '../../domain/backup/backupMessages';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { ScrollColumn } from '../../components/ScrollColumn';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { CREDITS } from '../../constants/credits';
 
 interface CreditsSheetProps {

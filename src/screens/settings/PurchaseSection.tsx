@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionLabel } from '../../components/SectionLabel';
-import { getPurchaseProblemMessage } from '../../domain/purchaseMessages';
-import { formatCount } from '../../domain/text';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { getPurchaseProblemMessage } from '../../domain/purchase/purchaseMessages';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
+import { formatCount } from '../../utils/text';
 
 interface PurchaseSectionProps {
   onUnlock(): void;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { LayoutPreview } from '../../components/LayoutPreview';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { getBackupRecords } from '../../domain/backupSnapshot';
-import { getShowcaseLayout } from '../../domain/showcaseLayout';
-import { formatCount } from '../../domain/text';
+import { LayoutPreview } from '../../components/tiles/LayoutPreview';
+import { AppText } from '../../components/ui/AppText';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import type { BackupSnapshot } from '../../domain/backup/backupSchema';
+import { getBackupRecords } from '../../domain/backup/backupSnapshot';
+import { getShowcaseLayout } from '../../domain/widgets/illustrationLayout';
 import { useStores } from '../../hooks/useStores';
-import type { BackupSnapshot } from '../../types/backup';
+import { formatCount } from '../../utils/text';
 import { useTimestampFormatter } from './useTimestampFormatter';
 
 interface RestoreSheetProps {

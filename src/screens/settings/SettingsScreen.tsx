@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { SectionLabel } from '../../components/SectionLabel';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { SectionLabel } from '../../components/ui/SectionLabel';
 import { APP_VERSION } from '../../constants/appIdentity';
 import type { ScreenProps } from '../../types/navigation';
 import { BackupOverlay } from './BackupOverlay';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import type { BackupSnapshot } from '../../domain/backup/backupSchema';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import type { BackupSnapshot } from '../../types/backup';
 
 type BackupStep =
   | { type: 'chooseDocument' | 'confirmOverwrite' }

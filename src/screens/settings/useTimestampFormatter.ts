@@ -1,4 +1,4 @@
-import { formatDateTime } from '../../domain/dateFormat';
+import { formatDateTime } from '../../domain/items/dateFormat';
 import { useServices } from '../../hooks/useServices';
 
 /** Returns a function that shows an ISO timestamp as a local date and time. */

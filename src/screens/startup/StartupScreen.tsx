@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { EmptyMessage } from '../../components/EmptyMessage';
-import { sharedStyles } from '../../components/sharedStyles';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 
 interface StartupScreenProps {
   hasFailed: boolean;

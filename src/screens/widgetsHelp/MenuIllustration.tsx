@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { DotBoard } from '../../components/DotBoard';
-import { Icon } from '../../components/Icon';
-import { sharedStyles } from '../../components/sharedStyles';
+import { DotBoard } from '../../components/tiles/DotBoard';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
-import type { SymbolName } from '../../domain/symbols';
+import type { SymbolName } from '../../domain/icons/symbols';
 import { useColors } from '../../hooks/useTheme';
 
 interface MenuIllustrationProps {

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { LayoutPreview } from '../../components/LayoutPreview';
-import { NumberedStep } from '../../components/NumberedStep';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollColumn } from '../../components/ScrollColumn';
-import { SectionLabel } from '../../components/SectionLabel';
-import { sharedStyles } from '../../components/sharedStyles';
-import { WidgetGrid } from '../../components/WidgetGrid';
-import { findRecord, getLayoutNames } from '../../domain/library';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { LayoutPreview } from '../../components/tiles/LayoutPreview';
+import { WidgetGrid } from '../../components/tiles/WidgetGrid';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { NumberedStep } from '../../components/ui/NumberedStep';
+import { Row } from '../../components/ui/Row';
+import { RowGroup } from '../../components/ui/RowGroup';
+import { ScrollColumn } from '../../components/ui/ScrollColumn';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { findRecord, getLayoutNames } from '../../domain/layouts/library';
 import {
   getShowcaseLayout,
   ILLUSTRATION_LAYOUT,
-} from '../../domain/showcaseLayout';
-import { resolveWidgetLayout } from '../../domain/widgetSnapshot';
+} from '../../domain/widgets/illustrationLayout';
+import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';

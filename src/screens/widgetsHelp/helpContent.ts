@@ -1,4 +1,4 @@
-import type { SymbolName } from '../../domain/symbols';
+import type { SymbolName } from '../../domain/icons/symbols';
 import type { PlatformName } from '../../types/services';
 
 interface HelpContent {

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { guessSchemes, normalizeAppUrl } from '../../domain/items/launchTarget';
+import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
+import { useFormValidation } from '../../hooks/useFormValidation';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { RowGroup } from '../ui/RowGroup';
+import { ScrollColumn } from '../ui/ScrollColumn';
+import { TextField, URL_INPUT_PROPS } from '../ui/TextField';
+import { SchemeCandidate } from './SchemeCandidate';
+
+interface SchemeInput {
+  appName: string;
+  scheme: string;
+}
+
+interface SchemeFormProps {
+  input: SchemeInput;
+  onInputChange(input: SchemeInput): void;
+  guessesAtOnce?: boolean;
+  onUse(scheme: string): void;
+  onUseAlternative(): void;
+}
+
+/** Finds the scheme of an app that the catalog lacks, by guessing or typing it. */
+export function SchemeForm({
+  input,
+  onInputChange,
+  guessesAtOnce = false,
+  onUse,
+  onUseAlternative,
+}: SchemeFormProps): ReactElement {
+  const alternativeLabel = useAlternativeLabel();
+  const validation = useFormValidation();
+  const [isGuessing, setGuessing] = useState(guessesAtOnce);
+  const hasName = input.appName.trim() !== '';
+  const candidates = guessSchemes(input.appName);
+  const typedScheme = normalizeAppUrl(input.scheme);
+  const hasSchemeInput = input.scheme.trim() !== '';
+
+  return (
+    <ScrollColumn>
+      <TextField
+        label="App name"
+        placeholder="As it appears on your Home Screen"
+        autoCorrect={false}
+        value={input.appName}
+        error={isGuessing && !hasName ? 'Enter the app’s name.' : undefined}
+        onChangeText={appName => onInputChange({ ...input, appName })}
+        onSubmitEditing={() => setGuessing(true)}
+      />
+      {!isGuessing && (
+        <Button
+          label="Guess scheme"
+          icon="auto-fix"
+          onPress={() => setGuessing(true)}
+        />
+      )}
+      {isGuessing && candidates.length > 0 && (
+        <RowGroup>
+          {candidates.map(scheme => (
+            <SchemeCandidate key={scheme} scheme={scheme} onUse={onUse} />
+          ))}
+        </RowGroup>
+      )}
+      {isGuessing && hasName && candidates.length === 0 && (
+        <Callout
+          tone="warning"
+          message="No scheme can be guessed from this name, because a scheme starts with a letter from A to Z. Try the app’s English name, or one of the ways below."
+        />
+      )}
+      <TextField
+        {...URL_INPUT_PROPS}
+        label="Or type its scheme"
+        placeholder="appname://"
+        value={input.scheme}
+        error={hasSchemeInput ? validation.getError(typedScheme) : undefined}
+        onChangeText={scheme => onInputChange({ ...input, scheme })}
+        onSubmitEditing={validation.showErrors}
+      />
+      {typedScheme.ok ? (
+        <RowGroup>
+          <SchemeCandidate
+            key={typedScheme.value}
+            scheme={typedScheme.value}
+            onUse={onUse}
+          />
+        </RowGroup>
+      ) : (
+        hasSchemeInput && (
+          <Button
+            label="Check scheme"
+            variant="tonal"
+            onPress={validation.showErrors}
+          />
+        )
+      )}
+      <Button
+        label={alternativeLabel}
+        variant="dashed"
+        onPress={onUseAlternative}
+      />
+    </ScrollColumn>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores } from '../../hooks/useStores';
+
+const MAX_FONT_SCALE = 1.5;
+
+interface NoticeSnackbarProps {
+  bottomOffset: number;
+}
+
+export function NoticeSnackbar({
+  bottomOffset,
+}: NoticeSnackbarProps): ReactElement | null {
+  const { notices } = useStores();
+  const notice = useStore(notices, state => state.notice);
+  useAnnouncement(notice?.message);
+  if (notice === null) {
+    return null;
+  }
+  const { id, message, action } = notice;
+  return (
+    <Snackbar
+      key={id}
+      visible
+      accessibilityLiveRegion="none"
+      duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+      action={
+        action && {
+          ...action,
+          contentStyle: styles.action,
+          maxFontSizeMultiplier: MAX_FONT_SCALE,
+        }
+      }
+      onDismiss={() => notices.dismissNotice(id)}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
+      style={styles.snackbar}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+  snackbar: { marginHorizontal: SCREEN_MARGIN, borderRadius: RADII.button },
+  action: { minHeight: 44 },
+});

@@ -1,0 +1,68 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalCountsContext } from '../../hooks/useModal';
+import { useColors } from '../../hooks/useTheme';
+import type { AppNavigation } from '../../types/navigation';
+import { sharedStyles } from '../ui/sharedStyles';
+import { NoticeSnackbar } from './NoticeSnackbar';
+import { SaveFailureBanner } from './SaveFailureBanner';
+
+interface ScreenProps {
+  header: ReactNode;
+  children: ReactNode;
+  /** Sheets and dialogs, which cover the whole screen. */
+  overlay?: ReactNode;
+  /** The height of the controls at the bottom, which a notice must not cover. */
+  footerHeight?: number;
+}
+
+export function Screen({
+  header,
+  children,
+  overlay,
+  footerHeight = 0,
+}: ScreenProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const navigation = useNavigation<AppNavigation>();
+  const [modalCounts, setModalCounts] = useState({ sheet: 0, dialog: 0 });
+  const hasSheet = modalCounts.sheet > 0;
+
+  // On iOS, a swipe back would remove the screen together with the sheet and its typed text.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !hasSheet }),
+    [hasSheet, navigation],
+  );
+
+  // The bottom inset is left to the content, so that lists scroll under the home indicator.
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <ModalCountsContext value={setModalCounts}>
+      {/* Paper draws a dialog outside the screen, so it hides the sheets too. */}
+      <View
+        aria-hidden={modalCounts.dialog > 0}
+        collapsable={false}
+        style={[sharedStyles.fill, { backgroundColor: colors.background }]}
+      >
+        <View
+          aria-hidden={hasSheet}
+          collapsable={false}
+          style={[sharedStyles.fill, padding]}
+        >
+          {header}
+          <SaveFailureBanner />
+          {children}
+        </View>
+        {isFocused && <NoticeSnackbar bottomOffset={footerHeight} />}
+        {overlay}
+      </View>
+    </ModalCountsContext>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, CONTROL_FONT_SCALE } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { sharedStyles } from '../ui/sharedStyles';
+
+interface ScreenHeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  action,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          icon="chevron-left"
+          label="Back"
+          onPress={navigation.goBack}
+        />
+      </View>
+      <AppText
+        role="heading"
+        variant="header"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={sharedStyles.fill}
+      >
+        {title}
+      </AppText>
+      <View style={[styles.side, styles.trailing]}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    paddingBottom: 12,
+  },
+  side: { minWidth: 64 },
+  trailing: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { RADII } from '../../constants/theme';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useColors } from '../../hooks/useTheme';
+import type { Size } from '../../types/geometry';
+
+/** The pattern image holds 20 × 20 dots and is drawn at this size. */
+const PATTERN_SIDE = 280;
+
+interface DotBoardProps {
+  style?: StyleProp<ViewStyle>;
+  /** A function receives the board's size, and is called once that is known. */
+  children: ReactNode | ((size: Size) => ReactNode);
+}
+
+/** The dotted pegboard on which widgets and tiles are presented. */
+export function DotBoard({ style, children }: DotBoardProps): ReactElement {
+  const colors = useColors();
+  const [size, handleLayout] = useMeasuredSize();
+  const columnCount = Math.ceil(size.width / PATTERN_SIDE);
+  const imageCount = columnCount * Math.ceil(size.height / PATTERN_SIDE);
+  return (
+    <View
+      testID="dot-board"
+      onLayout={handleLayout}
+      style={[
+        styles.board,
+        { backgroundColor: colors.board, borderColor: colors.outline },
+        style,
+      ]}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.patternClip]}>
+        <View style={[styles.pattern, { width: columnCount * PATTERN_SIDE }]}>
+          {Array.from({ length: imageCount }, (_, index) => (
+            <Image
+              key={index}
+              source={require('../../assets/images/board-dots.png')}
+              fadeDuration={0}
+              style={styles.image}
+            />
+          ))}
+        </View>
+      </View>
+      {typeof children === 'function'
+        ? size.width > 0 && children(size)
+        : children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    borderRadius: RADII.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
+  patternClip: { overflow: 'hidden', pointerEvents: 'none' },
+  pattern: { flexDirection: 'row', flexWrap: 'wrap' },
+  image: { width: PATTERN_SIDE, height: PATTERN_SIDE },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ItemDraft } from '../../domain/items/item';
+import { resolveTile } from '../../domain/widgets/widgetSnapshot';
+import { useIsShortScreen } from '../../hooks/useViewport';
+import { sharedStyles } from '../ui/sharedStyles';
+import { DotBoard } from './DotBoard';
+import { Tile } from './Tile';
+
+interface ItemPreviewProps {
+  item: ItemDraft;
+  /** A percentage of the icon's side. */
+  cornerRadius: number;
+  action?: ReactNode;
+}
+
+/** One large tile on the dotted board. */
+export function ItemPreview({
+  item,
+  cornerRadius,
+  action,
+}: ItemPreviewProps): ReactElement {
+  const side = useIsShortScreen() ? 60 : 84;
+  return (
+    <DotBoard style={[sharedStyles.center, styles.board]}>
+      <View testID="item-preview">
+        <Tile
+          tile={resolveTile(item)}
+          side={side}
+          cornerRadius={(side * cornerRadius) / 100}
+          labelWidth={side + 40}
+          labelScale={1.15}
+        />
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
+    </DotBoard>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { paddingTop: 20, paddingBottom: 14 },
+  action: { position: 'absolute', right: 10, bottom: 10 },
+});

@@ -1,0 +1,27 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import type { ColorToken } from '../../constants/theme';
+import type { SymbolName } from '../../domain/icons/symbols';
+import { useColors } from '../../hooks/useTheme';
+
+interface IconProps {
+  name: SymbolName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the control around it carries the accessible name. */
+export function Icon({
+  name,
+  size = 22,
+  color = 'onSurface',
+}: IconProps): ReactElement {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={useColors()[color]}
+    />
+  );
+}

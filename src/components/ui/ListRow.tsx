@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { sharedStyles } from './sharedStyles';
+
+interface ListRowProps {
+  title: string;
+  subtitle: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Makes the row a checkbox that shows a plus or a check mark. */
+  isAdded?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+/** One result of a `SearchList`. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  isAdded,
+  isDisabled,
+  onPress,
+}: ListRowProps): ReactElement {
+  const colors = useColors();
+  const isCheckbox = isAdded !== undefined;
+  return (
+    <TouchableRipple
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-label={`${title}, ${subtitle}`}
+      aria-checked={isAdded}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      <View style={[sharedStyles.row, styles.row]}>
+        {leading}
+        <View style={sharedStyles.fill}>
+          <AppText numberOfLines={1}>{title}</AppText>
+          <AppText
+            variant="secondary"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+          >
+            {subtitle}
+          </AppText>
+        </View>
+        {trailing}
+        {isCheckbox && (
+          <View
+            style={[
+              sharedStyles.center,
+              styles.mark,
+              {
+                backgroundColor: isAdded
+                  ? colors.primary
+                  : colors.surfaceVariant,
+              },
+            ]}
+          >
+            <Icon
+              name={isAdded ? 'check' : 'plus'}
+              size={20}
+              color={isAdded ? 'onPrimary' : 'onSurface'}
+            />
+          </View>
+        )}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  mark: { width: 32, height: 32, borderRadius: 16 },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import type { ColorToken } from '../../constants/theme';
+import type { SymbolName } from '../../domain/icons/symbols';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { sharedStyles } from './sharedStyles';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: SymbolName;
+  iconColor?: ColorToken;
+  isDestructive?: boolean;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+}
+
+/** One row of a `RowGroup`. */
+export function Row({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  isDestructive,
+  trailing,
+  hasChevron,
+  isDisabled,
+  onPress,
+}: RowProps): ReactElement {
+  const color = isDestructive ? 'error' : 'onSurface';
+  const content = (
+    <View style={[sharedStyles.row, styles.row]}>
+      {icon && <Icon name={icon} color={iconColor ?? color} />}
+      <View style={sharedStyles.fill}>
+        <AppText color={color}>{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
+    </View>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <TouchableRipple
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingHorizontal: 16, paddingVertical: 10 },
+});

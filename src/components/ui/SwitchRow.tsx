@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from 'react-native-reanimated';
+import { SPRING_CONFIG, THUMB_COLOR } from '../../constants/theme';
+import type { SymbolName } from '../../domain/icons/symbols';
+import { useColors } from '../../hooks/useTheme';
+import { Row } from './Row';
+
+const THUMB_TRAVEL = 20;
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: SymbolName;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** The whole row is the switch, so that it has one large target and one accessible name. */
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING_CONFIG) },
+    ],
+  }));
+  const track = (
+    <View
+      style={[
+        styles.track,
+        { backgroundColor: isOn ? colors.primary : colors.outlineStrong },
+      ]}
+    >
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+  return (
+    <TouchableRipple
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
+      <Row {...rowProps} trailing={track} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 50, height: 30, padding: 3, borderRadius: 15 },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    backgroundColor: THUMB_COLOR,
+  },
+});

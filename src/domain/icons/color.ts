@@ -1,0 +1,75 @@
+import type { Point } from '../../types/geometry';
+import type { Background } from '../../types/icon';
+
+export interface Gradient {
+  startColor: string;
+  endColor: string;
+  gradientStart: Point;
+  gradientEnd: Point;
+}
+
+/** The WCAG 2 relative luminance of a #RRGGBB color. */
+function getLuminance(hexColor: string): number {
+  const getChannel = (offset: number): number => {
+    const value = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  };
+  return (
+    0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5)
+  );
+}
+
+export function getContrastRatio(
+  firstColor: string,
+  secondColor: string,
+): number {
+  const first = getLuminance(firstColor) + 0.05;
+  const second = getLuminance(secondColor) + 0.05;
+  return Math.max(first, second) / Math.min(first, second);
+}
+
+function roundCoordinate(value: number): number {
+  // Adding 0 turns -0 into 0.
+  return Math.round(value * 1000) / 1000 + 0;
+}
+
+/** Resolves `background` for a square, so that the two colors are reached exactly at its corners. */
+export function resolveGradient({ type, colors, angle }: Background): Gradient {
+  const [startColor = '#000000', secondColor = startColor] = colors;
+  const directionX = Math.sin((angle * Math.PI) / 180);
+  const directionY = -Math.cos((angle * Math.PI) / 180);
+  const halfLength = (Math.abs(directionX) + Math.abs(directionY)) / 2;
+  const getPoint = (distance: number): Point => ({
+    x: roundCoordinate(0.5 + directionX * distance),
+    y: roundCoordinate(0.5 + directionY * distance),
+  });
+  return {
+    startColor,
+    endColor: type === 'gradient' ? secondColor : startColor,
+    gradientStart: getPoint(-halfLength),
+    gradientEnd: getPoint(halfLength),
+  };
+}
+
+/** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
+function getCompanionColor(hexColor: string): string {
+  const targetChannel = getLuminance(hexColor) < 0.03 ? 255 : 0;
+  return hexColor.replace(/[0-9A-F]{2}/g, digits => {
+    const channel = Math.round(
+      parseInt(digits, 16) * 0.7 + targetChannel * 0.3,
+    );
+    return channel.toString(16).padStart(2, '0').toUpperCase();
+  });
+}
+
+/** A solid background keeps its second color, so that switching back restores the gradient. */
+export function changeBackgroundType(
+  background: Background,
+  type: Background['type'],
+): Background {
+  const [firstColor = '#000000', secondColor = getCompanionColor(firstColor)] =
+    background.colors;
+  return type === background.type
+    ? background
+    : { ...background, type, colors: [firstColor, secondColor] };
+}

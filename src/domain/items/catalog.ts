@@ -1,0 +1,35 @@
+import catalogEntries from '../../assets/catalog.json';
+import type { CatalogApp } from '../../types/catalog';
+import type { PlatformName } from '../../types/services';
+import { buildAndroidAppUrl } from './launchTarget';
+
+const GRADIENT_ANGLE = 160;
+
+/** Every app of both platforms, most popular first. */
+export const CATALOG_APPS: readonly CatalogApp[] = catalogEntries.map(
+  ({ colors, ...app }) => ({
+    ...app,
+    background: { type: 'gradient', colors, angle: GRADIENT_ANGLE },
+  }),
+);
+
+/** Returns the URL that opens `app`, or null when `platform` has none for it. */
+export function getCatalogTarget(
+  app: CatalogApp,
+  platform: PlatformName,
+): string | null {
+  if (platform === 'ios') {
+    return app.scheme;
+  }
+  return app.androidPackage === null
+    ? null
+    : buildAndroidAppUrl(app.androidPackage);
+}
+
+export function findCatalogAppByTarget(target: string): CatalogApp | undefined {
+  return CATALOG_APPS.find(
+    app =>
+      getCatalogTarget(app, 'ios') === target ||
+      getCatalogTarget(app, 'android') === target,
+  );
+}

@@ -1,0 +1,18 @@
+import type { City } from '../../types/catalog';
+import { CITY_ROWS, createCity, getCountryRow } from '../items/cities';
+import { createSearch, type SearchDocument } from './searchIndex';
+
+export function createCityDocuments(): SearchDocument<City>[] {
+  return CITY_ROWS.map(row => {
+    const [id, name, , ...aliases] = row;
+    return {
+      value: createCity(row),
+      names: [name],
+      keywords: [...aliases, ...getCountryRow(id)],
+    };
+  });
+}
+
+/** Matches city, country and former names. A blank query returns well-known cities first. */
+export const searchCities: (query: string) => City[] =
+  createSearch(createCityDocuments);

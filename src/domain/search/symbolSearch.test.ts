@@ -1,0 +1,45 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import symbolSynonyms from '../../assets/symbolSynonyms.json';
+import { isSymbolName } from '../icons/symbols';
+import { searchSymbols, SYMBOL_CATEGORIES } from './symbolSearch';
+
+test('a blank query returns each symbol of the font once', () => {
+  expect(searchSymbols('').sort()).toEqual(Object.keys(glyphMap).sort());
+});
+
+test.each([
+  ['mail', 'email'],
+  ['settings', 'cog'],
+  ['trash', 'delete'],
+  ['home', 'home'],
+  ['left arrow', 'arrow-left'],
+  ['zodiac-leo', 'zodiac-leo'],
+  ['calender', 'calendar'],
+])('%p finds %s first', (query, symbol) => {
+  expect(searchSymbols(query)[0]).toBe(symbol);
+});
+
+test("an alias from the icon set's metadata finds its symbol", () => {
+  expect(searchSymbols('garbage')).toContain('trash-can');
+});
+
+test('every symbol with synonyms exists in the font', () => {
+  const symbols = Object.keys(symbolSynonyms);
+  expect(symbols.filter(symbol => !isSymbolName(symbol))).toEqual([]);
+});
+
+test('the first category is Popular', () => {
+  expect(SYMBOL_CATEGORIES[0]?.name).toBe('Popular');
+});
+
+test('every categorized symbol exists in the font', () => {
+  const symbols = SYMBOL_CATEGORIES.flatMap(category => category.symbols);
+  expect(symbols.filter(symbol => !isSymbolName(symbol))).toEqual([]);
+});
+
+test('no category repeats a symbol', () => {
+  const categoriesWithRepeats = SYMBOL_CATEGORIES.filter(
+    ({ symbols }) => new Set(symbols).size < symbols.length,
+  );
+  expect(categoriesWithRepeats).toEqual([]);
+});

@@ -1,0 +1,137 @@
+import { format } from 'date-fns/format';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import type { WidgetTile } from './snapshotFormat';
+
+export interface TimeContext {
+  timestamp: number;
+  localUtcOffsetMinutes: number;
+  is24HourFormat: boolean;
+}
+
+/** The three lines inside a live tile's icon, and the label below it. An unused line is empty. */
+export interface LiveTileContent {
+  header: string;
+  value: string;
+  caption: string;
+  label: string;
+}
+
+/** Returns a Date whose UTC fields hold the wall time at `utcOffsetMinutes`. */
+function getWallTime(timestamp: number, utcOffsetMinutes: number): Date {
+  return new Date(timestamp + utcOffsetMinutes * MINUTE_MS);
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function getIsoDate(
+  timestamp: number,
+  utcOffsetMinutes: number,
+): string {
+  return getWallTime(timestamp, utcOffsetMinutes).toISOString().slice(0, 10);
+}
+
+export function getIsoWeekNumber(isoDate: string): number {
+  return getISOWeek(parseISO(isoDate));
+}
+
+/** Subtracts calendar dates, because a day across a daylight saving change is not 24 hours. */
+export function getCountdownDayCount(
+  targetDate: string,
+  timestamp: number,
+  utcOffsetMinutes: number,
+): number {
+  const currentDate = getIsoDate(timestamp, utcOffsetMinutes);
+  return (Date.parse(targetDate) - Date.parse(currentDate)) / DAY_MS;
+}
+
+export function formatOffsetFromLocalTime(offsetMinutes: number): string {
+  if (offsetMinutes === 0) {
+    return '±0 h';
+  }
+  const sign = offsetMinutes > 0 ? '+' : '−';
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  return `${sign}${hours}${
+    minutes === 0 ? '' : `:${padToTwoDigits(minutes)}`
+  } h`;
+}
+
+export function formatClockTime(
+  time: Pick<TimeContext, 'timestamp' | 'is24HourFormat'>,
+  utcOffsetMinutes: number,
+): string {
+  const wallTime = getWallTime(time.timestamp, utcOffsetMinutes);
+  const hours = wallTime.getUTCHours();
+  const minutes = padToTwoDigits(wallTime.getUTCMinutes());
+  return time.is24HourFormat
+    ? `${padToTwoDigits(hours)}:${minutes}`
+    : `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
+}
+
+function getDateContent(title: string, time: TimeContext): LiveTileContent {
+  const isoDate = getIsoDate(time.timestamp, time.localUtcOffsetMinutes);
+  const date = parseISO(isoDate);
+  return {
+    header: format(date, 'EEE').toUpperCase(),
+    value: format(date, 'd'),
+    caption: `Week ${getIsoWeekNumber(isoDate)}`,
+    label: title || format(date, 'MMMM'),
+  };
+}
+
+function getCountdownContent(title: string, dayCount: number): LiveTileContent {
+  if (dayCount === 0) {
+    return { header: '', value: 'Today', caption: '', label: title };
+  }
+  const unit = Math.abs(dayCount) === 1 ? 'day' : 'days';
+  const caption = dayCount > 0 ? unit : `${unit} ago`;
+  return {
+    header: '',
+    value: String(Math.abs(dayCount)),
+    caption,
+    label: title,
+  };
+}
+
+/**
+ * Returns null for a tile that shows its glyph: a launch tile, or a clock with an unknown zone.
+ * Swift and Kotlin implement the same function; fixtures/live-tiles.json tests all three.
+ */
+export function getLiveTileContent(
+  tile: Pick<WidgetTile, 'kind' | 'title' | 'countdownDate'>,
+  time: TimeContext,
+  zoneUtcOffsetMinutes: number | null,
+): LiveTileContent | null {
+  if (tile.kind === 'dateTile') {
+    return getDateContent(tile.title, time);
+  }
+  if (tile.kind === 'clockTile' && zoneUtcOffsetMinutes !== null) {
+    return {
+      header: '',
+      value: formatClockTime(time, zoneUtcOffsetMinutes),
+      caption: formatOffsetFromLocalTime(
+        zoneUtcOffsetMinutes - time.localUtcOffsetMinutes,
+      ),
+      label: tile.title,
+    };
+  }
+  if (tile.kind === 'countdownTile' && tile.countdownDate !== null) {
+    const dayCount = getCountdownDayCount(
+      tile.countdownDate,
+      time.timestamp,
+      time.localUtcOffsetMinutes,
+    );
+    return getCountdownContent(tile.title, dayCount);
+  }
+  return null;
+}
+
+export function isLiveTile(kind: WidgetTile['kind']): boolean {
+  return (
+    kind === 'dateTile' || kind === 'clockTile' || kind === 'countdownTile'
+  );
+}
