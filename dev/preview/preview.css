@@ -15,6 +15,10 @@
   src: url(/assets/src/assets/fonts/Doto-ExtraBold.ttf);
 }
 @font-face {
+  font-family: PegboardLogos;
+  src: url(/assets/src/assets/fonts/PegboardLogos.ttf);
+}
+@font-face {
   font-family: MaterialDesignIcons;
   src: url(/assets/node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
 }
