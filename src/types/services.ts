@@ -72,6 +72,10 @@ export type BackupErrorCode =
   | 'access_lost'
   /** The file exceeds MAX_BACKUP_BYTE_COUNT. */
   | 'too_large'
+  /** The device's disk or the cloud drive's quota is full. */
+  | 'storage_full'
+  /** The file that was read back differs from the one that was written. */
+  | 'verification_failed'
   | 'io_failure';
 
 /** The system file picker for the backup document. Both pickers resolve false on cancellation. */
