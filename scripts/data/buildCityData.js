@@ -2,8 +2,13 @@ const { rawTimeZones, timeZonesNames } = require('@vvo/tzdb');
 const { cityMapping } = require('city-timezones');
 const { countries } = require('countries-list');
 const overrides = require('./cityOverrides.json');
+const zoneNamesByCityId = require('./zoneNames.json');
 
 const MIN_POPULATION = 500000;
+const TIME_ZONES = [...timeZonesNames, 'UTC'];
+const US_CITIES = cityMapping
+  .filter(city => city.state_ansi !== undefined)
+  .sort((first, second) => second.pop - first.pop);
 
 /** Retired zone names that city-timezones still uses. */
 const CURRENT_ZONE_BY_LINK = {
@@ -122,13 +127,47 @@ function collectCities(releasedRows) {
   return cityById;
 }
 
-function createCityRow({ id, name, timeZone, aliases = [] }) {
-  if (name === undefined || !timeZonesNames.includes(timeZone)) {
+/** Returns, for Austin, "Texas" and "Austin, TX". Among namesakes, the largest city counts. */
+function getStateAliases({ name, timeZone }) {
+  const source = US_CITIES.find(
+    city => city.city === name && city.timezone === timeZone,
+  );
+  return source ? [source.province, `${name}, ${source.state_ansi}`] : [];
+}
+
+/** Returns the IANA name of `city`'s zone if it is the zone's namesake, or else its first city. */
+function getIanaAliases(city, cities) {
+  const zoneCities = cities.filter(
+    ({ timeZone }) => timeZone === city.timeZone,
+  );
+  const mainCity =
+    zoneCities.find(({ name }) =>
+      city.timeZone.endsWith(`/${name.replaceAll(' ', '_')}`),
+    ) ?? zoneCities[0];
+  return city === mainCity ? [city.timeZone] : [];
+}
+
+function createCityRow(city, cities) {
+  const { id, name, timeZone, aliases = [] } = city;
+  return [
+    id,
+    name,
+    timeZone,
+    ...new Set([
+      ...aliases,
+      ...getStateAliases(city),
+      ...(zoneNamesByCityId[id] ?? []),
+      ...getIanaAliases(city, cities),
+    ]),
+  ];
+}
+
+function validateCity({ id, name, timeZone }) {
+  if (name === undefined || !TIME_ZONES.includes(timeZone)) {
     throw new Error(
       `City ${id} needs a name and a current timeZone in cityOverrides.json, received ${name} and ${timeZone}`,
     );
   }
-  return [id, name, timeZone, ...aliases];
 }
 
 function createCountryRow(countryCode) {
@@ -141,12 +180,14 @@ function createCountryRow(countryCode) {
 function buildCityData(releasedRows) {
   const cityById = collectCities(releasedRows);
   const ids = [...new Set([...overrides.featuredIds, ...cityById.keys()])];
+  const cities = ids.map(id => ({ id, ...cityById.get(id) }));
+  cities.forEach(validateCity);
   const countryCodes = [...new Set(ids.map(id => id.slice(0, 2)))].sort();
   return {
     countries: Object.fromEntries(
       countryCodes.map(code => [code, createCountryRow(code)]),
     ),
-    cities: ids.map(id => createCityRow({ id, ...cityById.get(id) })),
+    cities: cities.map(city => createCityRow(city, cities)),
   };
 }
 

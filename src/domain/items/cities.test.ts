@@ -42,6 +42,7 @@ test.each([
   ['us-new-york', 'New York', 'United States', 'America/New_York'],
   ['ar-ushuaia', 'Ushuaia', 'Argentina', 'America/Argentina/Ushuaia'],
   ['as-pago-pago', 'Pago Pago', 'American Samoa', 'Pacific/Pago_Pago'],
+  ['zz-utc', 'UTC', 'Coordinated Universal Time', 'UTC'],
 ])('findCity resolves %s', (id, name, country, timeZone) => {
   expect(findCity(id)).toEqual({ id, name, country, timeZone });
 });

@@ -13,7 +13,7 @@ type CountryRow = [name: string, ...aliases: string[]];
 export const CITY_ROWS = cityData.cities as CityRow[];
 const COUNTRY_ROW_BY_CODE: Record<string, string[]> = cityData.countries;
 
-/** A city ID starts with its country's ISO 3166 code. */
+/** A city ID starts with its country's ISO 3166 code. UTC has the user-assigned code "zz". */
 export function getCountryRow(cityId: string): CountryRow {
   return COUNTRY_ROW_BY_CODE[cityId.slice(0, 2)] as CountryRow;
 }

@@ -1,3 +1,4 @@
+import { cityMapping } from 'city-timezones';
 import { countries } from 'countries-list';
 import { searchCities } from './citySearch';
 
@@ -50,4 +51,67 @@ test('a former country name finds its cities', () => {
 
 test('a country name selects among cities of the same name', () => {
   expect(searchCities('hyderabad pakistan')[0]?.id).toBe('pk-hyderabad');
+});
+
+test.each(['UTC', 'utc', 'GMT', 'Zulu', 'Coordinated Universal Time'])(
+  '%p finds UTC first',
+  query => {
+    expect(searchCities(query)[0]).toMatchObject({
+      name: 'UTC',
+      timeZone: 'UTC',
+    });
+  },
+);
+
+test('GMT also finds London', () => {
+  expect(searchCities('GMT').map(city => city.name)).toEqual(['UTC', 'London']);
+});
+
+test.each([
+  ['EST', 'New York'],
+  ['edt', 'New York'],
+  ['CST', 'Chicago'],
+  ['MST', 'Denver'],
+  ['PST', 'Los Angeles'],
+  ['BST', 'London'],
+  ['CET', 'Paris'],
+  ['IST', 'New Delhi'],
+  ['JST', 'Tokyo'],
+  ['AEST', 'Sydney'],
+])('the zone abbreviation %s finds %s first', (query, name) => {
+  expect(searchCities(query)[0]?.name).toBe(name);
+});
+
+test.each([
+  ['Eastern Time', 'New York'],
+  ['eastern', 'New York'],
+  ['Central Time', 'Chicago'],
+  ['Pacific Standard Time', 'Los Angeles'],
+  ['Central European Time', 'Paris'],
+  ['America/New_York', 'New York'],
+  ['Asia/Kolkata', 'Kolkata'],
+])('the zone name %s finds %s first', (query, name) => {
+  expect(searchCities(query)[0]?.name).toBe(name);
+});
+
+test.each([
+  ['California', 'Los Angeles'],
+  ['Texas', 'Houston'],
+  ['Arizona', 'Phoenix'],
+  ['Hawaii', 'Honolulu'],
+  ['Wyoming', 'Cheyenne'],
+  ['Austin, TX', 'Austin'],
+  ['portland oregon', 'Portland'],
+])('the US state in %p finds %s first', (query, name) => {
+  expect(searchCities(query)[0]?.name).toBe(name);
+});
+
+test('every US state finds a US city first', () => {
+  const states = new Set(
+    cityMapping.filter(city => city.iso2 === 'US').map(city => city.province),
+  );
+  const missingStates = [...states].filter(
+    state => searchCities(state)[0]?.country !== 'United States',
+  );
+  expect(missingStates).toEqual([]);
 });

@@ -13,6 +13,6 @@ export function createCityDocuments(): SearchDocument<City>[] {
   });
 }
 
-/** Matches city, country and former names. A blank query returns well-known cities first. */
+/** Matches cities, countries, US states and time zones. A blank query returns well-known cities first. */
 export const searchCities: (query: string) => City[] =
   createSearch(createCityDocuments);
