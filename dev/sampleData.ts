@@ -171,7 +171,7 @@ export function createLayoutEntries(
   return Object.fromEntries([
     ...records.map(record => [
       `layout:${record.layout.id}`,
-      JSON.stringify({ version: 1, ...record }),
+      JSON.stringify({ version: 2, ...record }),
     ]),
     [
       'layoutOrder',

@@ -65,5 +65,9 @@ export function createFakeServices(
       subscribeToBackground: device.events.background.subscribe,
     },
     haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
+    logger: {
+      logError: (operation, cause) =>
+        device.loggedErrors.push({ operation, cause }),
+    },
   };
 }

@@ -29,12 +29,14 @@ function createEvents() {
 /** Outlives the app, so a restart is a new set of services on the same device. */
 export interface FakeDevice extends StoreApi<DeviceState> {
   events: ReturnType<typeof createEvents>;
+  loggedErrors: { operation: string; cause: unknown }[];
 }
 
 export function createFakeDevice(state: Partial<DeviceState> = {}): FakeDevice {
   return {
     ...createStore<DeviceState>(() => ({ ...INITIAL_DEVICE_STATE, ...state })),
     events: createEvents(),
+    loggedErrors: [],
   };
 }
 

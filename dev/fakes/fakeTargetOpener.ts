@@ -6,6 +6,7 @@ import {
 import { searchCatalog } from '../../src/domain/search/catalogSearch';
 import type { InstalledApp, TargetOpener } from '../../src/types/services';
 import { DEVICE_MODELS } from './deviceState';
+import { createAppIconUri } from './fakeAppIcon';
 import type { FakeDevice } from './fakeDevice';
 
 const ANDROID_APP_PREFIX = 'android-app://';
@@ -57,6 +58,11 @@ export function createFakeTargetOpener(device: FakeDevice): TargetOpener {
       }
       device.setState(state => ({ openedUrls: [...state.openedUrls, url] }));
     },
+    getAppIconUri: async target =>
+      !isIos() &&
+      listAndroidApps().some(app => app.target === target && canOpen(target))
+        ? createAppIconUri(target)
+        : null,
     listInstalledApps: async () =>
       (isIos() ? QUERIED_APPS : listAndroidApps()).filter(app =>
         canOpen(app.target),

@@ -3,7 +3,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { App } from '../../src/App';
-import { getGlyphCodePoint } from '../../src/domain/icons/symbols';
+import { resolveGlyph } from '../../src/domain/icons/symbols';
 import { formatClockTime } from '../../src/domain/widgets/liveTiles';
 import { DEVICE_MODELS } from '../fakes/deviceState';
 import { getDeviceTimestamp, getUtcOffsetMinutes } from '../fakes/fakeClock';
@@ -23,7 +23,11 @@ function StatusBar({ device, height }: { device: FakeDevice; height: number }) {
         { timestamp, is24HourFormat },
         getUtcOffsetMinutes(timeZone, timestamp) ?? 0,
       )}
-      <span>{String.fromCodePoint(...symbols.map(getGlyphCodePoint))}</span>
+      <span>
+        {String.fromCodePoint(
+          ...symbols.map(symbol => resolveGlyph(symbol, '').codePoint),
+        )}
+      </span>
     </div>
   );
 }

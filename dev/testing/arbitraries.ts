@@ -17,7 +17,7 @@ import {
   createWebDraft,
   deriveTitle,
 } from '../../src/domain/items/itemDrafts';
-import { normalizeTarget } from '../../src/domain/items/itemInput';
+import { normalizeTarget } from '../../src/domain/items/itemKinds';
 import type {
   LayoutRecord,
   LayoutSettings,
@@ -55,7 +55,7 @@ const colorArbitrary = fc.stringMatching(/^#[0-9A-F]{6}$/);
 const iconColorsArbitrary: fc.Arbitrary<IconColors> = fc.record({
   symbolColor: colorArbitrary,
   background: fc.record({
-    type: fc.constantFrom('solid', 'gradient'),
+    type: fc.constantFrom('solid', 'gradient', 'none'),
     colors: fc.array(colorArbitrary, { minLength: 1, maxLength: 2 }),
     angle: fc.integer(ANGLE_RANGE),
   }),

@@ -1,5 +1,8 @@
 export const MAX_LAYOUT_COUNT = 100;
+/** Per layout, not counting gaps. */
 export const MAX_ITEM_COUNT = 100;
+/** Per layout, counting gaps. */
+export const MAX_CELL_COUNT = 164;
 /** Name and title lengths are counted in code points. */
 export const MAX_LAYOUT_NAME_LENGTH = 30;
 export const MAX_TITLE_LENGTH = 24;
@@ -8,6 +11,15 @@ export const MAX_TARGET_LENGTH = 2048;
 export const MAX_BACKUP_BYTE_COUNT = 32 * 1024 * 1024;
 
 export const COLUMN_COUNT_RANGE = { min: 2, max: 8 };
+export const ROW_COUNT_RANGE_BY_SIZE = {
+  small: { min: 1, max: 4 },
+  medium: { min: 1, max: 4 },
+  large: { min: 1, max: 8 },
+  extraLarge: { min: 1, max: 8 },
+};
+/** The number of cells in the largest grid. */
+export const MAX_TILE_COUNT =
+  COLUMN_COUNT_RANGE.max * ROW_COUNT_RANGE_BY_SIZE.extraLarge.max;
 export const ICON_SIZE_RANGE = { min: 40, max: 100 };
 export const CORNER_RADIUS_RANGE = { min: 0, max: 50 };
 export const ANGLE_RANGE = { min: 0, max: 360 };

@@ -8,9 +8,9 @@ test('there are at least 24 presets, with unique IDs', () => {
   );
 });
 
-test('the presets include solid and gradient backgrounds', () => {
+test('the presets include every type of background', () => {
   expect(new Set(STYLE_PRESETS.map(preset => preset.background.type))).toEqual(
-    new Set(['solid', 'gradient']),
+    new Set(['solid', 'gradient', 'none']),
   );
 });
 

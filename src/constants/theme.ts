@@ -79,3 +79,11 @@ export const SPRING_CONFIG = { damping: 26, stiffness: 320, mass: 0.9 };
 export const ICON_BORDER_COLOR = 'rgba(128, 128, 128, 0.25)';
 
 export const THUMB_COLOR = '#FFFFFF';
+
+/** Shows behind a transparent widget in the app, which cannot read the real wallpaper. */
+export const SAMPLE_WALLPAPER = {
+  startColor: '#3C6C8C',
+  endColor: '#6B4A7E',
+  gradientStart: { x: 0.1, y: 0 },
+  gradientEnd: { x: 0.9, y: 1 },
+};

@@ -1,6 +1,5 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { Services } from '../types/services';
 import { createAppLifecycle } from './appLifecycle';
 import { backupStore } from './backupStore';
@@ -10,6 +9,7 @@ import { DatePicker } from './DatePicker';
 import { deviceInfo } from './deviceInfo';
 import { haptics } from './haptics';
 import { LinearGradient } from './LinearGradient';
+import { logger } from './logger';
 import NativeClock from './specs/NativeClock';
 import NativeLauncherAndroid from './specs/NativeLauncherAndroid';
 import NativeWidgetHost from './specs/NativeWidgetHost';
@@ -31,6 +31,7 @@ export function createServices(): Services {
     backupStore,
     billing,
     haptics,
+    logger,
     LinearGradient,
     DatePicker,
   };

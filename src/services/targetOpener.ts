@@ -13,6 +13,7 @@ const iosTargetOpener: TargetOpener = {
     );
     return QUERIED_APPS.filter((_, index) => isInstalled[index]);
   },
+  getAppIconUri: async () => null,
 };
 
 /** `androidLauncher` is null on iOS. */
@@ -24,11 +25,12 @@ export function createTargetOpener(
   }
   return {
     openUrl: url => androidLauncher.openTarget(url),
+    getAppIconUri: target => androidLauncher.getAppIconUri(target),
     async listInstalledApps() {
       const apps = await androidLauncher.listInstalledApps();
       return apps.map(app => ({
         name: app.name,
-        target: buildAndroidAppUrl(app.packageName),
+        target: buildAndroidAppUrl(app.packageName, app.activityName),
       }));
     },
   };

@@ -69,7 +69,7 @@ describe('automatic backup keeps the cloud file', () => {
   });
 
   test.each([
-    [{ cloudFile: '{"version":2}' }],
+    [{ cloudFile: '{"version":99}' }],
     [{ cloudFile: foreignFile.slice(0, 200) }],
     [{ cloudFile: foreignFile, cloudMode: 'tooLarge' }],
   ])('when it cannot be parsed (case %#)', async state => {

@@ -23,6 +23,7 @@ import type { RecordStorage } from './recordStorage';
 import { backupSettingsSchema, type BackupSettings } from './storageSchemas';
 
 const SETTINGS_KEY = 'backupSettings';
+const SETTINGS_FORMAT = { version: 1, schema: backupSettingsSchema };
 export const CLOUD_TIMEOUT_MS = 60_000;
 
 /** Why a backup needs the user's permission to overwrite the cloud file. */
@@ -64,7 +65,7 @@ function isSameConflict(
   );
 }
 
-export function createBackupStore(
+export function createCloudBackupStore(
   { backupStore, clock }: Pick<Services, 'backupStore' | 'clock'>,
   recordStorage: RecordStorage,
   layouts: LayoutStore,
@@ -91,7 +92,7 @@ export function createBackupStore(
 
   function saveSettings(changes: Partial<BackupSettings>): void {
     const settings = { ...getSettings(), ...changes };
-    recordStorage.writeRecord(SETTINGS_KEY, settings);
+    recordStorage.writeRecord(SETTINGS_KEY, SETTINGS_FORMAT, settings);
     store.setState({ settings });
   }
 
@@ -245,7 +246,7 @@ export function createBackupStore(
     async loadSettings() {
       const settings = await recordStorage.readRecord(
         SETTINGS_KEY,
-        backupSettingsSchema,
+        SETTINGS_FORMAT,
       );
       store.setState({ settings: settings ?? getSettings() });
     },

@@ -64,7 +64,7 @@ describe('after the trial', () => {
     ['items', 'updateItem', [layoutId, { ...item, title: 'Today' }]],
     ['items', 'moveItem', [layoutId, item.id, 3]],
     ['items', 'deleteItem', [layoutId, item.id]],
-    ['items', 'restoreItem', [layoutId, item, 3]],
+    ['layouts', 'undoEdit', [layoutId]],
     ['items', 'applyUniformStyle', [layoutId]],
     ['items', 'undoUniformStyle', [layoutId]],
     ['restore', 'replaceWithBackup', [snapshot]],

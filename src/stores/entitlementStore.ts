@@ -9,6 +9,7 @@ import { getIsoTimestamp } from './isoTimestamp';
 import type { RecordStorage } from './recordStorage';
 
 const ENTITLEMENT_KEY = 'entitlement';
+const ENTITLEMENT_FORMAT = { version: 1, schema: entitlementSchema };
 
 interface EntitlementState {
   entitlement: Entitlement;
@@ -41,7 +42,7 @@ export function createEntitlementStore(
 
   function saveEntitlement(changes: Partial<Entitlement>): void {
     const entitlement = { ...store.getState().entitlement, ...changes };
-    recordStorage.writeRecord(ENTITLEMENT_KEY, entitlement);
+    recordStorage.writeRecord(ENTITLEMENT_KEY, ENTITLEMENT_FORMAT, entitlement);
     store.setState({ entitlement });
   }
 
@@ -51,7 +52,7 @@ export function createEntitlementStore(
     async loadEntitlement() {
       const entitlement = await recordStorage.readRecord(
         ENTITLEMENT_KEY,
-        entitlementSchema,
+        ENTITLEMENT_FORMAT,
       );
       if (entitlement) {
         store.setState({ entitlement });

@@ -13,8 +13,9 @@ import {
   createBackupSnapshot,
   getBackupRecords,
 } from '../domain/backup/backupSnapshot';
+import { deleteItem } from '../domain/layouts/arrangement';
 import { getLayoutContentKey } from '../domain/layouts/contentKey';
-import { createLayoutRecord, removeItem } from '../domain/layouts/layoutRecord';
+import { createLayoutRecord } from '../domain/layouts/layoutRecord';
 
 jest.useFakeTimers();
 
@@ -22,7 +23,7 @@ const [home, work, travel] = createSampleRecords(TEST_TIMESTAMP);
 // The backup has an older "Home", another layout named "Work", and "Travel".
 const backupRecords = [
   travel,
-  removeItem(home, home.items[0].id),
+  deleteItem(home, home.items[0].id),
   createLayoutRecord('Work', home.layout.createdAt),
 ];
 const snapshot = createBackupSnapshot(backupRecords, home.layout.createdAt);

@@ -1,46 +1,52 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Item, ItemDraft } from '../domain/items/item';
 import { createReusedDraft } from '../domain/items/itemDrafts';
-import type { LayoutRecord } from '../domain/layouts/layout';
 import {
-  createItem,
+  clearCell,
+  closeGaps,
+  deleteItem,
+  fillFreeCell,
+  insertGap,
   insertItem,
   moveItem,
-  removeItem,
-  replaceItem,
-} from '../domain/layouts/layoutRecord';
+  removeCell,
+} from '../domain/layouts/arrangement';
+import type { LayoutRecord } from '../domain/layouts/layout';
+import { createItem } from '../domain/layouts/layoutRecord';
 import { findRecord } from '../domain/layouts/library';
 import {
   applyUniformStyle,
   hasUniformStyle,
-  revertUniformStyle,
+  matchUniformStyle,
+  replaceItem,
+  undoUniformStyle,
 } from '../domain/layouts/uniformStyle';
 import type { Result } from '../types/result';
 import { createSuccess } from '../utils/result';
 import type { LayoutStore } from './layoutStore';
 
-interface ItemState {
-  /** By layout ID, the record from before the Uniform Icon Style that can still be undone. */
-  uniformUndoRecords: Record<string, LayoutRecord | undefined>;
-}
-
 /** Edits to the items of one layout. The items themselves live in the layout store's records. */
-export interface ItemStore extends StoreApi<ItemState> {
-  addItem(layoutId: string, draft: ItemDraft): Result<Item>;
+export interface ItemStore {
+  /** The item is last, or with `startIndex` takes the first gap or free cell from there on. */
+  addItem(
+    layoutId: string,
+    draft: ItemDraft,
+    startIndex?: number,
+  ): Result<Item>;
   duplicateItem(layoutId: string, item: Item): Result<unknown>;
   updateItem(layoutId: string, item: Item): Result<unknown>;
   moveItem(layoutId: string, itemId: string, toIndex: number): Result<unknown>;
   deleteItem(layoutId: string, itemId: string): Result<unknown>;
-  /** Undoes `deleteItem`. */
-  restoreItem(layoutId: string, item: Item, index: number): Result<unknown>;
-  /** The value is whether any item changed. If none did, the previous undo is kept. */
+  /** Replaces the item with a gap, also in a layout that has none. */
+  clearCell(layoutId: string, itemId: string): Result<unknown>;
+  insertGap(layoutId: string, index: number): Result<unknown>;
+  removeGap(layoutId: string, gapId: string): Result<unknown>;
+  closeGaps(layoutId: string): Result<unknown>;
+  /** The value is whether any item changed. */
   applyUniformStyle(layoutId: string): Result<boolean>;
   undoUniformStyle(layoutId: string): Result<unknown>;
 }
 
 export function createItemStore(layouts: LayoutStore): ItemStore {
-  const store = createStore<ItemState>(() => ({ uniformUndoRecords: {} }));
-
   function updateRecord(
     layoutId: string,
     update: (record: LayoutRecord) => LayoutRecord,
@@ -50,24 +56,14 @@ export function createItemStore(layouts: LayoutStore): ItemStore {
     );
   }
 
-  function setUndoRecord(
-    layoutId: string,
-    record: LayoutRecord | undefined,
-  ): void {
-    store.setState(state => ({
-      uniformUndoRecords: { ...state.uniformUndoRecords, [layoutId]: record },
-    }));
-  }
-
   return {
-    ...store,
-
-    addItem(layoutId, draft) {
-      const item = createItem(draft);
-      const result = layouts.editRecord(layoutId, record =>
-        insertItem(record, item, record.items.length),
-      );
-      return result.ok ? createSuccess(item) : result;
+    addItem(layoutId, draft, startIndex) {
+      let item = createItem(draft);
+      const editResult = layouts.editRecord(layoutId, record => {
+        item = matchUniformStyle(record, item);
+        return fillFreeCell(record, item, startIndex ?? record.items.length);
+      });
+      return editResult.ok ? createSuccess(item) : editResult;
     },
 
     duplicateItem: (layoutId, item) =>
@@ -83,38 +79,29 @@ export function createItemStore(layouts: LayoutStore): ItemStore {
       updateRecord(layoutId, record => replaceItem(record, item)),
 
     moveItem: (layoutId, itemId, toIndex) =>
-      updateRecord(layoutId, record => moveItem(record, itemId, toIndex)),
+      layouts.editRecord(layoutId, record => moveItem(record, itemId, toIndex)),
 
     deleteItem: (layoutId, itemId) =>
-      updateRecord(layoutId, record => removeItem(record, itemId)),
+      updateRecord(layoutId, record => deleteItem(record, itemId)),
 
-    restoreItem: (layoutId, item, index) =>
-      layouts.editRecord(layoutId, record =>
-        insertItem(removeItem(record, item.id), item, index),
-      ),
+    clearCell: (layoutId, itemId) =>
+      updateRecord(layoutId, record => clearCell(record, itemId)),
+
+    insertGap: (layoutId, index) =>
+      layouts.editRecord(layoutId, record => insertGap(record, index)),
+
+    removeGap: (layoutId, gapId) =>
+      updateRecord(layoutId, record => removeCell(record, gapId)),
+
+    closeGaps: layoutId => updateRecord(layoutId, closeGaps),
 
     applyUniformStyle(layoutId) {
-      const original = findRecord(layouts.getState().records, layoutId);
-      if (original && hasUniformStyle(original)) {
-        return createSuccess(false);
-      }
-      const result = updateRecord(layoutId, applyUniformStyle);
-      if (!result.ok) {
-        return result;
-      }
-      setUndoRecord(layoutId, original);
-      return createSuccess(true);
+      const record = findRecord(layouts.getState().records, layoutId);
+      const wasUniform = record !== undefined && hasUniformStyle(record);
+      const editResult = updateRecord(layoutId, applyUniformStyle);
+      return editResult.ok ? createSuccess(!wasUniform) : editResult;
     },
 
-    undoUniformStyle(layoutId) {
-      const original = store.getState().uniformUndoRecords[layoutId];
-      const result = updateRecord(layoutId, record =>
-        original ? revertUniformStyle(record, original) : record,
-      );
-      if (result.ok) {
-        setUndoRecord(layoutId, undefined);
-      }
-      return result;
-    },
+    undoUniformStyle: layoutId => updateRecord(layoutId, undoUniformStyle),
   };
 }

@@ -1,3 +1,4 @@
+import stringifySorted from 'fast-json-stable-stringify';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { itemSchema } from '../domain/items/item';
@@ -23,6 +24,7 @@ import {
 import type { Result } from '../types/result';
 import type { Clock } from '../types/services';
 import { createFailure, createSuccess } from '../utils/result';
+import type { EditorSizeStore } from './editorSizeStore';
 import type { EntitlementStore } from './entitlementStore';
 import { getIsoTimestamp } from './isoTimestamp';
 import { loadRecords, saveRecords } from './libraryPersistence';
@@ -38,6 +40,17 @@ function isValidEdit(edited: LayoutRecord, previous: LayoutRecord): boolean {
     v.is(layoutSchema, edited.layout) &&
     edited.items.every(
       item => previousItems.has(item) || v.is(itemSchema, item),
+    )
+  );
+}
+
+function isUnchanged(edited: LayoutRecord, previous: LayoutRecord): boolean {
+  return (
+    stringifySorted(edited.layout) === stringifySorted(previous.layout) &&
+    edited.items.every(
+      (item, index) =>
+        item === previous.items[index] ||
+        stringifySorted(item) === stringifySorted(previous.items[index]),
     )
   );
 }
@@ -58,6 +71,10 @@ export interface LayoutStore extends StoreApi<LayoutState> {
     layoutId: string,
     edit: (record: LayoutRecord) => Result<LayoutRecord>,
   ): Result<unknown>;
+  /** Returns whether `record` is the result of an edit since the app started. */
+  canUndoEdit(record: LayoutRecord): boolean;
+  /** Reverts the layout's latest edit, whichever screen made it. */
+  undoEdit(layoutId: string): Result<unknown>;
   createLayout(nameInput: string): Result<Layout>;
   duplicateLayout(layoutId: string): Result<Layout>;
   renameLayout(layoutId: string, nameInput: string): Result<unknown>;
@@ -73,6 +90,7 @@ export function createLayoutStore(
   clock: Clock,
   recordStorage: RecordStorage,
   entitlement: EntitlementStore,
+  editorSizes: EditorSizeStore,
 ): LayoutStore {
   const store = createStore<LayoutState>(() => ({
     records: [],
@@ -85,12 +103,32 @@ export function createLayoutStore(
       return createFailure('Unlock Pegboard to make changes.');
     }
     const result = edit(getRecords());
-    if (result.ok) {
+    if (result.ok && result.value !== getRecords()) {
       saveRecords(recordStorage, result.value, getRecords());
       store.setState({ records: result.value });
     }
     return result;
   };
+
+  /** The undo history: each edited record maps to the one that it replaced. */
+  const previousRecords = new WeakMap<LayoutRecord, LayoutRecord>();
+
+  /** Returns the library with `next` in place of its layout's record. An undo returns to `previous`. */
+  function replaceRecord(
+    next: LayoutRecord,
+    previous: LayoutRecord | undefined,
+  ): Result<readonly LayoutRecord[]> {
+    const layout = { ...next.layout, updatedAt: getIsoTimestamp(clock) };
+    const record = { ...next, layout };
+    if (previous) {
+      previousRecords.set(record, previous);
+    }
+    return createSuccess(
+      getRecords().map(current =>
+        current.layout.id === layout.id ? record : current,
+      ),
+    );
+  }
 
   const editRecord: LayoutStore['editRecord'] = (layoutId, edit) =>
     editRecords(records => {
@@ -98,22 +136,44 @@ export function createLayoutStore(
       if (!record) {
         return LAYOUT_NOT_FOUND;
       }
-      const result = edit(record);
-      if (!result.ok) {
-        return result;
+      const editResult = edit(record);
+      if (!editResult.ok) {
+        return editResult;
       }
-      if (!isValidEdit(result.value, record)) {
+      if (!isValidEdit(editResult.value, record)) {
         return INVALID_EDIT;
       }
-      const { layout, items } = result.value;
-      const editedRecord = {
-        layout: { ...layout, updatedAt: getIsoTimestamp(clock) },
-        items,
-      };
-      return createSuccess(
-        records.map(current => (current === record ? editedRecord : current)),
+      return isUnchanged(editResult.value, record)
+        ? createSuccess(records)
+        : replaceRecord(editResult.value, record);
+    });
+
+  function getOtherNames(layoutId: string): string[] {
+    return getLayoutNames(
+      getRecords().filter(record => record.layout.id !== layoutId),
+    );
+  }
+
+  function undoEdit(layoutId: string): Result<unknown> {
+    return editRecords(records => {
+      const record = findRecord(records, layoutId);
+      const previous = record && previousRecords.get(record);
+      if (!record || !previous) {
+        return createFailure('There is nothing to undo.');
+      }
+      // Another layout can have taken the previous name since.
+      const { name } = normalizeLayoutName(
+        previous.layout.name,
+        getOtherNames(layoutId),
+      ).ok
+        ? previous.layout
+        : record.layout;
+      return replaceRecord(
+        { ...previous, layout: { ...previous.layout, name } },
+        previousRecords.get(previous),
       );
     });
+  }
 
   function updateLayout(
     layoutId: string,
@@ -133,6 +193,8 @@ export function createLayoutStore(
     ...store,
     editRecords,
     editRecord,
+    undoEdit,
+    canUndoEdit: record => previousRecords.has(record),
     updateSettings: updateLayout,
     clearHighlight: () => store.setState({ highlightedLayoutId: null }),
 
@@ -160,17 +222,20 @@ export function createLayoutStore(
       const copy = copyLayoutRecord(source, name, getIsoTimestamp(clock));
       const result = addRecord(copy, records.indexOf(source) + 1);
       if (result.ok) {
+        editorSizes.setSize(copy.layout.id, editorSizes.getSize(layoutId));
         store.setState({ highlightedLayoutId: copy.layout.id });
       }
       return result;
     },
 
     renameLayout(layoutId, nameInput) {
-      const otherRecords = getRecords().filter(
-        record => record.layout.id !== layoutId,
+      const nameResult = normalizeLayoutName(
+        nameInput,
+        getOtherNames(layoutId),
       );
-      const name = normalizeLayoutName(nameInput, getLayoutNames(otherRecords));
-      return name.ok ? updateLayout(layoutId, { name: name.value }) : name;
+      return nameResult.ok
+        ? updateLayout(layoutId, { name: nameResult.value })
+        : nameResult;
     },
 
     deleteLayout: layoutId =>

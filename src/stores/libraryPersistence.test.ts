@@ -156,7 +156,7 @@ describe('a failed write', () => {
 describe.each([
   ['is not JSON', '{"version":1,"lay'],
   ['is empty', ''],
-  ['is from a newer version', JSON.stringify({ version: 2, ...home })],
+  ['is from a newer version', JSON.stringify({ version: 99, ...home })],
   [
     'lacks an item',
     JSON.stringify({ version: 1, ...home, items: home.items.slice(1) }),
@@ -194,13 +194,13 @@ test.each(['layoutOrder', 'entitlement', 'backupSettings'])(
   'an unreadable %s record is never overwritten',
   async key => {
     const app = await startWithRecords([home], {
-      storageEntries: { [key]: '{"version":2}' },
+      storageEntries: { [key]: '{"version":99}' },
     });
     app.layouts.createLayout('Desk');
     await app.purchase.purchaseUnlock();
     await app.backup.setAutomatic(true);
     expect(getNames(await restartStores(app))).toEqual(['Home', 'Desk']);
-    expect(app.device.getState().storageEntries[key]).toBe('{"version":2}');
+    expect(app.device.getState().storageEntries[key]).toBe('{"version":99}');
   },
 );
 

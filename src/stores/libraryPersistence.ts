@@ -1,10 +1,20 @@
-import type { LayoutRecord } from '../domain/layouts/layout';
+import {
+  layoutRecordSchema,
+  type LayoutRecord,
+} from '../domain/layouts/layout';
 import { resolveCollisions, sortRecords } from '../domain/layouts/library';
+import { migrateFromVersion1 } from '../domain/layouts/migration';
 import type { RecordStorage } from './recordStorage';
-import { layoutOrderSchema, layoutRecordSchema } from './storageSchemas';
+import { layoutOrderSchema } from './storageSchemas';
 
 const LAYOUT_KEY_PREFIX = 'layout:';
 const ORDER_KEY = 'layoutOrder';
+const LAYOUT_FORMAT = {
+  version: 2,
+  schema: layoutRecordSchema,
+  migrations: { 1: migrateFromVersion1 },
+};
+const ORDER_FORMAT = { version: 1, schema: layoutOrderSchema };
 
 function getLayoutIds(records: readonly LayoutRecord[]): string[] {
   return records.map(record => record.layout.id);
@@ -27,10 +37,8 @@ export async function loadRecords(
 ): Promise<LayoutRecord[]> {
   const keys = (await recordStorage.listKeys()).filter(isLayoutKey);
   const [order, records] = await Promise.all([
-    recordStorage.readRecord(ORDER_KEY, layoutOrderSchema),
-    Promise.all(
-      keys.map(key => recordStorage.readRecord(key, layoutRecordSchema)),
-    ),
+    recordStorage.readRecord(ORDER_KEY, ORDER_FORMAT),
+    Promise.all(keys.map(key => recordStorage.readRecord(key, LAYOUT_FORMAT))),
   ]);
   const readableRecords = records.filter(record => record !== null);
   // An interrupted restore can leave an old and a restored layout with the same name or item ID.
@@ -50,14 +58,22 @@ export function saveRecords(
   records
     .filter(record => !previousRecords.includes(record))
     .forEach(record =>
-      recordStorage.writeRecord(LAYOUT_KEY_PREFIX + record.layout.id, record),
+      recordStorage.writeRecord(
+        LAYOUT_KEY_PREFIX + record.layout.id,
+        LAYOUT_FORMAT,
+        record,
+      ),
     );
   if (layoutIds.join() !== previousLayoutIds.join()) {
-    recordStorage.writeRecord(ORDER_KEY, { layoutIds });
+    recordStorage.writeRecord(ORDER_KEY, ORDER_FORMAT, { layoutIds });
   }
   previousLayoutIds
     .filter(layoutId => !layoutIds.includes(layoutId))
     .forEach(layoutId =>
-      recordStorage.writeRecord(LAYOUT_KEY_PREFIX + layoutId, null),
+      recordStorage.writeRecord(
+        LAYOUT_KEY_PREFIX + layoutId,
+        LAYOUT_FORMAT,
+        null,
+      ),
     );
 }

@@ -1,5 +1,9 @@
 import type { Services } from '../types/services';
-import { createBackupStore, type CloudBackupStore } from './cloudBackupStore';
+import {
+  createCloudBackupStore,
+  type CloudBackupStore,
+} from './cloudBackupStore';
+import { createEditorSizeStore, type EditorSizeStore } from './editorSizeStore';
 import {
   createEntitlementStore,
   type EntitlementStore,
@@ -18,6 +22,7 @@ export interface Stores {
   purchase: PurchaseStore;
   layouts: LayoutStore;
   items: ItemStore;
+  editorSizes: EditorSizeStore;
   widgets: WidgetStore;
   backup: CloudBackupStore;
   restore: RestoreStore;
@@ -29,10 +34,20 @@ export async function loadStores(services: Services): Promise<Stores> {
   const { clock } = services;
   const recordStorage = createRecordStorage(services.storage);
   const entitlement = createEntitlementStore(clock, recordStorage);
-  const layouts = createLayoutStore(clock, recordStorage, entitlement);
-  const backup = createBackupStore(services, recordStorage, layouts);
+  const editorSizes = createEditorSizeStore(recordStorage);
+  const layouts = createLayoutStore(
+    clock,
+    recordStorage,
+    entitlement,
+    editorSizes,
+  );
+  const backup = createCloudBackupStore(services, recordStorage, layouts);
 
-  await Promise.all([layouts.loadLayouts(), backup.loadSettings()]);
+  await Promise.all([
+    layouts.loadLayouts(),
+    editorSizes.loadSizes(),
+    backup.loadSettings(),
+  ]);
   // Last, because it is the only step that can write.
   await entitlement.loadEntitlement();
 
@@ -40,15 +55,11 @@ export async function loadStores(services: Services): Promise<Stores> {
     recordStorage,
     entitlement,
     layouts,
+    editorSizes,
     backup,
     purchase: createPurchaseStore(services.billing, entitlement),
     items: createItemStore(layouts),
-    widgets: createWidgetStore(
-      services.widgetHost,
-      recordStorage,
-      layouts,
-      entitlement,
-    ),
+    widgets: createWidgetStore(services, recordStorage, layouts, entitlement),
     restore: createRestoreStore(clock, recordStorage, layouts, backup),
     notices: createNoticeStore(),
   };

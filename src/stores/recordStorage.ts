@@ -3,9 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '../types/services';
 import { parseJson } from '../utils/json';
 import { createSerialTask } from '../utils/serialTask';
-
-const STORAGE_VERSION = 1;
-const versionSchema = v.object({ version: v.literal(STORAGE_VERSION) });
+import {
+  migrateToCurrentVersion,
+  type VersionedFormat,
+} from '../utils/versionedFormat';
 
 interface RecordStorageState {
   /** Records that are invalid or from a newer version. They are never written or removed. */
@@ -17,12 +18,13 @@ interface RecordStorageState {
 export interface RecordStorage extends StoreApi<RecordStorageState> {
   listKeys(): Promise<string[]>;
   /** Resolves null for a missing or unreadable record. Rejects when storage itself fails. */
-  readRecord<T>(
-    key: string,
-    schema: v.GenericSchema<unknown, T>,
-  ): Promise<T | null>;
+  readRecord<T>(key: string, format: VersionedFormat<T>): Promise<T | null>;
   /** Queues a write, or a removal when `record` is null, and starts a flush. */
-  writeRecord(key: string, record: object | null): void;
+  writeRecord<T extends object>(
+    key: string,
+    format: VersionedFormat<T>,
+    record: T | null,
+  ): void;
   /** Resolves whether every queued write has reached storage. */
   flushWrites(): Promise<boolean>;
   discardUnreadableRecords(): void;
@@ -48,10 +50,7 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
       const [key, record] = entry;
       await (record === null
         ? storage.removeItem(key)
-        : storage.setItem(
-            key,
-            JSON.stringify({ version: STORAGE_VERSION, ...record }),
-          ));
+        : storage.setItem(key, JSON.stringify(record)));
       if (queue.get(key) === record) {
         queue.delete(key);
       }
@@ -67,9 +66,16 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     return isSaved;
   });
 
-  function writeRecord(key: string, record: object | null): void {
+  function writeRecord<T extends object>(
+    key: string,
+    { version }: VersionedFormat<T>,
+    record: T | null,
+  ): void {
     const isUnreadable = store.getState().unreadableKeys.includes(key);
-    (isUnreadable ? withheldRecords : queue).set(key, record);
+    (isUnreadable ? withheldRecords : queue).set(
+      key,
+      record && { version, ...record },
+    );
     flushWrites();
   }
 
@@ -79,15 +85,13 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     writeRecord,
     listKeys: () => storage.getAllKeys(),
 
-    async readRecord(key, schema) {
+    async readRecord(key, format) {
       const text = await storage.getItem(key);
       if (text === null) {
         return null;
       }
-      const json = parseJson(text);
-      const parsed = v.is(versionSchema, json)
-        ? v.safeParse(schema, json)
-        : null;
+      const json = migrateToCurrentVersion(format, parseJson(text));
+      const parsed = json && v.safeParse(format.schema, json);
       if (parsed?.success) {
         return parsed.output;
       }

@@ -184,8 +184,8 @@ test.each([
   ],
   [
     'of an unknown version',
-    { cloudFile: JSON.stringify({ ...backupFixture, version: 2 }) },
-    'format version 2',
+    { cloudFile: JSON.stringify({ ...backupFixture, version: 99 }) },
+    'format version 99',
   ],
   [
     'missing an item',

@@ -1,16 +1,5 @@
 import * as v from 'valibot';
-import { itemSchema } from '../domain/items/item';
-import { layoutSchema } from '../domain/layouts/layout';
 import { idSchema, isoDateTimeSchema } from '../utils/schemas';
-
-export const layoutRecordSchema = v.pipe(
-  v.object({ layout: layoutSchema, items: v.array(itemSchema) }),
-  v.check(
-    ({ layout, items }) =>
-      layout.itemIds.join() === items.map(item => item.id).join(),
-    'items must match layout.itemIds, in order',
-  ),
-);
 
 export const layoutOrderSchema = v.object({ layoutIds: v.array(idSchema) });
 

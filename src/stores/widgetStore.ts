@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getTrialEndTimestamp } from '../domain/purchase/trial';
 import { serializeWidgetSnapshot } from '../domain/widgets/widgetSnapshot';
-import type { WidgetHost } from '../types/services';
+import type { Services } from '../types/services';
 import { createSerialTask } from '../utils/serialTask';
 import type { EntitlementStore } from './entitlementStore';
 import type { LayoutStore } from './layoutStore';
@@ -20,7 +20,7 @@ export interface WidgetStore extends StoreApi<WidgetState> {
 }
 
 export function createWidgetStore(
-  widgetHost: WidgetHost,
+  { widgetHost, deviceInfo }: Services,
   recordStorage: RecordStorage,
   layouts: LayoutStore,
   entitlement: EntitlementStore,
@@ -45,6 +45,7 @@ export function createWidgetStore(
           serializeWidgetSnapshot(
             layouts.getState().records,
             trialEndTimestamp,
+            deviceInfo.platform,
           ),
         );
         store.setState({ hasPublishFailure: false });

@@ -1,5 +1,6 @@
 export interface Background {
-  type: 'solid' | 'gradient';
+  /** `none` draws no tile, and keeps `colors` for a change back. */
+  type: 'solid' | 'gradient' | 'none';
   /** One or two. */
   colors: string[];
   /** Degrees clockwise: 0 points up and 90 points right. */
@@ -10,3 +11,7 @@ export interface IconColors {
   symbolColor: string;
   background: Background;
 }
+
+export type WidgetBackground =
+  | { type: 'system' | 'transparent' }
+  | (Background & { type: 'solid' | 'gradient' });

@@ -24,7 +24,7 @@ export interface WidgetHost {
 
 export interface InstalledApp {
   name: string;
-  /** A URL scheme on iOS, `android-app://<package>` on Android. */
+  /** A URL scheme on iOS, `android-app://<package>[/<activity>]` on Android. */
   target: string;
 }
 
@@ -33,6 +33,8 @@ export interface TargetOpener {
   openUrl(url: string): Promise<void>;
   /** Android lists every launchable app; iOS only those among the declared query schemes. */
   listInstalledApps(): Promise<InstalledApp[]>;
+  /** Resolves the image of the installed Android app that `target` opens, or null. */
+  getAppIconUri(target: string): Promise<string | null>;
 }
 
 export interface Clock {
@@ -123,6 +125,11 @@ export interface Haptics {
   playSuccess(): void;
 }
 
+/** Writes to the device's own log. Nothing leaves the device. */
+export interface Logger {
+  logError(operation: string, cause: unknown): void;
+}
+
 export interface LinearGradientProps {
   colors: string[];
   /** Fractions of the view's size, with the origin at the top left. */
@@ -150,6 +157,7 @@ export interface Services {
   backupStore: BackupStore;
   billing: Billing;
   haptics: Haptics;
+  logger: Logger;
   LinearGradient: ComponentType<LinearGradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,3 +1,9 @@
+export type JsonObject = Record<string, unknown>;
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 /** Returns undefined, which no JSON text represents, when `text` is not JSON. */
 export function parseJson(text: string): unknown {
   try {

@@ -26,10 +26,14 @@ export function sanitizeText(text: string): string {
     .replace(INVISIBLE_EDGES, '');
 }
 
+export function splitGraphemes(text: string): string[] {
+  return text.match(GRAPHEME) ?? [];
+}
+
 /** Shortens `text` to at most `maxLength` code points without splitting a grapheme. */
 export function truncateText(text: string, maxLength: number): string {
   let result = '';
-  for (const grapheme of text.match(GRAPHEME) ?? []) {
+  for (const grapheme of splitGraphemes(text)) {
     if (countCodePoints(result + grapheme) > maxLength) {
       break;
     }

@@ -105,7 +105,7 @@ export function Controls({ device, appProcess }: ControlsProps) {
             'Return to foreground': device.events.foreground.emit,
             Reinstall: reinstallApp,
             'Add an unreadable record': () =>
-              addEntries({ 'layout:unreadable': '{"version":2}' }),
+              addEntries({ 'layout:unreadable': '{"version":99}' }),
           }}
         />
         <SelectField

@@ -16,6 +16,7 @@ import { DEVICE_MODELS, type PlacedWidget } from '../../fakes/deviceState';
 import { getDeviceTimestamp } from '../../fakes/fakeClock';
 import type { FakeDevice } from '../../fakes/fakeDevice';
 import { BROWSER_VIEWS } from '../browserViews';
+import { decodeSnapshot } from './decodeSnapshot';
 import { SimulatedWidget } from './SimulatedWidget';
 
 const HORIZONTAL_PADDING = 52;
@@ -34,7 +35,8 @@ export function HomeScreen({ device, onOpenLink }: HomeScreenProps) {
     [device],
   );
   const snapshot = useMemo<WidgetSnapshot | null>(
-    () => JSON.parse(widgetSnapshotJson ?? 'null'),
+    () =>
+      widgetSnapshotJson === null ? null : decodeSnapshot(widgetSnapshotJson),
     [widgetSnapshotJson],
   );
   const layouts = snapshot?.layouts ?? [];

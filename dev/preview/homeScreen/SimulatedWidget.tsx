@@ -4,6 +4,7 @@ import { Icon } from '../../../src/components/ui/Icon';
 import { DIMENSIONS_BY_SIZE } from '../../../src/constants/widgetSizes';
 import type { SymbolName } from '../../../src/domain/icons/symbols';
 import { getItemName } from '../../../src/domain/items/itemDescription';
+import { isGap } from '../../../src/domain/layouts/layoutRecord';
 import {
   getCapacity,
   getCellFrame,
@@ -19,7 +20,7 @@ import type { PlatformName } from '../../../src/types/services';
 
 interface SimulatedWidgetProps {
   size: WidgetSize;
-  layout: WidgetLayout | undefined;
+  layout: WidgetLayout<WidgetTile> | undefined;
   isLocked: boolean;
   platform: PlatformName;
   onLaunch(tile: WidgetTile): void;
@@ -88,16 +89,21 @@ export function SimulatedWidget({
   return (
     <div className="widget-body">
       <WidgetGrid layout={layout} size={size} scale={1} />
-      {layout.tiles.slice(0, getCapacity(layout, size)).map((tile, index) => (
-        <button
-          key={tile.itemId}
-          role="link"
-          aria-label={getItemName(tile)}
-          className="widget-link"
-          style={getCellFrame(metrics, index, 1)}
-          onClick={() => onLaunch(tile)}
-        />
-      ))}
+      {layout.tiles
+        .slice(0, getCapacity(layout, size))
+        .map(
+          (tile, index) =>
+            !isGap(tile) && (
+              <button
+                key={tile.itemId}
+                role="link"
+                aria-label={getItemName(tile)}
+                className="widget-link"
+                style={getCellFrame(metrics, index, 1)}
+                onClick={() => onLaunch(tile)}
+              />
+            ),
+        )}
     </div>
   );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { ItemDraft } from '../../domain/items/item';
 import { createAppDraft } from '../../domain/items/itemDrafts';
 import { filterByWords, toSearchText } from '../../domain/search/textFilter';
-import { resolveTile } from '../../domain/widgets/widgetSnapshot';
+import { resolveTile } from '../../domain/widgets/tileContent';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import type { IconColors } from '../../types/icon';
 import { Tile } from '../tiles/Tile';

@@ -2,15 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LABEL_HEIGHT } from '../../constants/widgetSizes';
 import type { GridMetrics } from '../../domain/widgets/gridMetrics';
-import type { WidgetTile } from '../../domain/widgets/snapshotFormat';
-import { useColors } from '../../hooks/useTheme';
+import type { TileContent } from '../../domain/widgets/snapshotFormat';
+import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import { Tile } from './Tile';
+
+/** The alpha digits of a free cell's outline, which takes the label color. */
+const OUTLINE_ALPHA = '45';
 
 interface GridTileProps {
   /** Undefined draws the dashed outline of a free cell. */
-  tile: WidgetTile | undefined;
+  tile: TileContent | undefined;
   metrics: GridMetrics;
   scale: number;
+  paint: WidgetPaint;
 }
 
 /** The content of one grid cell. `metrics` is already multiplied by `scale`. */
@@ -18,8 +22,8 @@ export function GridTile({
   tile,
   metrics,
   scale,
+  paint,
 }: GridTileProps): ReactElement {
-  const colors = useColors();
   const { iconSide, iconCornerRadius, isLabelVisible, cellWidth } = metrics;
   if (tile) {
     return (
@@ -29,19 +33,21 @@ export function GridTile({
         cornerRadius={iconCornerRadius}
         labelWidth={isLabelVisible ? cellWidth : undefined}
         labelScale={scale}
+        labelColor={paint.labelColor}
+        hasLabelShadow={paint.isTransparent}
       />
     );
   }
-  const placeholderStyle = {
+  const outlineStyle = {
     width: iconSide,
     height: iconSide,
     marginBottom: isLabelVisible ? LABEL_HEIGHT * scale : 0,
     borderRadius: iconCornerRadius,
-    borderColor: colors.outlineStrong,
+    borderColor: paint.labelColor + OUTLINE_ALPHA,
   };
-  return <View style={[styles.placeholder, placeholderStyle]} />;
+  return <View style={[styles.outline, outlineStyle]} />;
 }
 
 const styles = StyleSheet.create({
-  placeholder: { borderWidth: 1, borderStyle: 'dashed' },
+  outline: { borderWidth: 1, borderStyle: 'dashed' },
 });

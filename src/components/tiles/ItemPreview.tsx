@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemDraft } from '../../domain/items/item';
-import { resolveTile } from '../../domain/widgets/widgetSnapshot';
+import { resolveTile } from '../../domain/widgets/tileContent';
 import { useIsShortScreen } from '../../hooks/useViewport';
 import { sharedStyles } from '../ui/sharedStyles';
 import { DotBoard } from './DotBoard';

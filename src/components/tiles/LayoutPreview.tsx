@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
+import type { WidgetSize } from '../../types/geometry';
 import { sharedStyles } from '../ui/sharedStyles';
 import { DotBoard } from './DotBoard';
 import { WidgetGrid } from './WidgetGrid';
@@ -14,22 +15,24 @@ const UNLABELED_ICON_RATIO = 0.88;
 
 interface LayoutPreviewProps {
   layout: WidgetLayout;
+  size?: WidgetSize;
   showsFreeCells?: boolean;
   /** Must give the board its size. */
   style: StyleProp<ViewStyle>;
 }
 
-/** A Medium widget on the dotted board, without labels, which would be too small to read. */
+/** A widget on the dotted board, without labels, which would be too small to read. */
 export function LayoutPreview({
   layout,
+  size = 'medium',
   showsFreeCells = layout.tiles.length === 0,
   style,
 }: LayoutPreviewProps): ReactElement {
-  const { width, height } = DIMENSIONS_BY_SIZE.medium;
+  const { width, height } = DIMENSIONS_BY_SIZE[size];
   const unlabeledLayout = {
     ...layout,
     showLabels: false,
-    iconSize: layout.iconSize * UNLABELED_ICON_RATIO,
+    iconSize: layout.iconSize * (layout.showLabels ? UNLABELED_ICON_RATIO : 1),
   };
   return (
     <DotBoard style={style}>
@@ -40,7 +43,7 @@ export function LayoutPreview({
         >
           <WidgetGrid
             layout={unlabeledLayout}
-            size="medium"
+            size={size}
             scale={Math.min(
               (board.width * WIDTH_RATIO) / width,
               (board.height * HEIGHT_RATIO) / height,

@@ -2,24 +2,27 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { LABEL_FONT_SIZE, LABEL_HEIGHT } from '../../constants/widgetSizes';
+import { isLiveTile } from '../../domain/items/itemKinds';
 import {
   getLiveTileContent,
-  isLiveTile,
   type LiveTileContent,
 } from '../../domain/widgets/liveTiles';
-import type { WidgetTile } from '../../domain/widgets/snapshotFormat';
+import type { TileContent } from '../../domain/widgets/snapshotFormat';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
 import { useTime } from '../../hooks/useTime';
-import { TileIcon } from './TileIcon';
+import { AppIcon, TileIcon } from './TileIcon';
 
 interface TileProps {
-  tile: WidgetTile;
+  tile: TileContent;
   side: number;
   cornerRadius?: number;
   /** The label is drawn only when this is given. */
   labelWidth?: number;
   labelScale?: number;
+  /** The default is the theme's text color. */
+  labelColor?: string;
+  hasLabelShadow?: boolean;
 }
 
 const DEFAULT_CORNER_RATIO = 0.24;
@@ -30,11 +33,34 @@ function TileBody({
   cornerRadius = side * DEFAULT_CORNER_RATIO,
   labelWidth,
   labelScale = 1,
-  liveContent,
-}: TileProps & { liveContent: LiveTileContent | null }): ReactElement {
-  const colors = useColors();
+  labelColor,
+  hasLabelShadow,
+  liveContent = null,
+}: TileProps & { liveContent?: LiveTileContent | null }): ReactElement {
+  const { onSurface } = useColors();
+  const color = labelColor ?? onSurface;
+  const iconProps = {
+    tile,
+    liveContent,
+    side,
+    cornerRadius,
+    labelColor: color,
+  };
+  const icon =
+    tile.appIconTarget === null ? (
+      <TileIcon {...iconProps} />
+    ) : (
+      <AppIcon
+        key={tile.appIconTarget}
+        target={tile.appIconTarget}
+        {...iconProps}
+      />
+    );
+  if (labelWidth === undefined) {
+    return icon;
+  }
   const labelStyle = {
-    color: colors.onSurface,
+    color,
     width: labelWidth,
     height: LABEL_HEIGHT * labelScale,
     lineHeight: LABEL_HEIGHT * labelScale,
@@ -42,21 +68,14 @@ function TileBody({
   };
   return (
     <View style={styles.tile}>
-      <TileIcon
-        tile={tile}
-        liveContent={liveContent}
-        side={side}
-        cornerRadius={cornerRadius}
-      />
-      {labelWidth !== undefined && (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.label, labelStyle]}
-        >
-          {liveContent?.label ?? tile.title}
-        </Text>
-      )}
+      {icon}
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.label, hasLabelShadow && styles.shadow, labelStyle]}
+      >
+        {liveContent?.label ?? tile.title}
+      </Text>
     </View>
   );
 }
@@ -83,7 +102,7 @@ export const Tile = memo((props: TileProps) =>
   isLiveTile(props.tile.kind) ? (
     <LiveTile {...props} />
   ) : (
-    <TileBody {...props} liveContent={null} />
+    <TileBody {...props} />
   ),
 );
 
@@ -94,5 +113,10 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.regular,
     textAlign: 'center',
     includeFontPadding: false,
+  },
+  shadow: {
+    textShadowColor: 'rgba(0, 0, 0, 0.7)',
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 3,
   },
 });

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import { FONTS, ICON_BORDER_COLOR } from '../../constants/theme';
 import type { LiveTileContent } from '../../domain/widgets/liveTiles';
-import type { WidgetTile } from '../../domain/widgets/snapshotFormat';
-import { useServices } from '../../hooks/useServices';
-import { sharedStyles } from '../ui/sharedStyles';
+import type { TileContent } from '../../domain/widgets/snapshotFormat';
+import { useAppIconUri } from '../../hooks/useAppIconUri';
+import { GlyphText } from './GlyphText';
+import { GradientFill } from './GradientFill';
 
 // Fractions of the icon's side; docs/widgets.md gives the same values for the native widgets.
-const GLYPH_SIZE = 0.58;
 const SMALL_TEXT_SIZE = 0.17;
 const VALUE_SIZE = 0.38;
 const CLOCK_VALUE_SIZE = 0.28;
@@ -16,10 +16,12 @@ const MAX_TEXT_WIDTH = 0.84;
 const CHARACTER_WIDTH = 0.6;
 
 interface TileIconProps {
-  tile: WidgetTile;
+  tile: TileContent;
   liveContent: LiveTileContent | null;
   side: number;
   cornerRadius: number;
+  /** Colors the content of a tile that has no background. */
+  labelColor: string;
 }
 
 export function TileIcon({
@@ -27,8 +29,11 @@ export function TileIcon({
   liveContent,
   side,
   cornerRadius,
+  labelColor,
 }: TileIconProps): ReactElement {
-  const { LinearGradient } = useServices();
+  const { hasBackground } = tile;
+  const symbolColor = hasBackground ? tile.symbolColor : labelColor;
+  const accentColor = hasBackground ? tile.accentColor : labelColor;
 
   function renderLine(
     text: string,
@@ -62,54 +67,53 @@ export function TileIcon({
         { width: side, height: side, borderRadius: cornerRadius },
       ]}
     >
-      <LinearGradient
-        colors={[tile.startColor, tile.endColor]}
-        start={tile.gradientStart}
-        end={tile.gradientEnd}
-        style={StyleSheet.absoluteFill}
-      />
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          sharedStyles.center,
-          styles.border,
-          { borderRadius: cornerRadius },
-        ]}
-      >
-        {liveContent ? (
-          <>
-            {renderLine(liveContent.header, SMALL_TEXT_SIZE, tile.accentColor)}
-            {renderLine(
-              liveContent.value,
-              tile.kind === 'clockTile' ? CLOCK_VALUE_SIZE : VALUE_SIZE,
-              tile.symbolColor,
-            )}
-            {renderLine(liveContent.caption, SMALL_TEXT_SIZE, tile.symbolColor)}
-          </>
-        ) : (
-          <Text
-            aria-hidden
-            allowFontScaling={false}
-            style={[
-              styles.glyph,
-              { color: tile.symbolColor, fontSize: side * GLYPH_SIZE },
-            ]}
-          >
-            {String.fromCodePoint(tile.codePoint)}
-          </Text>
-        )}
-      </View>
+      {hasBackground && <GradientFill gradient={tile} />}
+      {hasBackground && (
+        <View style={[styles.border, { borderRadius: cornerRadius }]} />
+      )}
+      {liveContent ? (
+        <>
+          {renderLine(liveContent.header, SMALL_TEXT_SIZE, accentColor)}
+          {renderLine(
+            liveContent.value,
+            tile.kind === 'clockTile' ? CLOCK_VALUE_SIZE : VALUE_SIZE,
+            symbolColor,
+          )}
+          {renderLine(liveContent.caption, SMALL_TEXT_SIZE, symbolColor)}
+        </>
+      ) : (
+        <GlyphText glyph={tile} side={side} color={symbolColor} />
+      )}
     </View>
   );
 }
 
+/** An installed app's own icon, or the tile's symbol and colors when the app is missing. */
+export function AppIcon({
+  target,
+  ...iconProps
+}: TileIconProps & { target: string }): ReactElement {
+  const uri = useAppIconUri(target);
+  const { side, cornerRadius } = iconProps;
+  const shape = { width: side, height: side, borderRadius: cornerRadius };
+  if (uri === null) {
+    return <TileIcon {...iconProps} />;
+  }
+  return uri === undefined ? (
+    <View style={shape} />
+  ) : (
+    <Image testID="app-icon" source={{ uri }} fadeDuration={0} style={shape} />
+  );
+}
+
 const styles = StyleSheet.create({
-  icon: { overflow: 'hidden' },
+  icon: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   border: {
+    position: 'absolute',
+    inset: 0,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: ICON_BORDER_COLOR,
   },
-  glyph: { fontFamily: 'MaterialDesignIcons', includeFontPadding: false },
   line: {
     fontFamily: FONTS.bold,
     fontVariant: ['tabular-nums'],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
+import { isGap } from '../../domain/layouts/layoutRecord';
 import {
   getCapacity,
   getCellFrame,
@@ -8,8 +9,8 @@ import {
   scaleGridMetrics,
 } from '../../domain/widgets/gridMetrics';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
+import { useWidgetPaint } from '../../hooks/useWidgetPaint';
 import type { WidgetSize } from '../../types/geometry';
-import { sharedStyles } from '../ui/sharedStyles';
 import { GridTile } from './GridTile';
 import { WidgetSurface } from './WidgetSurface';
 
@@ -31,32 +32,35 @@ export function WidgetGrid({
     getGridMetrics(layout, size, DIMENSIONS_BY_SIZE[size]),
     scale,
   );
-  const capacity = getCapacity(layout, size);
-  const cellCount = showsFreeCells
-    ? capacity
-    : Math.min(capacity, layout.tiles.length);
+  const paint = useWidgetPaint(layout);
   return (
-    <WidgetSurface size={size} scale={scale}>
-      {Array.from({ length: cellCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            sharedStyles.center,
-            styles.cell,
-            getCellFrame(metrics, index, scale),
-          ]}
-        >
-          <GridTile
-            tile={layout.tiles[index]}
-            metrics={metrics}
-            scale={scale}
-          />
-        </View>
-      ))}
+    <WidgetSurface size={size} scale={scale} paint={paint}>
+      {Array.from({ length: getCapacity(layout, size) }, (_, index) => {
+        const tile = layout.tiles[index];
+        return (
+          (tile ? !isGap(tile) : showsFreeCells) && (
+            <View
+              key={index}
+              style={[styles.cell, getCellFrame(metrics, index, scale)]}
+            >
+              <GridTile
+                tile={tile}
+                metrics={metrics}
+                scale={scale}
+                paint={paint}
+              />
+            </View>
+          )
+        );
+      })}
     </WidgetSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute' },
+  cell: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -7,15 +7,16 @@ import type { Result } from '../../types/result';
 import { parseJson } from '../../utils/json';
 import { memoizeByIdentity } from '../../utils/memoize';
 import { createFailure, createSuccess } from '../../utils/result';
+import { migrateToCurrentVersion } from '../../utils/versionedFormat';
 import type { Item } from '../items/item';
-import { normalizeTarget } from '../items/itemInput';
 import type { LayoutRecord } from '../layouts/layout';
 import { getNameKey } from '../layouts/layoutName';
 import {
+  BACKUP_FORMAT,
   BACKUP_VERSION,
-  backupSnapshotSchema,
   type BackupSnapshot,
 } from './backupSchema';
+import { normalizeEditedTarget } from './editedTarget';
 
 export const BACKUP_TOO_LARGE_MESSAGE = `The backup file is larger than ${
   MAX_BACKUP_BYTE_COUNT / 2 ** 20
@@ -116,21 +117,6 @@ function createDamageFailure(cause: string): Result<never> {
   return createFailure(`The backup is damaged: ${cause}.`);
 }
 
-/** Accepts, refuses and normalizes each target exactly as if the user had typed it. */
-function normalizeTargets(snapshot: BackupSnapshot): Result<BackupSnapshot> {
-  const items: Item[] = [];
-  for (const item of snapshot.items) {
-    const target = normalizeTarget(item.kind, item.target ?? '');
-    if (!target.ok) {
-      return createDamageFailure(
-        `“target” of item ${items.length + 1} is not valid`,
-      );
-    }
-    items.push({ ...item, target: target.value });
-  }
-  return createSuccess({ ...snapshot, items });
-}
-
 export function parseBackupSnapshot(
   snapshotJson: string,
 ): Result<BackupSnapshot> {
@@ -156,17 +142,26 @@ export function parseBackupSnapshot(
       'This file isn’t a Pegboard backup: it has no version number.',
     );
   }
-  if (json.version !== BACKUP_VERSION) {
+  const currentJson = migrateToCurrentVersion(BACKUP_FORMAT, json);
+  if (currentJson === null) {
     return createFailure(
       `This backup has format version ${json.version}, which this app can’t read. Update Pegboard and try again.`,
     );
   }
-  const parsed = v.safeParse(backupSnapshotSchema, json, { abortEarly: true });
+  const { items } = currentJson;
+  const parsed = v.safeParse(
+    BACKUP_FORMAT.schema,
+    {
+      ...currentJson,
+      items: Array.isArray(items) ? items.map(normalizeEditedTarget) : items,
+    },
+    { abortEarly: true },
+  );
   if (!parsed.success) {
     return createDamageFailure(describeIssue(parsed.issues[0]));
   }
   const referenceError = findReferenceError(parsed.output);
   return referenceError === null
-    ? normalizeTargets(parsed.output)
+    ? createSuccess(parsed.output)
     : createDamageFailure(referenceError);
 }

@@ -5,13 +5,12 @@ import {
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
 import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import { createReusedDraft } from '../items/itemDrafts';
+import { deleteItem, moveItem } from '../layouts/arrangement';
 import { getLayoutContentKey } from '../layouts/contentKey';
 import {
   copyLayoutRecord,
   createItem,
   createLayoutRecord,
-  moveItem,
-  removeItem,
   replaceItems,
 } from '../layouts/layoutRecord';
 import { getLayoutNames } from '../layouts/library';
@@ -19,7 +18,7 @@ import { applyUniformStyle } from '../layouts/uniformStyle';
 import { mergeRecords } from './restore';
 
 const [home, work] = createSampleRecords(TEST_TIMESTAMP);
-const editedHome = removeItem(home, home.items[0].id);
+const editedHome = deleteItem(home, home.items[0].id);
 const restoredAt = '2027-02-01T00:00:00.000Z';
 
 function mergeBackup(records, backupRecords, unreadableLayoutIds = []) {
@@ -49,7 +48,7 @@ test('a known layout that differs only in name, timestamps, item IDs and sourceI
 
 test.each([
   ['a deleted item', editedHome],
-  ['another order', moveItem(home, home.items[2].id, 0)],
+  ['another order', moveItem(home, home.items[2].id, 0).value],
   ['other colors', applyUniformStyle(home)],
   ['another icon size', { ...home, layout: { ...home.layout, iconSize: 41 } }],
 ])('a known layout with %s is added as a copy', (_description, localRecord) => {

@@ -2,8 +2,10 @@ import type { Point } from '../../types/geometry';
 import type { Background } from '../../types/icon';
 
 export interface Gradient {
+  /** Equal to `endColor` for a solid background. */
   startColor: string;
   endColor: string;
+  /** Fractions of the width and height, with the origin at the top left. May lie outside 0 to 1. */
   gradientStart: Point;
   gradientEnd: Point;
 }
@@ -26,6 +28,15 @@ export function getContrastRatio(
   const first = getLuminance(firstColor) + 0.05;
   const second = getLuminance(secondColor) + 0.05;
   return Math.max(first, second) / Math.min(first, second);
+}
+
+/** Returns white or black, whichever has the better contrast on the worst of `backgroundColors`. */
+export function getReadableColor(backgroundColors: readonly string[]): string {
+  const getMinContrast = (color: string): number =>
+    Math.min(...backgroundColors.map(other => getContrastRatio(color, other)));
+  return getMinContrast('#FFFFFF') >= getMinContrast('#000000')
+    ? '#FFFFFF'
+    : '#000000';
 }
 
 function roundCoordinate(value: number): number {
@@ -52,7 +63,7 @@ export function resolveGradient({ type, colors, angle }: Background): Gradient {
 }
 
 /** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
-function getCompanionColor(hexColor: string): string {
+function deriveSecondColor(hexColor: string): string {
   const targetChannel = getLuminance(hexColor) < 0.03 ? 255 : 0;
   return hexColor.replace(/[0-9A-F]{2}/g, digits => {
     const channel = Math.round(
@@ -67,7 +78,7 @@ export function changeBackgroundType(
   background: Background,
   type: Background['type'],
 ): Background {
-  const [firstColor = '#000000', secondColor = getCompanionColor(firstColor)] =
+  const [firstColor = '#000000', secondColor = deriveSecondColor(firstColor)] =
     background.colors;
   return type === background.type
     ? background

@@ -1,18 +1,20 @@
 import type { IconColors } from '../../types/icon';
 import { memoizeByIdentity } from '../../utils/memoize';
-import type { WidgetTile } from '../widgets/snapshotFormat';
-import { resolveTile } from '../widgets/widgetSnapshot';
-import { copyIconColors } from './presets';
+import type { TileContent } from '../widgets/snapshotFormat';
+import { resolveTile } from '../widgets/tileContent';
 
 /** Returns a tile that only shows a symbol, for lists and illustrations. */
 export const resolveSymbolTile = memoizeByIdentity(
-  (icon: IconColors & { symbol: string }): WidgetTile =>
+  (icon: IconColors & { symbol: string }): TileContent =>
     resolveTile({
       kind: 'app',
       title: '',
-      target: null,
+      target: '',
       symbol: icon.symbol,
-      ...copyIconColors(icon),
+      symbolColor: icon.symbolColor,
+      background: icon.background,
+      usesAppIcon: false,
+      colorsBeforeUniform: null,
       cityId: null,
       countdownDate: null,
       sourceItemId: null,

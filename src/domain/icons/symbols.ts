@@ -1,18 +1,81 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { sanitizeText, splitGraphemes } from '../../utils/text';
+import { findLogo } from './logos';
 
 export type SymbolName = keyof typeof glyphMap;
 
+/** What an icon draws: `text` if that is not null, and otherwise a glyph of one of the two fonts. */
+export interface Glyph {
+  glyphFont: 'symbols' | 'logos';
+  codePoint: number;
+  text: string | null;
+}
+
+type ParsedSymbol =
+  | { type: 'symbol'; name: string }
+  | { type: 'logo'; slug: string }
+  | { type: 'text'; text: string };
+
 const FALLBACK_SYMBOL: SymbolName = 'shape';
+const LOGO_PREFIX = 'logo:';
+const TEXT_PREFIX = 'text:';
+const MAX_TEXT_LENGTH = 2;
+/** Spaces, ASCII punctuation, and the punctuation that opens a quotation or a question. */
+const NON_INITIAL = /^[\s!-/:-@[-`{-~¡¿«»‘-‟「『（]/;
+
+export function parseSymbol(symbol: string): ParsedSymbol {
+  if (symbol.startsWith(LOGO_PREFIX)) {
+    return { type: 'logo', slug: symbol.slice(LOGO_PREFIX.length) };
+  }
+  return symbol.startsWith(TEXT_PREFIX)
+    ? { type: 'text', text: symbol.slice(TEXT_PREFIX.length) }
+    : { type: 'symbol', name: symbol };
+}
+
+export function createTextSymbol(text: string): string {
+  return TEXT_PREFIX + text;
+}
+
+/** Returns the first letter, digit or emoji of `title` as a symbol. */
+export function createInitialSymbol(title: string): string {
+  const initial = splitGraphemes(title).find(
+    grapheme => !NON_INITIAL.test(grapheme),
+  );
+  return initial === undefined
+    ? FALLBACK_SYMBOL
+    : createTextSymbol(initial.toUpperCase());
+}
 
 export function isSymbolName(symbol: string): symbol is SymbolName {
   return Object.hasOwn(glyphMap, symbol);
 }
 
-/** A restored backup can name a symbol that this font lacks; that resolves to a fallback. */
-export function resolveSymbolName(symbol: string): SymbolName {
-  return isSymbolName(symbol) ? symbol : FALLBACK_SYMBOL;
+function createSymbolGlyph(name: string): Glyph {
+  return {
+    glyphFont: 'symbols',
+    codePoint: glyphMap[isSymbolName(name) ? name : FALLBACK_SYMBOL],
+    text: null,
+  };
 }
 
-export function getGlyphCodePoint(symbol: string): number {
-  return glyphMap[resolveSymbolName(symbol)];
+/** A restored backup can hold any symbol. An unknown logo shows the initial of `title`. */
+export function resolveGlyph(symbol: string, title: string): Glyph {
+  const parsed = parseSymbol(symbol);
+  switch (parsed.type) {
+    case 'symbol':
+      return createSymbolGlyph(parsed.name);
+    case 'text': {
+      const graphemes = splitGraphemes(sanitizeText(parsed.text));
+      return {
+        ...createSymbolGlyph(FALLBACK_SYMBOL),
+        text: graphemes.slice(0, MAX_TEXT_LENGTH).join('') || null,
+      };
+    }
+    case 'logo': {
+      const logo = findLogo(parsed.slug);
+      return logo
+        ? { glyphFont: 'logos', codePoint: logo.codePoint, text: null }
+        : resolveGlyph(createInitialSymbol(title), title);
+    }
+  }
 }

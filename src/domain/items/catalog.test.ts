@@ -59,7 +59,7 @@ describe('catalog data', () => {
   });
 
   test('every name and color can be stored in an item', () => {
-    const { title, symbolColor, background } = itemSchema.entries;
+    const { title, symbolColor, background } = itemSchema.options[0].entries;
     const appSchema = v.object({ name: title, symbolColor, background });
     expect(CATALOG_APPS.filter(app => !v.is(appSchema, app))).toEqual([]);
   });

@@ -1,62 +1,74 @@
 import * as v from 'valibot';
-import { ANGLE_RANGE, MAX_TITLE_LENGTH } from '../../constants/limits';
-import {
-  createIntegerSchema,
-  createTextSchema,
-  hexColorSchema,
-  idSchema,
-  isoDateSchema,
-} from '../../utils/schemas';
-import { isValidTarget } from './storedTarget';
+import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { createTextSchema, idSchema, isoDateSchema } from '../../utils/schemas';
+import { iconColorsEntries, iconColorsSchema } from '../icons/iconSchema';
+import { isStoredAppUrl, isStoredText, isStoredWebUrl } from './storedTarget';
 
-const backgroundSchema = v.object({
-  type: v.picklist(['solid', 'gradient']),
-  colors: v.pipe(v.array(hexColorSchema), v.minLength(1), v.maxLength(2)),
-  /** Degrees clockwise: 0 points up and 90 points right. */
-  angle: createIntegerSchema(ANGLE_RANGE),
-});
+const commonEntries = {
+  id: idSchema,
+  title: createTextSchema(0, MAX_TITLE_LENGTH),
+  target: v.null(),
+  /** `parseSymbol` reads it. */
+  symbol: v.pipe(v.string(), v.maxLength(64)),
+  ...iconColorsEntries,
+  /** Android: the installed app's own icon replaces the symbol and colors. */
+  usesAppIcon: v.boolean(),
+  /** Null unless the current colors are from Uniform Icon Style. */
+  colorsBeforeUniform: v.nullable(iconColorsSchema),
+  cityId: v.null(),
+  countdownDate: v.null(),
+  sourceItemId: v.nullable(idSchema),
+};
 
-/** An item whose target is not checked yet. */
-export const itemFieldsSchema = v.pipe(
+function createTargetSchema(
+  isStoredTarget: (target: string) => boolean,
+): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(isStoredTarget, 'target is not valid for this kind of item'),
+  );
+}
+
+export const itemSchema = v.variant('kind', [
   v.object({
-    id: idSchema,
-    kind: v.picklist([
-      'app',
-      'web',
-      'automation',
-      'dateTile',
-      'clockTile',
-      'countdownTile',
-    ]),
-    title: createTextSchema(0, MAX_TITLE_LENGTH),
-    /** A URL, an automation's name, or null for a live tile. */
-    target: v.nullable(v.string()),
-    symbol: v.pipe(v.string(), v.maxLength(64)),
-    symbolColor: hexColorSchema,
-    background: backgroundSchema,
-    cityId: v.nullable(v.pipe(v.string(), v.maxLength(64))),
-    countdownDate: v.nullable(isoDateSchema),
-    sourceItemId: v.nullable(idSchema),
+    kind: v.literal('app'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredAppUrl),
   }),
-  v.forward(
-    v.check(
-      item => item.kind !== 'countdownTile' || item.countdownDate !== null,
-      'countdownDate is required when kind is countdownTile',
-    ),
-    ['countdownDate'],
-  ),
-);
+  v.object({
+    kind: v.literal('web'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredWebUrl),
+  }),
+  v.object({
+    kind: v.literal('automation'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredText),
+  }),
+  v.object({ kind: v.literal('dateTile'), ...commonEntries }),
+  v.object({
+    kind: v.literal('clockTile'),
+    ...commonEntries,
+    cityId: v.pipe(v.string(), v.maxLength(64)),
+  }),
+  v.object({
+    kind: v.literal('countdownTile'),
+    ...commonEntries,
+    countdownDate: isoDateSchema,
+  }),
+  v.object({ kind: v.literal('spacer'), ...commonEntries }),
+]);
 
-export const itemSchema = v.pipe(
-  itemFieldsSchema,
-  v.check(
-    item => isValidTarget(item.kind, item.target),
-    'target is not valid for this kind of item',
-  ),
-);
+type OmitId<Variant> = Variant extends unknown ? Omit<Variant, 'id'> : never;
 
 export type Item = v.InferOutput<typeof itemSchema>;
 export type ItemKind = Item['kind'];
-
 /** An item that does not belong to a layout yet. */
-export type ItemDraft = Omit<Item, 'id'>;
+export type ItemDraft = OmitId<Item>;
+
+/** The kinds that a tap opens. */
+export type LaunchKind = Extract<Item, { target: string }>['kind'];
+export type ItemIcon = Pick<
+  Item,
+  'symbol' | 'symbolColor' | 'background' | 'usesAppIcon'
+>;

@@ -1,24 +1,16 @@
 import { findCity } from './cities';
 import { formatDate } from './dateFormat';
-import type { ItemDraft, ItemKind } from './item';
-import { buildAndroidAppUrl } from './launchTarget';
-
-const LABEL_BY_KIND: Record<ItemKind, string> = {
-  app: 'App',
-  web: 'Website',
-  automation: 'Automation',
-  dateTile: 'Date and week',
-  clockTile: 'World clock',
-  countdownTile: 'Countdown',
-};
+import type { ItemDraft } from './item';
+import { RULES_BY_KIND } from './itemKinds';
+import { isAndroidAppUrl } from './launchTarget';
 
 /** Returns the title, or the kind's label for an item without one. */
 export function getItemName(item: Pick<ItemDraft, 'kind' | 'title'>): string {
-  return item.title || LABEL_BY_KIND[item.kind];
+  return item.title || RULES_BY_KIND[item.kind].name;
 }
 
-export function getCityLabel(cityId: string | null): string {
-  const city = cityId === null ? undefined : findCity(cityId);
+export function getCityLabel(cityId: string): string {
+  const city = findCity(cityId);
   return city ? `${city.name}, ${city.country}` : 'Unknown city';
 }
 
@@ -27,11 +19,11 @@ export function getItemDetail(item: ItemDraft): string {
   switch (item.kind) {
     case 'app':
       // A package name says little to the user.
-      return item.target?.startsWith(buildAndroidAppUrl(''))
-        ? LABEL_BY_KIND.app
-        : item.target ?? '';
+      return isAndroidAppUrl(item.target)
+        ? RULES_BY_KIND.app.name
+        : item.target;
     case 'web':
-      return item.target ?? '';
+      return item.target;
     case 'automation':
       return `Automation · ${item.target}`;
     case 'dateTile':
@@ -39,6 +31,8 @@ export function getItemDetail(item: ItemDraft): string {
     case 'clockTile':
       return `World clock · ${getCityLabel(item.cityId)}`;
     case 'countdownTile':
-      return `Countdown · ${formatDate(item.countdownDate ?? '')}`;
+      return `Countdown · ${formatDate(item.countdownDate)}`;
+    case 'spacer':
+      return RULES_BY_KIND.spacer.name;
   }
 }

@@ -1,55 +1,58 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { DEFAULT_PRESET } from '../../constants/presets';
 import type { City } from '../../types/catalog';
 import type { IconColors } from '../../types/icon';
 import { sanitizeText, truncateText } from '../../utils/text';
-import { copyIconColors } from '../icons/presets';
 import { findCatalogAppByTarget } from './catalog';
-import type { Item, ItemDraft, ItemKind } from './item';
+import { getDefaultIcon } from './defaultIcon';
+import type { Item, ItemDraft, ItemKind, LaunchKind } from './item';
 import { getDisplayHost } from './launchTarget';
 
-const DEFAULT_SYMBOL_BY_KIND: Record<ItemKind, string> = {
-  app: 'apps',
-  web: 'web',
-  automation: 'lightning-bolt',
-  dateTile: 'calendar',
-  clockTile: 'clock-outline',
-  countdownTile: 'timer-sand',
-};
+/** A date tile has only the fields that every kind has. */
+type CommonFields = Omit<Extract<ItemDraft, { kind: 'dateTile' }>, 'kind'>;
 
 export function deriveTitle(name: string): string {
   return truncateText(sanitizeText(name), MAX_TITLE_LENGTH);
 }
 
-function createDraft(
+function createCommonFields(
   kind: ItemKind,
   name: string,
-  colors: IconColors,
-  fields: Partial<ItemDraft>,
-): ItemDraft {
+  preset: IconColors,
+  target: string | null = null,
+): CommonFields {
+  const title = deriveTitle(name);
   return {
-    kind,
-    title: deriveTitle(name),
+    title,
     target: null,
-    symbol: DEFAULT_SYMBOL_BY_KIND[kind],
-    ...copyIconColors(colors),
+    ...getDefaultIcon({ kind, title, target }, preset),
+    colorsBeforeUniform: null,
     cityId: null,
     countdownDate: null,
     sourceItemId: null,
-    ...fields,
   };
 }
 
-/** `target` is normalized. A target that the catalog knows brings its symbol and colors. */
+/** `target` is normalized. */
+function createLaunchDraft(
+  kind: LaunchKind,
+  name: string,
+  target: string,
+  preset: IconColors,
+): ItemDraft {
+  return { kind, ...createCommonFields(kind, name, preset, target), target };
+}
+
 export function createAppDraft(
   name: string,
   target: string,
   preset: IconColors,
 ): ItemDraft {
-  const app = findCatalogAppByTarget(target);
-  const symbol = app?.symbol ?? DEFAULT_SYMBOL_BY_KIND.app;
   const title =
-    name.trim() || app?.name || target.slice(0, target.indexOf(':'));
-  return createDraft('app', title, app ?? preset, { target, symbol });
+    name.trim() ||
+    findCatalogAppByTarget(target)?.name ||
+    target.slice(0, target.indexOf(':'));
+  return createLaunchDraft('app', title, target, preset);
 }
 
 export function createWebDraft(
@@ -57,26 +60,36 @@ export function createWebDraft(
   url: string,
   preset: IconColors,
 ): ItemDraft {
-  return createDraft('web', title.trim() || getDisplayHost(url), preset, {
-    target: url,
-  });
+  return createLaunchDraft(
+    'web',
+    title.trim() || getDisplayHost(url),
+    url,
+    preset,
+  );
 }
 
 export function createAutomationDraft(
   automationName: string,
   preset: IconColors,
 ): ItemDraft {
-  return createDraft('automation', automationName, preset, {
-    target: automationName,
-  });
+  return createLaunchDraft(
+    'automation',
+    automationName,
+    automationName,
+    preset,
+  );
 }
 
 export function createDateDraft(preset: IconColors): ItemDraft {
-  return createDraft('dateTile', '', preset, {});
+  return { kind: 'dateTile', ...createCommonFields('dateTile', '', preset) };
 }
 
 export function createClockDraft(city: City, preset: IconColors): ItemDraft {
-  return createDraft('clockTile', city.name, preset, { cityId: city.id });
+  return {
+    kind: 'clockTile',
+    ...createCommonFields('clockTile', city.name, preset),
+    cityId: city.id,
+  };
 }
 
 export function createCountdownDraft(
@@ -84,7 +97,18 @@ export function createCountdownDraft(
   countdownDate: string,
   preset: IconColors,
 ): ItemDraft {
-  return createDraft('countdownTile', title, preset, { countdownDate });
+  return {
+    kind: 'countdownTile',
+    ...createCommonFields('countdownTile', title, preset),
+    countdownDate,
+  };
+}
+
+export function createGapDraft(): ItemDraft {
+  return {
+    kind: 'spacer',
+    ...createCommonFields('spacer', '', DEFAULT_PRESET),
+  };
 }
 
 export function createReusedDraft(source: Item): ItemDraft {

@@ -2,35 +2,12 @@ import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import type { Result } from '../../types/result';
 import { createFailure, createSuccess } from '../../utils/result';
 import { countCodePoints, sanitizeText } from '../../utils/text';
-import type { ItemKind } from './item';
-import {
-  normalizeAppUrl,
-  normalizeAutomationName,
-  normalizeWebUrl,
-} from './launchTarget';
 
 export function normalizeTitle(input: string): Result<string> {
   const title = sanitizeText(input);
   return countCodePoints(title) > MAX_TITLE_LENGTH
     ? createFailure(`Use ${MAX_TITLE_LENGTH} characters or fewer.`)
     : createSuccess(title);
-}
-
-/** A live tile has no target, so its value is null. */
-export function normalizeTarget(
-  kind: ItemKind,
-  input: string,
-): Result<string | null> {
-  switch (kind) {
-    case 'app':
-      return normalizeAppUrl(input);
-    case 'web':
-      return normalizeWebUrl(input);
-    case 'automation':
-      return normalizeAutomationName(input);
-    default:
-      return createSuccess(null);
-  }
 }
 
 /** Accepts three or six hexadecimal digits, with or without "#", in either case. */

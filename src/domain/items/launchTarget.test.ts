@@ -1,8 +1,12 @@
 /* eslint-disable no-script-url -- these URLs are inputs that must be refused */
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { inputArbitrary } from '../../../dev/testing/arbitraries';
+import { DEFAULT_PRESET } from '../../constants/presets';
 import { CATALOG_APPS, getCatalogTarget } from './catalog';
-import { normalizeTarget } from './itemInput';
+import { itemSchema } from './item';
+import { createDateDraft } from './itemDrafts';
+import { normalizeTarget } from './itemKinds';
 import {
   buildAutomationUrl,
   getOpenFailureMessage,
@@ -11,7 +15,6 @@ import {
   normalizeAutomationName,
   normalizeWebUrl,
 } from './launchTarget';
-import { isValidTarget } from './storedTarget';
 
 describe('normalizeWebUrl', () => {
   test.each([
@@ -191,7 +194,13 @@ describe.each([
         (start, input) => {
           const target = normalizeTarget(kind, start + input);
           fc.pre(target.ok);
-          expect(isValidTarget(kind, target.value)).toBe(true);
+          const item = {
+            ...createDateDraft(DEFAULT_PRESET),
+            id: 'a',
+            kind,
+            target: target.value,
+          };
+          expect(v.is(itemSchema, item)).toBe(true);
           expect(normalizeTarget(kind, target.value)).toEqual(target);
         },
       ),

@@ -6,7 +6,6 @@ import type { PlatformName } from '../../types/services';
 import { createFailure, createSuccess } from '../../utils/result';
 import { sanitizeText } from '../../utils/text';
 import { toSearchText } from '../search/textFilter';
-import type { Item } from './item';
 
 const SCHEME_AND_PATH = /^([a-z][a-z0-9+.-]*):\/\/(.*)$/i;
 /** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
@@ -92,17 +91,18 @@ export function buildAutomationUrl(automationName: string): string {
   return `shortcuts://run-shortcut?name=${encodeURIComponent(automationName)}`;
 }
 
-export function buildAndroidAppUrl(packageName: string): string {
-  return `android-app://${packageName}`;
+/** `activityName` tells apart the launcher activities of a package that has several. */
+export function buildAndroidAppUrl(
+  packageName: string,
+  activityName?: string,
+): string {
+  return `android-app://${packageName}${
+    activityName ? `/${activityName}` : ''
+  }`;
 }
 
-/** Returns the URL that a tap on `item` opens, or null for a live tile. */
-export function getLaunchUrl(
-  item: Pick<Item, 'kind' | 'target'>,
-): string | null {
-  return item.kind === 'automation' && item.target !== null
-    ? buildAutomationUrl(item.target)
-    : item.target;
+export function isAndroidAppUrl(url: string): boolean {
+  return url.startsWith(buildAndroidAppUrl(''));
 }
 
 /** Returns the host of a normalized web URL, without "www.". */

@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '../../utils/memoize';
 import { getItemContentKey } from '../layouts/contentKey';
 import type { LayoutRecord } from '../layouts/layout';
+import { isGap } from '../layouts/layoutRecord';
 import { filterByWords, toSearchText } from '../search/textFilter';
 import type { Item } from './item';
 import { getItemDetail, getItemName } from './itemDescription';
@@ -14,7 +15,7 @@ export function listReusableItems(records: readonly LayoutRecord[]): Item[] {
   const itemsByKey = new Map<string, Item>();
   for (const item of records.flatMap(record => record.items)) {
     const key = getItemContentKey(item);
-    if (!itemsByKey.has(key)) {
+    if (!isGap(item) && !itemsByKey.has(key)) {
       itemsByKey.set(key, item);
     }
   }

@@ -1,34 +1,24 @@
-import { getIconColorsKey } from '../icons/presets';
+import stringifySorted from 'fast-json-stable-stringify';
+import { memoizeByIdentity } from '../../utils/memoize';
 import type { Item } from '../items/item';
 import type { LayoutRecord } from './layout';
 
+// Both keys name only the fields that they ignore, so a new field is compared without a change here.
+
 /** Returns a key that is equal for items that differ only in `id` and `sourceItemId`. */
-export function getItemContentKey(item: Item): string {
-  const { kind, title, target, symbol, cityId, countdownDate } = item;
-  return JSON.stringify([
-    kind,
-    title,
-    target,
-    symbol,
-    cityId,
-    countdownDate,
-    getIconColorsKey(item),
-  ]);
-}
+export const getItemContentKey = memoizeByIdentity((item: Item): string =>
+  stringifySorted({ ...item, id: undefined, sourceItemId: undefined }),
+);
 
 /** Returns a key that ignores IDs, the layout's name, timestamps and `sourceItemId`. */
 export function getLayoutContentKey({ layout, items }: LayoutRecord): string {
-  const { small, medium, large, extraLarge } = layout.columnsBySize;
-  const { iconSize, cornerRadius, showLabels, presetId } = layout;
-  const settings = [
-    small,
-    medium,
-    large,
-    extraLarge,
-    iconSize,
-    cornerRadius,
-    showLabels,
-    presetId,
-  ];
-  return JSON.stringify(settings) + items.map(getItemContentKey).join();
+  const settingsKey = stringifySorted({
+    ...layout,
+    id: undefined,
+    name: undefined,
+    itemIds: undefined,
+    createdAt: undefined,
+    updatedAt: undefined,
+  });
+  return settingsKey + items.map(getItemContentKey).join();
 }

@@ -3,8 +3,9 @@ import {
   COLUMN_COUNT_RANGE,
   CORNER_RADIUS_RANGE,
   ICON_SIZE_RANGE,
-  MAX_ITEM_COUNT,
+  MAX_CELL_COUNT,
   MAX_LAYOUT_NAME_LENGTH,
+  ROW_COUNT_RANGE_BY_SIZE,
 } from '../../constants/limits';
 import {
   createIntegerSchema,
@@ -12,38 +13,66 @@ import {
   idSchema,
   isoDateTimeSchema,
 } from '../../utils/schemas';
-import type { Item } from '../items/item';
+import { iconColorsSchema, widgetBackgroundSchema } from '../icons/iconSchema';
+import { itemSchema, type Item } from '../items/item';
 
 const columnCountSchema = createIntegerSchema(COLUMN_COUNT_RANGE);
 
-export const layoutSchema = v.object({
-  id: idSchema,
-  name: createTextSchema(1, MAX_LAYOUT_NAME_LENGTH),
-  itemIds: v.pipe(v.array(idSchema), v.maxLength(MAX_ITEM_COUNT)),
+const gridStyleSchema = v.object({
   columnsBySize: v.object({
     small: columnCountSchema,
     medium: columnCountSchema,
     large: columnCountSchema,
     extraLarge: columnCountSchema,
   }),
+  rowsBySize: v.object({
+    small: createIntegerSchema(ROW_COUNT_RANGE_BY_SIZE.small),
+    medium: createIntegerSchema(ROW_COUNT_RANGE_BY_SIZE.medium),
+    large: createIntegerSchema(ROW_COUNT_RANGE_BY_SIZE.large),
+    extraLarge: createIntegerSchema(ROW_COUNT_RANGE_BY_SIZE.extraLarge),
+  }),
   iconSize: createIntegerSchema(ICON_SIZE_RANGE),
   cornerRadius: createIntegerSchema(CORNER_RADIUS_RANGE),
   showLabels: v.boolean(),
+});
+
+const settingsSchema = v.object({
+  ...gridStyleSchema.entries,
+  widgetBackground: widgetBackgroundSchema,
   presetId: v.pipe(v.string(), v.maxLength(64)),
+  /** The user's own colors. They are the preset while `presetId` is CUSTOM_PRESET_ID. */
+  customPreset: v.nullable(iconColorsSchema),
+});
+
+export const layoutSchema = v.object({
+  id: idSchema,
+  name: createTextSchema(1, MAX_LAYOUT_NAME_LENGTH),
+  itemIds: v.pipe(v.array(idSchema), v.maxLength(MAX_CELL_COUNT)),
+  ...settingsSchema.entries,
   createdAt: isoDateTimeSchema,
   updatedAt: isoDateTimeSchema,
 });
 
+export const layoutRecordSchema = v.pipe(
+  v.object({ layout: layoutSchema, items: v.array(itemSchema) }),
+  v.check(
+    ({ layout, items }) =>
+      layout.itemIds.join() === items.map(item => item.id).join(),
+    'items must match layout.itemIds, in order',
+  ),
+);
+
 export type Layout = v.InferOutput<typeof layoutSchema>;
+export type LayoutSettings = v.InferOutput<typeof settingsSchema>;
+export type GridStyle = v.InferOutput<typeof gridStyleSchema>;
 
-export type GridStyle = Pick<
-  Layout,
-  'columnsBySize' | 'iconSize' | 'cornerRadius' | 'showLabels'
->;
-export type LayoutSettings = GridStyle & Pick<Layout, 'presetId'>;
-
-/** A layout with the items that it owns, in `layout.itemIds` order. Never mutated. */
+/** A layout with the items that it owns, gaps included, in `layout.itemIds` order. Never mutated. */
 export interface LayoutRecord {
   layout: Layout;
   items: Item[];
+}
+
+/** Returns the settings of `style` that decide a grid's geometry. */
+export function getGridStyle(style: GridStyle): GridStyle {
+  return v.parse(gridStyleSchema, style);
 }

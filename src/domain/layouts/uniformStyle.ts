@@ -1,42 +1,78 @@
 import type { IconColors } from '../../types/icon';
 import {
   copyIconColors,
+  getLayoutPreset,
   haveEqualColors,
-  resolvePreset,
 } from '../icons/presets';
+import type { Item } from '../items/item';
 import type { LayoutRecord } from './layout';
-import { replaceItems } from './layoutRecord';
+import { isGap, replaceItems } from './layoutRecord';
 
-export function hasUniformStyle(record: LayoutRecord): boolean {
-  const preset = resolvePreset(record.layout.presetId);
-  return record.items.every(item => haveEqualColors(item, preset));
+function hasUniformColors(item: Item, preset: IconColors): boolean {
+  return item.colorsBeforeUniform !== null && haveEqualColors(item, preset);
+}
+
+function applyPreset(item: Item, preset: IconColors): Item {
+  return isGap(item) || hasUniformColors(item, preset)
+    ? item
+    : {
+        ...item,
+        ...copyIconColors(preset),
+        colorsBeforeUniform: item.colorsBeforeUniform ?? copyIconColors(item),
+      };
+}
+
+/** Returns whether the layout has items, and Uniform Icon Style gave each the preset's colors. */
+export function hasUniformStyle({ layout, items }: LayoutRecord): boolean {
+  const preset = getLayoutPreset(layout);
+  return (
+    items.length > 0 &&
+    items.every(item => isGap(item) || hasUniformColors(item, preset))
+  );
 }
 
 export function applyUniformStyle(record: LayoutRecord): LayoutRecord {
-  const preset = resolvePreset(record.layout.presetId);
+  const preset = getLayoutPreset(record.layout);
   return replaceItems(
     record,
-    record.items.map(item => ({ ...item, ...copyIconColors(preset) })),
+    record.items.map(item => applyPreset(item, preset)),
   );
 }
 
-/**
- * Restores the colors that the items had in `original`, the record before Uniform Icon Style.
- * Every other edit survives, including a color that the user changed since.
- */
-export function revertUniformStyle(
-  record: LayoutRecord,
-  original: LayoutRecord,
-): LayoutRecord {
-  const appliedColors = resolvePreset(original.layout.presetId);
-  const originalColors = new Map<string, IconColors>(
-    original.items.map(item => [item.id, item]),
+/** Returns `newItem` as it joins `record`: in a uniform layout, it takes the preset's colors too. */
+export function matchUniformStyle(record: LayoutRecord, newItem: Item): Item {
+  return hasUniformStyle(record)
+    ? applyPreset(newItem, getLayoutPreset(record.layout))
+    : newItem;
+}
+
+export function canUndoUniformStyle(record: LayoutRecord): boolean {
+  return record.items.some(item => item.colorsBeforeUniform !== null);
+}
+
+/** Restores the colors from before the first Uniform Icon Style, and keeps every other edit. */
+export function undoUniformStyle(record: LayoutRecord): LayoutRecord {
+  return replaceItems(
+    record,
+    record.items.map(item =>
+      item.colorsBeforeUniform === null
+        ? item
+        : { ...item, ...item.colorsBeforeUniform, colorsBeforeUniform: null },
+    ),
   );
-  const items = record.items.map(item => {
-    const colors = originalColors.get(item.id);
-    return colors && haveEqualColors(item, appliedColors)
-      ? { ...item, ...copyIconColors(colors) }
-      : item;
-  });
-  return replaceItems(record, items);
+}
+
+/** Colors that the user changed by hand become the item's own, which no undo of Uniform reverts. */
+export function replaceItem(record: LayoutRecord, item: Item): LayoutRecord {
+  return replaceItems(
+    record,
+    record.items.map(current => {
+      if (current.id !== item.id) {
+        return current;
+      }
+      return haveEqualColors(current, item)
+        ? item
+        : { ...item, colorsBeforeUniform: null };
+    }),
+  );
 }

@@ -11,15 +11,20 @@ import {
 const style = createDefaultSettings();
 
 test.each(gridVectors)('vector: $name', vector => {
-  const { size, columnCount, expected } = vector;
+  const { size, columnCount, rowCount, expected } = vector;
   const metrics = getGridMetrics(
-    { ...vector, columnsBySize: { [size]: columnCount } },
+    {
+      ...vector,
+      columnsBySize: { [size]: columnCount },
+      rowsBySize: { [size]: rowCount },
+    },
     size,
     vector,
   );
   expect(metrics).toEqual({
     ...expected,
     columnCount,
+    rowCount,
     cellWidth: expect.closeTo(expected.cellWidth, 3),
     cellHeight: expect.closeTo(expected.cellHeight, 3),
     iconSide: expect.closeTo(expected.iconSide, 3),

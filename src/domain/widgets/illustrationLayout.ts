@@ -2,11 +2,13 @@ import { resolvePreset } from '../icons/presets';
 import { resolveSymbolTile } from '../icons/symbolTile';
 import { createDateDraft } from '../items/itemDrafts';
 import type { LayoutRecord } from '../layouts/layout';
-import { createDefaultSettings } from '../layouts/layoutRecord';
-import type { WidgetLayout, WidgetTile } from './snapshotFormat';
-import { resolveTile, resolveWidgetLayout } from './widgetSnapshot';
+import { countItems, createDefaultSettings } from '../layouts/layoutRecord';
+import type { TileContent, WidgetLayout } from './snapshotFormat';
+import { resolveTile } from './tileContent';
+import { resolveWidgetColors } from './widgetColors';
+import { resolveWidgetLayout } from './widgetSnapshot';
 
-function createSymbolTile(symbol: string, presetId: string): WidgetTile {
+function createSymbolTile(symbol: string, presetId: string): TileContent {
   return resolveSymbolTile({ ...resolvePreset(presetId), symbol });
 }
 
@@ -15,6 +17,7 @@ export const ILLUSTRATION_LAYOUT: WidgetLayout = {
   id: '',
   name: 'Home',
   ...createDefaultSettings(),
+  ...resolveWidgetColors({ type: 'system' }),
   tiles: [
     createSymbolTile('email', 'ocean'),
     createSymbolTile('music', 'berry'),
@@ -32,7 +35,7 @@ export function getShowcaseLayout(
   records: readonly LayoutRecord[],
 ): WidgetLayout {
   const [fullestRecord] = [...records].sort(
-    (first, second) => second.items.length - first.items.length,
+    (first, second) => countItems(second.items) - countItems(first.items),
   );
   return fullestRecord?.items.length
     ? resolveWidgetLayout(fullestRecord)

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
-import type { WidgetTile } from './snapshotFormat';
+import type { TileContent } from './snapshotFormat';
 
 export interface TimeContext {
   timestamp: number;
@@ -102,7 +102,7 @@ function getCountdownContent(title: string, dayCount: number): LiveTileContent {
  * Swift and Kotlin implement the same function; fixtures/live-tiles.json tests all three.
  */
 export function getLiveTileContent(
-  tile: Pick<WidgetTile, 'kind' | 'title' | 'countdownDate'>,
+  tile: Pick<TileContent, 'kind' | 'title' | 'countdownDate'>,
   time: TimeContext,
   zoneUtcOffsetMinutes: number | null,
 ): LiveTileContent | null {
@@ -128,10 +128,4 @@ export function getLiveTileContent(
     return getCountdownContent(tile.title, dayCount);
   }
   return null;
-}
-
-export function isLiveTile(kind: WidgetTile['kind']): boolean {
-  return (
-    kind === 'dateTile' || kind === 'clockTile' || kind === 'countdownTile'
-  );
 }

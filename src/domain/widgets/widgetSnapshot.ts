@@ -1,72 +1,53 @@
-import { COLUMN_COUNT_RANGE } from '../../constants/limits';
-import { ROW_COUNT_BY_SIZE } from '../../constants/widgetSizes';
+import { MAX_TILE_COUNT } from '../../constants/limits';
+import type { PlatformName } from '../../types/services';
 import { serializeAsciiJson } from '../../utils/json';
 import { memoizeByIdentity } from '../../utils/memoize';
-import { getContrastRatio, resolveGradient } from '../icons/color';
-import { getGlyphCodePoint } from '../icons/symbols';
-import { findCity } from '../items/cities';
-import type { Item, ItemDraft } from '../items/item';
-import { getLaunchUrl } from '../items/launchTarget';
-import type { LayoutRecord } from '../layouts/layout';
+import { getLaunchUrl } from '../items/itemKinds';
+import { getGridStyle, type LayoutRecord } from '../layouts/layout';
 import type {
   WidgetLayout,
   WidgetSnapshot,
   WidgetTile,
 } from './snapshotFormat';
-
-const MAX_TILE_COUNT = COLUMN_COUNT_RANGE.max * ROW_COUNT_BY_SIZE.extraLarge;
-const WEEKDAY_COLOR = '#FF6B6B';
-
-/** A white-on-dark date tile has a red weekday, as on a calendar page. */
-function getAccentColor(item: ItemDraft): string {
-  const hasRedWeekday =
-    item.kind === 'dateTile' &&
-    item.symbolColor === '#FFFFFF' &&
-    item.background.colors.every(
-      color => getContrastRatio(color, WEEKDAY_COLOR) >= 4,
-    );
-  return hasRedWeekday ? WEEKDAY_COLOR : item.symbolColor;
-}
-
-/** Resolves an item, or a draft that has no ID yet, to what the app and the widgets draw. */
-export const resolveTile = memoizeByIdentity(
-  (item: ItemDraft & Partial<Pick<Item, 'id'>>): WidgetTile => ({
-    itemId: item.id ?? '',
-    kind: item.kind,
-    title: item.title,
-    codePoint: getGlyphCodePoint(item.symbol),
-    symbolColor: item.symbolColor,
-    accentColor: getAccentColor(item),
-    ...resolveGradient(item.background),
-    launchUrl: getLaunchUrl(item),
-    timeZone:
-      item.cityId === null ? null : findCity(item.cityId)?.timeZone ?? null,
-    countdownDate: item.countdownDate,
-  }),
-);
+import { resolveTile } from './tileContent';
+import { resolveWidgetColors } from './widgetColors';
 
 export const resolveWidgetLayout = memoizeByIdentity(
   ({ layout, items }: LayoutRecord): WidgetLayout => ({
     id: layout.id,
     name: layout.name,
-    columnsBySize: layout.columnsBySize,
-    iconSize: layout.iconSize,
-    cornerRadius: layout.cornerRadius,
-    showLabels: layout.showLabels,
+    ...getGridStyle(layout),
+    ...resolveWidgetColors(layout.widgetBackground),
     tiles: items.slice(0, MAX_TILE_COUNT).map(resolveTile),
   }),
 );
 
-const serializeWidgetLayout = memoizeByIdentity(
-  (record: LayoutRecord): string =>
-    serializeAsciiJson(resolveWidgetLayout(record)),
-);
+function createLayoutSerializer(
+  platform: PlatformName,
+): (record: LayoutRecord) => string {
+  return memoizeByIdentity(record => {
+    const tiles = record.items.slice(0, MAX_TILE_COUNT).map(
+      (item): WidgetTile => ({
+        itemId: item.id,
+        ...resolveTile(item),
+        launchUrl: getLaunchUrl(item, platform),
+      }),
+    );
+    return serializeAsciiJson({ ...resolveWidgetLayout(record), tiles });
+  });
+}
+
+const SERIALIZER_BY_PLATFORM = {
+  ios: createLayoutSerializer('ios'),
+  android: createLayoutSerializer('android'),
+};
 
 /** Returns a `WidgetSnapshot` as ASCII-only JSON. Only the layouts that changed are serialized again. */
 export function serializeWidgetSnapshot(
   records: readonly LayoutRecord[],
   trialEndTimestamp: WidgetSnapshot['trialEndTimestamp'],
+  platform: PlatformName,
 ): string {
-  const layoutsJson = records.map(serializeWidgetLayout).join(',');
+  const layoutsJson = records.map(SERIALIZER_BY_PLATFORM[platform]).join(',');
   return `{"version":1,"trialEndTimestamp":${trialEndTimestamp},"layouts":[${layoutsJson}]}`;
 }

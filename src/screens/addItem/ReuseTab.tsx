@@ -10,7 +10,7 @@ import {
   listReusableItems,
 } from '../../domain/items/reusableItems';
 import { getItemContentKey } from '../../domain/layouts/contentKey';
-import { resolveTile } from '../../domain/widgets/widgetSnapshot';
+import { resolveTile } from '../../domain/widgets/tileContent';
 import { useStores } from '../../hooks/useStores';
 import type { ItemAdder } from './useItemAdder';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColorDot } from '../../components/forms/ColorDot';
 import { PresetPicker } from '../../components/forms/PresetPicker';
-import { Icon } from '../../components/ui/Icon';
+import { GlyphText } from '../../components/tiles/GlyphText';
 import { LabeledSlider } from '../../components/ui/LabeledSlider';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
@@ -21,16 +21,18 @@ import {
   resolveGradient,
 } from '../../domain/icons/color';
 import { copyIconColors, haveEqualColors } from '../../domain/icons/presets';
-import { resolveSymbolName } from '../../domain/icons/symbols';
 import type { Item } from '../../domain/items/item';
-import { isLiveTile } from '../../domain/widgets/liveTiles';
+import { isLiveTile } from '../../domain/items/itemKinds';
+import { resolveTile } from '../../domain/widgets/tileContent';
 import { useServices } from '../../hooks/useServices';
+import { useColors } from '../../hooks/useTheme';
 import type { Background } from '../../types/icon';
 import type { Picker } from './PickerSheets';
 
 const BACKGROUND_TYPES: Segment<Background['type']>[] = [
   { value: 'solid', label: 'Solid' },
   { value: 'gradient', label: 'Gradient' },
+  { value: 'none', label: 'None' },
 ];
 
 interface AppearanceFieldsProps {
@@ -45,6 +47,7 @@ export function AppearanceFields({
   onOpenPicker,
 }: AppearanceFieldsProps): ReactElement {
   const { LinearGradient } = useServices();
+  const { onSurface } = useColors();
   const { background } = draft;
   const { startColor, endColor } = resolveGradient(background);
   const hasSymbol = !isLiveTile(draft.kind);
@@ -71,7 +74,13 @@ export function AppearanceFields({
         {hasSymbol && (
           <Row
             title="Symbol"
-            trailing={<Icon name={resolveSymbolName(draft.symbol)} />}
+            trailing={
+              <GlyphText
+                glyph={resolveTile(draft)}
+                side={40}
+                color={onSurface}
+              />
+            }
             hasChevron
             onPress={() => onOpenPicker('symbol')}
           />

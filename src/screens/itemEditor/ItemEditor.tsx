@@ -11,14 +11,15 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import type { Item } from '../../domain/items/item';
-import { normalizeTarget, normalizeTitle } from '../../domain/items/itemInput';
+import { normalizeTitle } from '../../domain/items/itemInput';
 import {
   getLaunchUrl,
-  getOpenFailureMessage,
-} from '../../domain/items/launchTarget';
+  isLiveTile,
+  normalizeTarget,
+} from '../../domain/items/itemKinds';
+import { getOpenFailureMessage } from '../../domain/items/launchTarget';
 import { getItemContentKey } from '../../domain/layouts/contentKey';
 import type { Layout } from '../../domain/layouts/layout';
-import { isLiveTile } from '../../domain/widgets/liveTiles';
 import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useFormValidation } from '../../hooks/useFormValidation';
@@ -64,7 +65,7 @@ export function ItemEditor({
   const target = normalizeTarget(draft.kind, draft.target ?? '');
 
   function updateDraft(changes: Partial<Item>): void {
-    setDraft(current => ({ ...current, ...changes }));
+    setDraft(current => ({ ...current, ...changes } as Item));
     if (changes.target !== undefined) {
       setOpenFailed(false);
     }
@@ -83,7 +84,7 @@ export function ItemEditor({
         ...draft,
         title: title.value,
         target: target.value,
-      }).ok
+      } as Item).ok
     ) {
       leaveGuard.leaveScreen();
     }
@@ -91,7 +92,7 @@ export function ItemEditor({
 
   async function testTarget(): Promise<void> {
     const url = target.ok
-      ? getLaunchUrl({ kind: draft.kind, target: target.value })
+      ? getLaunchUrl({ kind: draft.kind, target: target.value }, platform)
       : null;
     const hasFailed = url !== null && !(await openTarget(url));
     setOpenFailed(hasFailed);
@@ -102,8 +103,8 @@ export function ItemEditor({
 
   /** Saves at once, so that the widget works again however the user leaves the editor. */
   function repairTarget(changes: Pick<Item, 'kind' | 'target'>): void {
-    if (items.updateItem(layout.id, { ...savedItem, ...changes }).ok) {
-      updateDraft(changes);
+    if (items.updateItem(layout.id, { ...savedItem, ...changes } as Item).ok) {
+      updateDraft(changes as Partial<Item>);
       setRepairRoute(null);
       notices.showNotice('Saved. Tap Test to try it.');
     }

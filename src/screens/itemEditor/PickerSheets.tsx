@@ -6,7 +6,7 @@ import { resolveGradient } from '../../domain/icons/color';
 import { findCity } from '../../domain/items/cities';
 import type { Item } from '../../domain/items/item';
 import { deriveTitle } from '../../domain/items/itemDrafts';
-import { isLiveTile } from '../../domain/widgets/liveTiles';
+import { isLiveTile } from '../../domain/items/itemKinds';
 import type { City } from '../../types/catalog';
 import { SymbolPickerSheet } from './SymbolPickerSheet';
 

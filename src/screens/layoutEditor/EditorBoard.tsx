@@ -46,7 +46,7 @@ interface EditorBoardProps {
 /** The widget, the overflow items below it, and dragging between the two. */
 export function EditorBoard({
   items,
-  gridStyle: { columnsBySize, iconSize, cornerRadius, showLabels },
+  gridStyle: { columnsBySize, rowsBySize, iconSize, cornerRadius, showLabels },
   size,
   boardSize,
   isScrolledToTop,
@@ -65,11 +65,19 @@ export function EditorBoard({
   const grid = useMemo(
     () =>
       createEditorGrid(
-        { columnsBySize, iconSize, cornerRadius, showLabels },
+        { columnsBySize, rowsBySize, iconSize, cornerRadius, showLabels },
         size,
         boardSize.width,
       ),
-    [boardSize.width, columnsBySize, cornerRadius, iconSize, showLabels, size],
+    [
+      boardSize.width,
+      columnsBySize,
+      rowsBySize,
+      cornerRadius,
+      iconSize,
+      showLabels,
+      size,
+    ],
   );
   // Cells far below the divider follow a style change later, so that a slider stays responsive.
   const deferredGrid = useDeferredValue(grid);

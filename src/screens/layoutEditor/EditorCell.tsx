@@ -16,7 +16,9 @@ import {
   getCellCenter,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
-import { resolveTile } from '../../domain/widgets/widgetSnapshot';
+import { resolveTile } from '../../domain/widgets/tileContent';
+import { resolveWidgetColors } from '../../domain/widgets/widgetColors';
+import { useWidgetPaint } from '../../hooks/useWidgetPaint';
 import type { DragState } from './useGridDrag';
 
 const DRAGGED_SCALE = 1.15;
@@ -48,6 +50,7 @@ export const EditorCell = memo(
   }: EditorCellProps) => {
     const { itemIds, draggedTile } = dragState;
     const itemId = item.id;
+    const paint = useWidgetPaint(resolveWidgetColors({ type: 'system' }));
     const width = grid.metrics.cellWidth;
     const height = grid.overflowBlock.cellHeight;
 
@@ -114,6 +117,7 @@ export const EditorCell = memo(
               tile={resolveTile(item)}
               metrics={grid.metrics}
               scale={grid.scale}
+              paint={paint}
             />
           </View>
         </SpringPressable>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { LayoutActions } from '../../components/forms/LayoutActions';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import type { LayoutRecord } from '../../domain/layouts/layout';
+import { canUndoUniformStyle } from '../../domain/layouts/uniformStyle';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useStores } from '../../hooks/useStores';
 import type { AppNavigation } from '../../types/navigation';
@@ -19,10 +19,6 @@ export function EditorMenu({ record, onClose }: EditorMenuProps): ReactElement {
   const { items } = useStores();
   const pinWidget = usePinWidget();
   const layoutId = record.layout.id;
-  const canUndoUniformStyle = useStore(
-    items,
-    state => state.uniformUndoRecords[layoutId] !== undefined,
-  );
 
   function closeAndRun(action: () => void): void {
     onClose();
@@ -49,7 +45,7 @@ export function EditorMenu({ record, onClose }: EditorMenuProps): ReactElement {
             }
           />
         )}
-        {canUndoUniformStyle && (
+        {canUndoUniformStyle(record) && (
           <Row
             icon="undo"
             title="Undo Uniform Icon Style"

@@ -66,11 +66,10 @@ export function EditorToolbar({
     if (!notices.reportResult(hasChanged)) {
       return;
     }
-    const canUndo =
-      items.getState().uniformUndoRecords[layout.id] !== undefined;
-    const undoAction = canUndo
-      ? { label: 'Undo', onPress: () => items.undoUniformStyle(layout.id) }
-      : undefined;
+    const undoAction =
+      layout.itemIds.length > 0
+        ? { label: 'Undo', onPress: () => items.undoUniformStyle(layout.id) }
+        : undefined;
     const message = `All icons ${
       hasChanged.value ? 'now' : 'already'
     } use ${presetName}`;

@@ -9,6 +9,8 @@ import {
   getCellCenter,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
+import { resolveWidgetColors } from '../../domain/widgets/widgetColors';
+import { useWidgetPaint } from '../../hooks/useWidgetPaint';
 
 interface FreeCellsProps {
   grid: EditorGrid;
@@ -24,7 +26,10 @@ export function FreeCells({
 }: FreeCellsProps): ReactElement[] {
   const { metrics, scale, capacity } = grid;
   const { cellWidth: width, cellHeight: height } = metrics;
-  const outline = <GridTile tile={undefined} metrics={metrics} scale={scale} />;
+  const paint = useWidgetPaint(resolveWidgetColors({ type: 'system' }));
+  const outline = (
+    <GridTile tile={undefined} metrics={metrics} scale={scale} paint={paint} />
+  );
   const iconInset = {
     bottom: metrics.isLabelVisible ? LABEL_HEIGHT * scale : 0,
   };

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  createLargeRecords,
+  createSampleRecords,
+} from '../../../dev/sampleData';
+import {
   advanceTime,
   changeDevice,
   fillField,
@@ -9,10 +13,6 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import {
-  createLargeRecords,
-  createSampleRecords,
-} from '../../../dev/sampleData';
 import {
   createLibraryState,
   createSampleState,
@@ -171,7 +171,7 @@ describe('starting', () => {
     await renderApp({
       storageEntries: {
         ...createSampleState().storageEntries,
-        'layout:newer': '{"version":2}',
+        'layout:newer': '{"version":99}',
       },
     });
     expect(screen.getByText(/^1 layout couldn’t be opened/)).toBeOnTheScreen();

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Gradient } from '../../domain/icons/color';
+import { useServices } from '../../hooks/useServices';
+
+interface GradientFillProps {
+  gradient: Gradient;
+}
+
+/** Fills its parent, which must clip it. */
+export function GradientFill({ gradient }: GradientFillProps): ReactElement {
+  const { LinearGradient } = useServices();
+  return (
+    <LinearGradient
+      colors={[gradient.startColor, gradient.endColor]}
+      start={gradient.gradientStart}
+      end={gradient.gradientEnd}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { URL } from 'whatwg-url-minimum';
+import { itemSchema, type Item, type ItemKind } from '../items/item';
+import { normalizeTarget, RULES_BY_KIND } from '../items/itemKinds';
+
+const editedItemSchema = v.object({
+  kind: v.picklist(Object.keys(RULES_BY_KIND) as ItemKind[]),
+  target: v.nullable(v.string()),
+});
+
+/** Returns whether the app could have written the item's target. */
+function hasAppWrittenTarget(item: Item): boolean {
+  const { kind, target } = item;
+  return kind === 'web'
+    ? // Only the origin can make a stored URL unparsable, and a long path is slow to parse.
+      URL.canParse(target.split('/', 3).join('/'))
+    : target === null || target === target.trim();
+}
+
+/**
+ * A target that the app wrote stays unchanged, whatever the rules for typed input are now. One that
+ * was edited by hand is normalized like a typed one, or removed so that the schema refuses it.
+ */
+export function normalizeEditedTarget(item: unknown): unknown {
+  if (
+    (v.is(itemSchema, item) && hasAppWrittenTarget(item)) ||
+    !v.is(editedItemSchema, item)
+  ) {
+    return item;
+  }
+  const targetResult = normalizeTarget(item.kind, item.target ?? '');
+  return { ...item, target: targetResult.ok ? targetResult.value : null };
+}
