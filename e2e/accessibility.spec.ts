@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './preview';
-import { TOURS } from './tours/allTours';
+import { SCENARIOS } from './scenarios/allScenarios';
 
 const MIN_TARGET_SIZE = 43.5;
 
@@ -29,16 +29,16 @@ function findControlProblems(app) {
   );
 }
 
-for (const tour of TOURS) {
-  test(`every control in the ${tour.name} tour has a role, a name and a 44 pt target`, async ({
+for (const scenario of SCENARIOS) {
+  test(`every control in the ${scenario.name} scenario has a role, a name and a 44 pt target`, async ({
     preview,
   }) => {
     const problems = [];
-    await preview.open({
-      ...tour.getDeviceState?.('ios'),
+    await preview.startApp({
+      ...scenario.getDeviceState?.('ios'),
       model: 'smallIphone',
     });
-    await tour.visit(
+    await scenario.runSteps(
       preview,
       async () => problems.push(...(await findControlProblems(preview.app))),
       true,

@@ -9,7 +9,7 @@ import { TEST_TIMESTAMP } from '../dev/testing/testTime';
 import { test } from './preview';
 
 async function openHome(preview) {
-  await preview.open(createSampleState());
+  await preview.startApp(createSampleState());
   await preview.openLayout('Home');
 }
 
@@ -20,7 +20,7 @@ async function openLongLayout(preview) {
     ...item,
     title: `Tile ${index + 1}`,
   }));
-  await preview.open(createLibraryState([{ ...record, items }]));
+  await preview.startApp(createLibraryState([{ ...record, items }]));
   await preview.openLayout(record.layout.name);
 }
 
@@ -91,7 +91,7 @@ test('a long press opens the item menu and moves nothing', async ({
 
 test('a sheet closes when it is dragged down', async ({ preview, page }) => {
   await openHome(preview);
-  await preview.press('Layout actions');
+  await preview.pressControl('Layout actions');
   const title = preview.getControl('dialog', 'Home').getByRole('heading');
   await title.hover();
   const { x, y } = await title.boundingBox();
@@ -112,7 +112,7 @@ test('the grid follows a slider before the drag is saved', async ({
     .first();
   const initialWidth = (await icon.boundingBox()).width;
   const { storageEntries } = await preview.readDeviceState();
-  await preview.press('Style');
+  await preview.pressControl('Style');
   const slider = preview.getControl('slider', 'Icon size');
   await slider.hover();
   const { x, y } = await slider.boundingBox();

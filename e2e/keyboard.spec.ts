@@ -3,7 +3,7 @@ import { createSampleState } from '../dev/testing/sampleState';
 import { test } from './preview';
 
 test.beforeEach(async ({ preview }) => {
-  await preview.open({
+  await preview.startApp({
     ...createSampleState(),
     model: 'smallIphone',
     showsKeyboard: true,
@@ -21,8 +21,8 @@ async function focusField(preview, label) {
 test('a focused field stays in view when the keyboard opens', async ({
   preview,
 }) => {
-  await preview.press('Add item');
-  await preview.press('Not listed');
+  await preview.pressControl('Add item');
+  await preview.pressControl('Not listed');
   const field = await focusField(preview, 'Or type its scheme');
   await expect(field).toBeInViewport({ ratio: 1 });
 });
@@ -33,15 +33,15 @@ test('Test is available while the keyboard hides the item preview', async ({
   await preview.getTile('Spotify').click();
   await focusField(preview, 'Opens');
   await expect(preview.app.getByTestId('item-preview')).toHaveCount(0);
-  await preview.press('Test');
+  await preview.pressControl('Test');
   await preview.expectOpenedUrl('spotify://');
 });
 
 test('the name sheet keeps its title above the keyboard', async ({
   preview,
 }) => {
-  await preview.press('Layout actions');
-  await preview.press('Rename');
+  await preview.pressControl('Layout actions');
+  await preview.pressControl('Rename');
   await focusField(preview, 'Name');
   await expect(preview.getControl('heading', 'Rename layout')).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import {
-  test as baseTest,
   expect,
+  test as baseTest,
   type Locator,
   type Page,
 } from '@playwright/test';
@@ -30,8 +30,8 @@ export class Preview {
     this.controls = page.getByRole('complementary', { name: 'Controls' });
   }
 
-  /** Opens the preview on a device in `deviceState`, which later reloads leave alone. */
-  async open(deviceState = {}) {
+  /** Opens the preview on a device in `deviceState`, which later reloads do not reset. */
+  async startApp(deviceState = {}) {
     const state = {
       fixedTimestamp: TEST_TIMESTAMP,
       timeZone: 'Europe/Berlin',
@@ -60,7 +60,7 @@ export class Preview {
     return this.app.getByText(text).filter({ visible: true }).last();
   }
 
-  async press(name, role = 'button') {
+  async pressControl(name, role = 'button') {
     await this.getControl(role, name).click();
   }
 
@@ -84,32 +84,32 @@ export class Preview {
   }
 
   async createLayout(name) {
-    await this.press(/^(Create|New layout)$/);
+    await this.pressControl(/^(Create|New layout)$/);
     await this.fillField('Name', name);
-    await this.press('Create');
+    await this.pressControl('Create');
   }
 
   async openLayout(name) {
-    await this.press(new RegExp(`^${name}, \\d+ item`));
+    await this.pressControl(new RegExp(`^${name}, \\d+ item`));
   }
 
   async duplicateLayout(name) {
-    await this.press(`Actions for ${name}`);
-    await this.press(/^Duplicate/);
+    await this.pressControl(`Actions for ${name}`);
+    await this.pressControl(/^Duplicate/);
   }
 
   async openAddTab(tabName) {
-    await this.press('Add item');
-    await this.press(tabName, 'tab');
+    await this.pressControl('Add item');
+    await this.pressControl(tabName, 'tab');
   }
 
   async addApps(...names) {
-    await this.press('Add item');
+    await this.pressControl('Add item');
     for (const name of names) {
       await this.fillField('Search apps', name);
-      await this.press(new RegExp(`^${name},`), 'checkbox');
+      await this.pressControl(new RegExp(`^${name},`), 'checkbox');
     }
-    await this.press(/^Done/);
+    await this.pressControl(/^Done/);
   }
 
   getTile(name) {
@@ -135,7 +135,7 @@ export class Preview {
   async addLiveTileLayout(kindLabel) {
     await this.createLayout('Live');
     await this.openAddTab('Live tile');
-    await this.press(kindLabel, 'tab');
+    await this.pressControl(kindLabel, 'tab');
   }
 
   async holdTile(name, holdDurationMs = HOLD_DURATION_MS) {

@@ -1,7 +1,7 @@
 import { DEVICE_MODELS } from '../dev/fakes/deviceState';
 import { test } from './preview';
-import { TOURS } from './tours/allTours';
-import { createStateWithWidget } from './tours/tour';
+import { SCENARIOS } from './scenarios/allScenarios';
+import { createStateWithWidget } from './scenarios/scenario';
 
 const ANIMATION_DURATION_MS = 800;
 const VARIANTS = {
@@ -23,35 +23,35 @@ test.use({ viewport: { width: 2400, height: 1300 }, deviceScaleFactor: 1.5 });
 
 for (const [variant, variantState] of Object.entries(VARIANTS)) {
   const { platform } = DEVICE_MODELS[variantState.model];
-  for (const tour of TOURS) {
-    test(`${variant}: ${tour.name}`, async ({ preview, page }) => {
+  for (const scenario of SCENARIOS) {
+    test(`${variant}: ${scenario.name}`, async ({ preview, page }) => {
       let captureCount = 0;
-      async function capture(name) {
+      async function captureState(name) {
         await page.mouse.move(0, 0);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await preview.app.screenshot({
-          path: `screenshots/${variant}/${tour.name}-${String(
+          path: `screenshots/${variant}/${scenario.name}-${String(
             ++captureCount,
           ).padStart(2, '0')}-${name}.png`,
         });
       }
-      await preview.open({
-        ...tour.getDeviceState?.(platform),
+      await preview.startApp({
+        ...scenario.getDeviceState?.(platform),
         ...variantState,
       });
-      await tour.visit(preview, capture, platform === 'ios');
+      await scenario.runSteps(preview, captureState, platform === 'ios');
     });
   }
 }
 
 for (const appearance of ['dark', 'light']) {
   test(`${appearance}: widgets`, async ({ preview, page }) => {
-    await preview.open({ ...createStateWithWidget('ios'), appearance });
+    await preview.startApp({ ...createStateWithWidget('ios'), appearance });
     await preview.createLayout('Desk');
     await preview.addWidget('Medium', 'Work');
     await preview.addWidget('Small', 'Desk');
     await preview.addWidget('Small', 'No layout');
-    await preview.press('Back');
+    await preview.pressControl('Back');
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await preview.homeScreen.screenshot({
       path: `screenshots/${appearance}/widgets-1-states.png`,

@@ -9,9 +9,9 @@ test.use({
 });
 
 test.beforeEach(async ({ preview }) => {
-  await preview.open(createSampleState());
+  await preview.startApp(createSampleState());
   await preview.openLayout('Home');
-  await preview.press('Large', 'tab');
+  await preview.pressControl('Large', 'tab');
 });
 
 test('a tap opens the item editor', async ({ preview }) => {
@@ -21,7 +21,7 @@ test('a tap opens the item editor', async ({ preview }) => {
 
 test('the item menu stays open after a long press', async ({ preview }) => {
   await preview.touchTile('Mail');
-  await preview.press('Edit');
+  await preview.pressControl('Edit');
   await expect(preview.getControl('heading', 'Edit item')).toBeVisible();
 });
 

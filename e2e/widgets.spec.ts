@@ -11,7 +11,7 @@ import { test } from './preview';
 test('a tap opens its target while the app stays closed', async ({
   preview,
 }) => {
-  await preview.open(createSampleState());
+  await preview.startApp(createSampleState());
   const widget = await preview.addWidget('Large', 'Home');
   await preview.pressPreviewControl('Close app');
   await widget.getByRole('link', { name: 'Lights off' }).click();
@@ -22,7 +22,7 @@ test('a tap opens its target while the app stays closed', async ({
 test('a failed tap opens the item editor with the message', async ({
   preview,
 }) => {
-  await preview.open({
+  await preview.startApp({
     ...createSampleState(),
     missingTargets: ['spotify://'],
   });
@@ -39,7 +39,7 @@ test('a failed tap opens the item editor with the message', async ({
 test('editing a copy changes only the widget that shows the copy', async ({
   preview,
 }) => {
-  await preview.open(createSampleState());
+  await preview.startApp(createSampleState());
   const sourceWidget = await preview.addWidget('Large', 'Home');
   await preview.duplicateLayout('Home');
   const copyWidget = await preview.addWidget('Large', 'Home copy');
@@ -52,17 +52,17 @@ test('editing a copy changes only the widget that shows the copy', async ({
 test('the widget of a deleted layout asks for a layout', async ({
   preview,
 }) => {
-  await preview.open(createSampleState());
+  await preview.startApp(createSampleState());
   const widget = await preview.addWidget('Medium', 'Work');
-  await preview.press('Actions for Work');
-  await preview.press('Delete');
+  await preview.pressControl('Actions for Work');
+  await preview.pressControl('Delete');
   await preview.getText('will be deleted').waitFor();
-  await preview.press('Delete');
+  await preview.pressControl('Delete');
   await expect(widget).toContainText('Choose a layout');
 });
 
 test('the widget of an empty layout opens its editor', async ({ preview }) => {
-  await preview.open();
+  await preview.startApp();
   await preview.createLayout('Desk');
   const widget = await preview.addWidget('Small', 'Desk');
   await preview.pressPreviewControl('Close app');
@@ -73,7 +73,7 @@ test('the widget of an empty layout opens its editor', async ({ preview }) => {
 test('a widget locks at the end of the trial while the app is closed', async ({
   preview,
 }) => {
-  await preview.open(createSampleState('ios', 29));
+  await preview.startApp(createSampleState('ios', 29));
   const widget = await preview.addWidget('Medium', 'Home');
   await preview.pressPreviewControl('Close app');
   await preview.pressPreviewControl('Advance one day');
@@ -83,21 +83,21 @@ test('a widget locks at the end of the trial while the app is closed', async ({
 test('a purchase from the lock tile unlocks the widget at once', async ({
   preview,
 }) => {
-  await preview.open(createSampleState('ios', 31));
+  await preview.startApp(createSampleState('ios', 31));
   const widget = await preview.addWidget('Large', 'Home');
   await widget.getByText('Tap to unlock').click();
-  await preview.press('Buy for $4.99');
+  await preview.pressControl('Buy for $4.99');
   await preview.expectWidgetTiles(widget, HOME_TILE_NAMES);
 });
 
 test('a copy far down the list is scrolled into view', async ({ preview }) => {
-  await preview.open(
+  await preview.startApp(
     createLibraryState(createFullRecords(TEST_TIMESTAMP).slice(0, 12)),
   );
   await preview.openLayout('Layout 7');
-  await preview.press('Layout actions');
-  await preview.press(/^Duplicate/);
-  await preview.press('Back');
+  await preview.pressControl('Layout actions');
+  await preview.pressControl(/^Duplicate/);
+  await preview.pressControl('Back');
   await expect(
     preview.getControl('button', /^Layout 7 copy, .*new copy$/),
   ).toBeInViewport({ ratio: 0.99 });

@@ -30,14 +30,14 @@ export const ILLUSTRATION_LAYOUT: WidgetLayout = {
   ],
 };
 
-/** Returns the layout to draw in an illustration: the user's fullest one, if it has items. */
-export function getShowcaseLayout(
+/** Returns the layout to draw in an illustration: the one in `records` with the most items, or ILLUSTRATION_LAYOUT if all are empty. */
+export function getIllustrationLayout(
   records: readonly LayoutRecord[],
 ): WidgetLayout {
-  const [fullestRecord] = [...records].sort(
+  const [largestRecord] = [...records].sort(
     (first, second) => countItems(second.items) - countItems(first.items),
   );
-  return fullestRecord?.items.length
-    ? resolveWidgetLayout(fullestRecord)
+  return largestRecord?.items.length
+    ? resolveWidgetLayout(largestRecord)
     : ILLUSTRATION_LAYOUT;
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { getShowcaseLayout } from '../../domain/widgets/illustrationLayout';
+import { getIllustrationLayout } from '../../domain/widgets/illustrationLayout';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
@@ -59,7 +59,7 @@ export function PaywallScreen({
       <ScrollColumn isCentered>
         {!isShortScreen && (
           <LayoutPreview
-            layout={getShowcaseLayout(records)}
+            layout={getIllustrationLayout(records)}
             showsFreeCells
             style={{ height: previewHeight }}
           />

@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import type { BackupSnapshot } from '../../domain/backup/backupSchema';
 import { getBackupRecords } from '../../domain/backup/backupSnapshot';
-import { getShowcaseLayout } from '../../domain/widgets/illustrationLayout';
+import { getIllustrationLayout } from '../../domain/widgets/illustrationLayout';
 import { useStores } from '../../hooks/useStores';
 import { formatCount } from '../../utils/text';
 import { useTimestampFormatter } from './useTimestampFormatter';
@@ -53,7 +53,7 @@ export function RestoreSheet({
       <ScrollColumn>
         {snapshot.items.length > 0 && (
           <LayoutPreview
-            layout={getShowcaseLayout(getBackupRecords(snapshot))}
+            layout={getIllustrationLayout(getBackupRecords(snapshot))}
             style={styles.preview}
           />
         )}

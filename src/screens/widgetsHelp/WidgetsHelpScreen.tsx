@@ -15,7 +15,7 @@ import { SectionLabel } from '../../components/ui/SectionLabel';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { findRecord, getLayoutNames } from '../../domain/layouts/library';
 import {
-  getShowcaseLayout,
+  getIllustrationLayout,
   ILLUSTRATION_LAYOUT,
 } from '../../domain/widgets/illustrationLayout';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
@@ -39,7 +39,7 @@ export function WidgetsHelpScreen({
     route.params && findRecord(records, route.params.layoutId);
   const layout = requestedRecord
     ? resolveWidgetLayout(requestedRecord)
-    : getShowcaseLayout(records);
+    : getIllustrationLayout(records);
   const otherNames = getLayoutNames(records).filter(
     name => name !== layout.name,
   );

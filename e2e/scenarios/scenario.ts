@@ -3,21 +3,21 @@ import { createLibraryState } from '../../dev/testing/sampleState';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import type { Preview } from '../preview';
 
-/** One walk through the app that captures each state on its way. */
-export interface Tour {
+/** A sequence of user actions that calls `captureState` in each state that it reaches. */
+export interface Scenario {
   name: string;
   getDeviceState?(platform): object;
-  visit(
+  runSteps(
     preview: Preview,
-    capture: (name: string) => Promise<void>,
+    captureState: (name: string) => Promise<void>,
     isIos: boolean,
   ): Promise<void>;
 }
 
-export function createStateWithWidget(platform, trialAge = 6) {
+export function createStateWithWidget(platform, trialAgeDays = 6) {
   const records = createSampleRecords(TEST_TIMESTAMP, platform);
   return {
-    ...createLibraryState(records, trialAge),
+    ...createLibraryState(records, trialAgeDays),
     widgets: [{ size: 'medium', layoutId: records[0].layout.id }],
   };
 }

@@ -1,0 +1,104 @@
+import { createFullRecords, createLayoutEntries } from '../../dev/sampleData';
+import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
+import { createStateWithWidget, type Scenario } from './scenario';
+
+export const LAYOUT_SCENARIOS: Scenario[] = [
+  {
+    name: 'first-run',
+    async runSteps(preview, captureState) {
+      await preview.getText('No layouts yet').waitFor();
+      await captureState('empty');
+      await preview.pressControl('Create');
+      await preview.pressControl('Create');
+      await preview.getControl('textbox', 'Name').focus();
+      await captureState('name-missing');
+      await preview.fillField('Name', 'Desk');
+      await preview.pressControl('Create');
+      await captureState('empty-editor');
+      await preview.openAddTab('Reuse');
+      await captureState('empty-reuse');
+      await preview.pressControl('Done');
+      await preview.addApps('Spotify', 'Slack', 'YouTube');
+      await captureState('first-items');
+    },
+  },
+  {
+    name: 'list',
+    getDeviceState: createStateWithWidget,
+    async runSteps(preview, captureState) {
+      await preview.pressControl('Actions for Home');
+      await captureState('actions');
+      await preview.pressControl(/^Duplicate/);
+      await captureState('duplicated');
+      await preview.pressControl('Actions for Home');
+      await preview.pressControl('Delete');
+      await captureState('delete');
+      await preview.pressControl('Cancel');
+      await preview.pressControl('Actions for Work');
+      await preview.pressControl('Rename');
+      await preview.fillField('Name', 'home');
+      await preview.pressControl('Save');
+      await captureState('name-taken');
+    },
+  },
+  {
+    name: 'editor',
+    getDeviceState: createStateWithWidget,
+    async runSteps(preview, captureState) {
+      await preview.openLayout('Home');
+      await captureState('medium');
+      await preview.pressControl('Style');
+      await captureState('style');
+      await preview.closeSheet();
+      await preview.openItemMenu('WhatsApp');
+      await captureState('item-menu');
+      await preview.closeSheet();
+      await preview.pressControl('Small', 'tab');
+      await preview.pressControl('More columns');
+      await preview.pressControl('More columns');
+      await captureState('small-without-labels');
+      await preview.pressControl(/Large$/, 'tab');
+      await preview.pressControl('Uniform Icon Style');
+      await captureState('largest-uniform');
+      await preview.pressControl('Layout actions');
+      await captureState('menu');
+    },
+  },
+  {
+    name: 'full',
+    getDeviceState: () => ({
+      storageEntries: createLayoutEntries(createFullRecords(TEST_TIMESTAMP)),
+    }),
+    async runSteps(preview, captureState) {
+      await preview.duplicateLayout('Weekend errands and groceries!');
+      await captureState('layout-limit');
+      await preview.openLayout('Weekend errands and groceries!');
+      await captureState('editor');
+      await preview.pressControl('Add item');
+      await preview.fillField('Search apps', 'strava');
+      await preview.pressControl(/^Strava/, 'checkbox');
+      await captureState('item-limit');
+    },
+  },
+  {
+    name: 'storage',
+    getDeviceState: platform => ({
+      ...createStateWithWidget(platform),
+      storageMode: 'slowReads',
+    }),
+    async runSteps(preview, captureState) {
+      await preview.app.getByRole('progressbar').waitFor();
+      await captureState('loading');
+      await preview.selectPreviewOption('Storage', 'failingReads');
+      await preview.pressPreviewControl('Restart app');
+      await captureState('read-failure');
+      await preview.selectPreviewOption('Storage', 'working');
+      await preview.pressPreviewControl('Add an unreadable record');
+      await captureState('unreadable-record');
+      await preview.openLayout('Home');
+      await preview.selectPreviewOption('Storage', 'failingWrites');
+      await preview.pressControl('Labels', 'switch');
+      await captureState('write-failure');
+    },
+  },
+];
