@@ -39,7 +39,7 @@ function createCatalogDraft(
   app: CatalogApp,
   platform: PlatformName,
 ): ItemDraft {
-  return createAppDraft(app.name, getCatalogTarget(app, platform) ?? '', app);
+  return createAppDraft(app.title, getCatalogTarget(app, platform) ?? '', app);
 }
 
 function createClock(cityName: string): ItemDraft {

@@ -92,7 +92,7 @@ test('5: two widgets each show their own layout', async ({ preview }) => {
   await preview.expectWidgetTiles(travelWidget, [
     'Lisbon',
     'Lisbon',
-    'Google Maps',
+    'Maps',
     'Uber',
   ]);
 });
@@ -181,13 +181,7 @@ test('11: after the trial, the editor leads to the paywall until a purchase', as
   await preview.pressControl('Buy for $4.99');
   await preview.openLayout('Travel');
   await preview.addApps('Spotify');
-  await preview.expectTiles([
-    'Lisbon',
-    'Lisbon',
-    'Google Maps',
-    'Uber',
-    'Spotify',
-  ]);
+  await preview.expectTiles(['Lisbon', 'Lisbon', 'Maps', 'Uber', 'Spotify']);
 });
 
 test('12: Back up now in airplane mode shows the message and changes no layout', async ({

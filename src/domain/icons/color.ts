@@ -62,15 +62,21 @@ export function resolveGradient({ type, colors, angle }: Background): Gradient {
   };
 }
 
-/** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
-function deriveSecondColor(hexColor: string): string {
-  const targetChannel = getLuminance(hexColor) < 0.03 ? 255 : 0;
+/** Mixes `hexColor` with white for an `amount` of 0 to 1, and with black for 0 to -1. */
+export function shadeColor(hexColor: string, amount: number): string {
+  const targetChannel = amount > 0 ? 255 : 0;
+  const weight = Math.abs(amount);
   return hexColor.replace(/[0-9A-F]{2}/g, digits => {
     const channel = Math.round(
-      parseInt(digits, 16) * 0.7 + targetChannel * 0.3,
+      parseInt(digits, 16) * (1 - weight) + targetChannel * weight,
     );
     return channel.toString(16).padStart(2, '0').toUpperCase();
   });
+}
+
+/** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
+function deriveSecondColor(hexColor: string): string {
+  return shadeColor(hexColor, getLuminance(hexColor) < 0.03 ? 0.3 : -0.3);
 }
 
 /** A solid background keeps its second color, so that switching back restores the gradient. */

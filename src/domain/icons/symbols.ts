@@ -32,6 +32,10 @@ export function parseSymbol(symbol: string): ParsedSymbol {
     : { type: 'symbol', name: symbol };
 }
 
+export function createLogoSymbol(slug: string): string {
+  return LOGO_PREFIX + slug;
+}
+
 export function createTextSymbol(text: string): string {
   return TEXT_PREFIX + text;
 }

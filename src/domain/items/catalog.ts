@@ -1,15 +1,21 @@
 import catalogEntries from '../../assets/catalog.json';
 import type { CatalogApp } from '../../types/catalog';
+import type { Background } from '../../types/icon';
 import type { PlatformName } from '../../types/services';
 import { buildAndroidAppUrl } from './launchTarget';
 
 const GRADIENT_ANGLE = 160;
 
+export function createBrandBackground(colors: string[]): Background {
+  return { type: 'gradient', colors, angle: GRADIENT_ANGLE };
+}
+
 /** Every app of both platforms, most popular first. */
 export const CATALOG_APPS: readonly CatalogApp[] = catalogEntries.map(
   ({ colors, ...app }) => ({
     ...app,
-    background: { type: 'gradient', colors, angle: GRADIENT_ANGLE },
+    title: app.title ?? app.name,
+    background: createBrandBackground(colors),
   }),
 );
 

@@ -1,4 +1,5 @@
 import type { IconColors } from '../../types/icon';
+import { findBrandByUrl } from '../icons/brands';
 import { copyIconColors } from '../icons/presets';
 import { createInitialSymbol } from '../icons/symbols';
 import { findCatalogAppByTarget } from './catalog';
@@ -11,7 +12,8 @@ export function getDefaultIcon(
   { kind, title, target }: Pick<ItemDraft, 'kind' | 'title' | 'target'>,
   preset: IconColors,
 ): ItemIcon {
-  const brand = target === null ? undefined : findCatalogAppByTarget(target);
+  const findBrand = kind === 'web' ? findBrandByUrl : findCatalogAppByTarget;
+  const brand = target === null ? undefined : findBrand(target);
   return {
     symbol:
       brand?.symbol ??

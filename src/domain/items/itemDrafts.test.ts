@@ -60,3 +60,15 @@ test('an unlisted app takes the preset and, without a name, its scheme as the ti
     ...copyIconColors(preset),
   });
 });
+
+test("a website of a known brand takes the brand's name and logo", () => {
+  expect(
+    createWebDraft('', 'https://youtu.be/abc', DEFAULT_PRESET),
+  ).toMatchObject({ title: 'YouTube', symbol: 'logo:youtube' });
+});
+
+test('a website of a known brand keeps a typed title', () => {
+  expect(
+    createWebDraft('Recipes', 'https://youtu.be/abc', DEFAULT_PRESET).title,
+  ).toBe('Recipes');
+});

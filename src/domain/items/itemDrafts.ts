@@ -3,6 +3,7 @@ import { DEFAULT_PRESET } from '../../constants/presets';
 import type { City } from '../../types/catalog';
 import type { IconColors } from '../../types/icon';
 import { sanitizeText, truncateText } from '../../utils/text';
+import { findBrandByUrl } from '../icons/brands';
 import { findCatalogAppByTarget } from './catalog';
 import { getDefaultIcon } from './defaultIcon';
 import type { Item, ItemDraft, ItemKind, LaunchKind } from './item';
@@ -50,7 +51,7 @@ export function createAppDraft(
 ): ItemDraft {
   const title =
     name.trim() ||
-    findCatalogAppByTarget(target)?.name ||
+    findCatalogAppByTarget(target)?.title ||
     target.slice(0, target.indexOf(':'));
   return createLaunchDraft('app', title, target, preset);
 }
@@ -62,7 +63,7 @@ export function createWebDraft(
 ): ItemDraft {
   return createLaunchDraft(
     'web',
-    title.trim() || getDisplayHost(url),
+    title.trim() || findBrandByUrl(url)?.title || getDisplayHost(url),
     url,
     preset,
   );

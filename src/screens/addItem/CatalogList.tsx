@@ -81,7 +81,7 @@ export function CatalogList({
         onPress={() =>
           adder.toggleItem(
             target,
-            createAppDraft(app.name, target, adder.preset),
+            createAppDraft(app.title, target, adder.preset),
           )
         }
       />
