@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalCountsContext } from '../../hooks/useModal';
+import { SIDE_PANEL_WIDTH, SidePanelContext } from '../../hooks/useSidePanel';
 import { useColors } from '../../hooks/useTheme';
 import type { AppNavigation } from '../../types/navigation';
 import { sharedStyles } from '../ui/sharedStyles';
@@ -12,6 +13,8 @@ import { SaveFailureBanner } from './SaveFailureBanner';
 interface ScreenProps {
   header: ReactNode;
   children: ReactNode;
+  /** Shown to the right of `children`, with the screen's sheets inside it. Give it only if `useHasSidePanel()`. */
+  panel?: ReactNode;
   /** Sheets and dialogs, which cover the whole screen. */
   overlay?: ReactNode;
   /** The height of the controls at the bottom, which a notice must not cover. */
@@ -21,6 +24,7 @@ interface ScreenProps {
 export function Screen({
   header,
   children,
+  panel,
   overlay,
   footerHeight = 0,
 }: ScreenProps): ReactElement {
@@ -58,11 +62,19 @@ export function Screen({
         >
           {header}
           <SaveFailureBanner />
-          {children}
+          <View style={styles.body}>
+            <View style={sharedStyles.fill}>{children}</View>
+            {panel && <View style={styles.panel}>{panel}</View>}
+          </View>
         </View>
         {isFocused && <NoticeSnackbar bottomOffset={footerHeight} />}
-        {overlay}
+        <SidePanelContext value={Boolean(panel)}>{overlay}</SidePanelContext>
       </View>
     </ModalCountsContext>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  panel: { width: SIDE_PANEL_WIDTH },
+});

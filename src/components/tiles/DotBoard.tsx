@@ -16,23 +16,31 @@ const PATTERN_SIDE = 280;
 
 interface DotBoardProps {
   style?: StyleProp<ViewStyle>;
+  /** A size that is known in advance saves the frame that measuring takes. */
+  size?: Size;
   /** A function receives the board's size, and is called once that is known. */
   children: ReactNode | ((size: Size) => ReactNode);
 }
 
 /** The dotted pegboard on which widgets and tiles are presented. */
-export function DotBoard({ style, children }: DotBoardProps): ReactElement {
+export function DotBoard({
+  style,
+  size: fixedSize,
+  children,
+}: DotBoardProps): ReactElement {
   const colors = useColors();
-  const [size, handleLayout] = useMeasuredSize();
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const size = fixedSize ?? measuredSize;
   const columnCount = Math.ceil(size.width / PATTERN_SIDE);
   const imageCount = columnCount * Math.ceil(size.height / PATTERN_SIDE);
   return (
     <View
-      testID="dot-board"
-      onLayout={handleLayout}
+      testID={fixedSize ? undefined : 'dot-board'}
+      onLayout={fixedSize ? undefined : handleLayout}
       style={[
         styles.board,
         { backgroundColor: colors.board, borderColor: colors.outline },
+        fixedSize,
         style,
       ]}
     >

@@ -9,24 +9,19 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  MAX_CONTENT_WIDTH,
-  RADII,
-  SCREEN_MARGIN,
-  SPRING_CONFIG,
-} from '../../constants/theme';
+import { RADII, SCREEN_MARGIN, SPRING_CONFIG } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useModal } from '../../hooks/useModal';
 import { useStores } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
-import {
-  useIsCompactHeight,
-  useIsShortScreen,
-  useViewport,
-} from '../../hooks/useViewport';
+import { useIsCompactHeight, ViewportContext } from '../../hooks/useViewport';
+import type { Size } from '../../types/geometry';
+import { DotBoard } from '../tiles/DotBoard';
 import { AppText, CONTROL_FONT_SCALE } from './AppText';
+import { IconButton } from './IconButton';
+import { sharedStyles } from './sharedStyles';
+import { useSheetFrame } from './useSheetFrame';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -42,6 +37,8 @@ interface BottomSheetProps {
   /** False keeps the screen behind the sheet undimmed, for a live preview. */
   hasScrim?: boolean;
   maxHeight?: number;
+  /** Drawn on a board above the sheet where the screen has room, and beside a side panel. */
+  preview?(size: Size): ReactNode;
 }
 
 export function BottomSheet({
@@ -51,14 +48,17 @@ export function BottomSheet({
   isFullHeight = false,
   hasScrim = true,
   maxHeight,
+  preview,
 }: BottomSheetProps): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const viewport = useViewport();
+  const frame = useSheetFrame({
+    isFullHeight,
+    hasPreview: preview !== undefined,
+    maxHeight,
+  });
   const isCompact = useIsCompactHeight();
-  const isShortScreen = useIsShortScreen();
   const { notices } = useStores();
-  const offset = useSharedValue(viewport.height / 2);
+  const offset = useSharedValue(frame.viewport.height / 2);
   const opacity = useSharedValue(0);
 
   useEffect(() => {
@@ -89,8 +89,9 @@ export function BottomSheet({
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
-  const isTitleVisible = !(isFullHeight && isCompact);
-  const fullHeight = viewport.height - insets.top - (isShortScreen ? 8 : 56);
+  const isTitleVisible =
+    frame.isInPanel || !(isFullHeight && (isCompact || frame.preview));
+  const isDimmed = hasScrim && !frame.isInPanel && frame.preview === null;
 
   return (
     <View
@@ -104,7 +105,7 @@ export function BottomSheet({
         <Animated.View
           style={[
             styles.scrim,
-            hasScrim && { backgroundColor: colors.scrim },
+            isDimmed && { backgroundColor: colors.scrim },
             scrimStyle,
           ]}
         >
@@ -114,11 +115,34 @@ export function BottomSheet({
             onPress={() => onClose()}
             style={styles.scrim}
           />
+          {frame.preview && (
+            <View
+              aria-hidden
+              testID="sheet-preview"
+              style={[
+                styles.preview,
+                frame.preview.style,
+                { backgroundColor: colors.background },
+              ]}
+            >
+              <DotBoard
+                size={{
+                  ...frame.preview.size,
+                  height:
+                    frame.preview.size.height + frame.preview.coveredHeight,
+                }}
+              >
+                <View style={[sharedStyles.center, frame.preview.size]}>
+                  {preview?.(frame.preview.size)}
+                </View>
+              </DotBoard>
+            </View>
+          )}
         </Animated.View>
       </Animated.View>
       <Animated.View
         exiting={SlideOutDown.duration(FADE_DURATION_MS)}
-        style={styles.frame}
+        style={frame.frameStyle}
       >
         <Animated.View
           role="dialog"
@@ -129,14 +153,14 @@ export function BottomSheet({
               backgroundColor: colors.surface,
               borderColor: colors.outline,
             },
-            isFullHeight
-              ? { height: fullHeight }
-              : { maxHeight: maxHeight ?? fullHeight },
+            frame.sheetStyle,
             sheetStyle,
           ]}
         >
           <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
+            <View
+              style={[styles.header, frame.isInPanel && styles.panelHeader]}
+            >
               <View
                 style={[
                   styles.handle,
@@ -156,7 +180,17 @@ export function BottomSheet({
               )}
             </View>
           </GestureDetector>
-          {children}
+          {frame.isInPanel && (
+            <View style={styles.closeButton}>
+              <IconButton
+                icon="close"
+                label="Close panel"
+                isFilled={false}
+                onPress={onClose}
+              />
+            </View>
+          )}
+          <ViewportContext value={frame.viewport}>{children}</ViewportContext>
         </Animated.View>
       </Animated.View>
     </View>
@@ -170,7 +204,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   scrim: { flex: 1 },
-  frame: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  preview: { position: 'absolute', pointerEvents: 'none' },
+  closeButton: { position: 'absolute', top: 20, right: 8 },
   sheet: {
     borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,
@@ -184,5 +219,6 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  panelHeader: { paddingHorizontal: 52 },
   handle: { width: 40, height: 4, borderRadius: 2 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { Size } from '../../types/geometry';
 import { BottomSheet } from './BottomSheet';
 import { DiscardDialog } from './DiscardDialog';
 
@@ -7,6 +8,7 @@ interface FormSheetProps {
   title: string;
   hasUnsavedInput: boolean;
   isFullHeight?: boolean;
+  preview?(size: Size): ReactNode;
   onClose(): void;
   /** Receives the guarded close, for a Done button. */
   children(requestClose: () => void): ReactNode;
@@ -17,6 +19,7 @@ export function FormSheet({
   title,
   hasUnsavedInput,
   isFullHeight,
+  preview,
   onClose,
   children,
 }: FormSheetProps): ReactElement {
@@ -29,6 +32,7 @@ export function FormSheet({
       <BottomSheet
         title={title}
         isFullHeight={isFullHeight}
+        preview={preview}
         onClose={requestClose}
       >
         {children(requestClose)}
