@@ -7,6 +7,7 @@ cd "$(dirname "$0")/.."
 
 conda_tools=${CONDA_TOOLS:-/var/cache/pegboard/conda}
 library_path=/usr/share/java/gson.jar:/usr/share/java/junit4.jar:/usr/share/java/hamcrest.jar
+library_path+=:$conda_tools/libexec/kotlin/lib/kotlinx-coroutines-core-jvm.jar
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
 

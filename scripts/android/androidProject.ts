@@ -70,11 +70,31 @@ export function readAppSources(subpackage = ''): string[] {
   return listFiles(directory, '.kt').map(readText);
 }
 
+/** Returns the Kotlin sources of widgetcore, or of one of its subpackages. */
+export function readCoreSources(subpackage = ''): string[] {
+  const directory = path.join(
+    REPOSITORY_DIRECTORY,
+    'android/widgetcore/src/main/kotlin/app/pegboard/widgetcore',
+    subpackage,
+  );
+  return listFiles(directory, '.kt').map(readText);
+}
+
+export function readResource(relativePath: string): XmlElement {
+  return readXml(path.join(RESOURCE_DIRECTORY, `${relativePath}.xml`));
+}
+
+export function readManifest(): XmlElement[] {
+  return flattenElements(
+    readXml(path.join(APP_DIRECTORY, 'src/main/AndroidManifest.xml')),
+  );
+}
+
 /** Returns the qualified names of the public top-level declarations in `source`. */
 export function getDeclaredNames(source: string): string[] {
   const [packageName] = findCaptures(source, /^package (\S+)/gm);
   return findCaptures(
     source,
-    /^(?:(?:data|enum|sealed|const) )?(?:class|interface|val|fun) (?:\w+\.)?(\w+)/gm,
+    /^(?:(?:data|enum|sealed|const|suspend) )?(?:class|interface|val|fun) (?:\w+\.)?(\w+)/gm,
   ).map(name => `${packageName}.${name}`);
 }

@@ -1,26 +1,25 @@
 import path from 'node:path';
 import {
+  APP_DIRECTORY,
   findCaptures,
   getDeclaredNames,
   listFiles,
   PACKAGE_NAME,
   readAppSources,
+  readCoreSources,
   readText,
-  REPOSITORY_DIRECTORY,
 } from './androidProject';
 
 test("every import of the project's own Kotlin code resolves", () => {
-  const appSources = readAppSources();
-  const coreSources = listFiles(
-    path.join(REPOSITORY_DIRECTORY, 'android/widgetcore/src/main'),
-    '.kt',
-  ).map(readText);
-  const declaredNames = [...appSources, ...coreSources].flatMap(
+  const declaredNames = [...readAppSources(), ...readCoreSources()].flatMap(
     getDeclaredNames,
+  );
+  const sources = listFiles(path.join(APP_DIRECTORY, 'src'), '.kt').map(
+    readText,
   );
 
   const unresolvedImports = findCaptures(
-    appSources.join('\n'),
+    sources.join('\n'),
     /^import (app\.pegboard\.\S+)/gm,
   )
     .filter(name => name !== `${PACKAGE_NAME}.R` && !name.includes('.specs.'))

@@ -1,15 +1,15 @@
 import path from 'node:path';
 import {
-  APP_DIRECTORY,
   flattenElements,
   getDeclaredNames,
   listFiles,
   PACKAGE_NAME,
   readAppSources,
+  readManifest,
+  readResource,
   readText,
   readXml,
   REPOSITORY_DIRECTORY,
-  RESOURCE_DIRECTORY,
   type XmlElement,
 } from './androidProject';
 
@@ -28,9 +28,7 @@ function getPermissions(elements: XmlElement[], mergeRule?: string): string[] {
   ).map(name => name.replace('android.permission.', ''));
 }
 
-const manifest = flattenElements(
-  readXml(path.join(APP_DIRECTORY, 'src/main/AndroidManifest.xml')),
-);
+const manifest = readManifest();
 const componentNames = getNames(manifest, COMPONENT_TAGS).map(
   name => PACKAGE_NAME + name,
 );
@@ -54,9 +52,7 @@ describe('components', () => {
   });
 
   test("the widget's configuration activity is in the manifest", () => {
-    const widgetInfo = readXml(
-      path.join(RESOURCE_DIRECTORY, 'xml/grid_widget_info.xml'),
-    );
+    const widgetInfo = readResource('xml/grid_widget_info');
 
     expect(componentNames).toContain(
       widgetInfo.attributes['android:configure'],
@@ -95,6 +91,12 @@ describe('components', () => {
       'android:noHistory': 'true',
       'android:taskAffinity': '',
     });
+  });
+
+  test('the main activity keeps a payment open when the icon is tapped', () => {
+    expect(getComponent('.MainActivity').attributes['android:launchMode']).toBe(
+      'singleTop',
+    );
   });
 
   test('widgets redraw on reboot, locale, update, time and zone events', () => {

@@ -6,6 +6,7 @@ import {
   findCaptures,
   listFiles,
   readAppSources,
+  readCoreSources,
   readText,
   REPOSITORY_DIRECTORY,
 } from './androidProject';
@@ -118,14 +119,14 @@ test('the modules emit exactly the generated events', () => {
 
 test.each([
   ['backup', 'BackupErrorCode'],
-  ['billing', 'BillingResult'],
+  ['purchase', 'BillingResult'],
 ])('the %s enum values all appear in %s', (subpackage, typeName) => {
   const [declaration] = findCaptures(
     readText(path.join(REPOSITORY_DIRECTORY, 'src/types/services.ts')),
     new RegExp(`export \\w+ ${typeName} (.*?)\\n\\n`, 'gs'),
   );
   const kotlinValues = findCaptures(
-    readAppSources(subpackage).join('\n'),
+    readCoreSources(subpackage).join('\n'),
     /^ {4}[A-Z_]+\("(\w+)"\),$/gm,
   );
 

@@ -1,7 +1,7 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">
 
-    <!-- A backup write checks connectivity first. -->
+    <!-- Connectivity decides how a failed backup is reported. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <!-- Play Billing uses the network for its diagnostics, and a debug build for Metro. -->
     <uses-permission android:name="android.permission.INTERNET" />
@@ -28,11 +28,12 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:allowBackup,android:supportsRtl">
 
+        <!-- With singleTask, a buyer who returns from a bank app through the icon would cancel the payment. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:theme="@style/Theme.Pegboard.Launch"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>

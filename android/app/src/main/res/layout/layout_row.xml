@@ -9,7 +9,7 @@
     <ImageView
         android:id="@+id/layout_preview"
         android:layout_width="@dimen/layout_preview_width"
-        android:layout_height="wrap_content"
+        android:layout_height="@dimen/layout_preview_height"
         android:background="@drawable/layout_preview_background"
         android:importantForAccessibility="no" />
 

@@ -1,3 +1,4 @@
+<!-- An update shows one of the two icons, and at most one of the two labels. -->
 <FrameLayout xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@+id/cell"
     android:layout_width="0dp"
@@ -21,24 +22,22 @@
 
             <ImageView
                 android:id="@+id/icon"
-                android:layout_width="wrap_content"
-                android:layout_height="wrap_content"
-                android:layout_gravity="center"
-                android:adjustViewBounds="true" />
+                style="@style/CellIcon" />
+
+            <ImageView
+                android:id="@+id/themed_icon"
+                style="@style/CellIcon"
+                android:tint="@color/on_surface"
+                android:tintMode="src_in" />
         </FrameLayout>
 
-        <!-- The text size is in dp because the grid metrics reserve a fixed height for the label. -->
         <TextView
             android:id="@+id/label"
-            android:layout_width="match_parent"
-            android:layout_height="16dp"
-            android:ellipsize="end"
-            android:gravity="center_horizontal|bottom"
-            android:importantForAccessibility="no"
-            android:includeFontPadding="false"
-            android:paddingHorizontal="2dp"
-            android:singleLine="true"
-            android:textColor="@color/on_surface"
-            android:textSize="11dp" />
+            style="@style/CellLabel" />
+
+        <TextView
+            android:id="@+id/shadowed_label"
+            style="@style/CellLabel"
+            android:textAppearance="@style/ShadowedText" />
     </LinearLayout>
 </FrameLayout>

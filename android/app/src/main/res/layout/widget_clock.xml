@@ -1,11 +1,3 @@
 <TextClock xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@+id/clock"
-    android:layout_width="wrap_content"
-    android:layout_height="wrap_content"
-    android:layout_gravity="center"
-    android:fontFeatureSettings="tnum"
-    android:format12Hour="h:mm a"
-    android:format24Hour="HH:mm"
-    android:includeFontPadding="false"
-    android:maxLines="1"
-    android:textStyle="bold" />
+    style="@style/CellClock" />

@@ -1,4 +1,4 @@
-<!-- updatePeriodMillis (3 hours) restores the refresh alarm after a force stop has cancelled it. -->
+<!-- updatePeriodMillis (3 hours) settles a purchase, and restores a refresh alarm that a force stop cancelled. -->
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
     android:configure="app.pegboard.launcher.configuration.ConfigurationActivity"
     android:description="@string/widget_description"
