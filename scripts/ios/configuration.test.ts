@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import path from 'node:path';
 import { name as appName } from '../../app.json';
+import { dependencies } from '../../package.json';
 import { APP_GROUP_ID } from '../../src/constants/appIdentity';
 import { QUERIED_APPS } from '../../src/constants/queriedApps';
 import {
@@ -47,7 +48,7 @@ test('Swift reads the app group that JavaScript writes to', () => {
 
 test('the app registers the URL scheme that widgets link to', () => {
   const scheme = readSwiftConstant(
-    'WidgetCore/Sources/WidgetCore/DeepLink.swift',
+    'WidgetCore/Sources/WidgetCore/Launch/DeepLink.swift',
     'scheme',
   );
   expect(appInfo.CFBundleURLTypes).toMatchObject([
@@ -55,10 +56,14 @@ test('the app registers the URL scheme that widgets link to', () => {
   ]);
 });
 
-test('the query schemes equal QUERIED_APPS', () => {
-  expect(
-    appInfo.LSApplicationQueriesSchemes.map((scheme: string) => `${scheme}://`),
-  ).toEqual(QUERIED_APPS.map(app => app.target));
+test('the query schemes are those of QUERIED_APPS and of a call', () => {
+  expect(appInfo.LSApplicationQueriesSchemes).toEqual([
+    ...QUERIED_APPS.map(app => app.target.replace('://', '')),
+    readSwiftConstant(
+      'WidgetCore/Sources/WidgetCore/Launch/OpenOutcome.swift',
+      'callScheme',
+    ),
+  ]);
 });
 
 test('at most 25 query schemes are declared', () => {
@@ -100,8 +105,8 @@ test("the scheme's StoreKit configuration sells the product that the app buys", 
   expect(JSON.parse(readText(configurationPath)).products).toMatchObject([
     {
       productID: readSwiftConstant(
-        'Pegboard/Modules/UnlockProduct.swift',
-        'id',
+        'Shared/UnlockEntitlement.swift',
+        'productId',
       ),
       type: 'NonConsumable',
     },
@@ -141,4 +146,13 @@ test('the privacy manifest declares no tracking and no collected data', () => {
     NSPrivacyTracking: false,
     NSPrivacyCollectedDataTypes: [],
   });
+});
+
+// After an upgrade, compare DeviceBackup.swift with DatabaseFiles.apple.kt in AsyncStorage's
+// repository. With a different directory, a new device would start without layouts.
+test("DeviceBackup.swift names the directory of AsyncStorage's installed version", () => {
+  const version = dependencies['@react-native-async-storage/async-storage'];
+  expect(
+    readText('WidgetCore/Sources/BackupCore/DeviceBackup.swift'),
+  ).toContain(`AsyncStorage ${version} `);
 });

@@ -60,7 +60,7 @@ test('the asset catalog holds exactly the colors that are used by name', () => {
 
 test.each(
   listCaptures(
-    readText('WidgetCore/Sources/WidgetCore/Symbol.swift'),
+    readText('WidgetCore/Sources/WidgetCore/Drawing/Symbol.swift'),
     /case (\w+ = 0x\w+)/g,
   ),
 )('Symbol.%s matches the symbol font', declaration => {
@@ -88,8 +88,8 @@ test('the backup size limit equals MAX_BACKUP_BYTE_COUNT', () => {
 
 test('the billing statuses equal those of BillingResult', () => {
   const [cases] = listCaptures(
-    readText('Pegboard/Modules/UnlockProduct.swift'),
-    /enum Status: String {\s+case (.*)/g,
+    readText('WidgetCore/Sources/WidgetCore/Purchase/BillingResult.swift'),
+    /enum Status: String, Sendable {\s+case (.*)/g,
   );
   expect(cases.split(', ')).toEqual(listUnionMembers('  status:'));
 });

@@ -1,6 +1,6 @@
 import type { InstalledApp } from '../types/services';
 
-/** iOS answers canOpenURL for at most 25 schemes. Info.plist declares the same list. */
+/** iOS answers canOpenURL for at most 25 schemes. Info.plist declares these and `tel`. */
 export const QUERIED_APPS: readonly InstalledApp[] = [
   { name: 'WhatsApp', target: 'whatsapp://' },
   { name: 'Instagram', target: 'instagram://' },
@@ -26,5 +26,4 @@ export const QUERIED_APPS: readonly InstalledApp[] = [
   { name: 'ChatGPT', target: 'chatgpt://' },
   { name: 'Microsoft Outlook', target: 'ms-outlook://' },
   { name: 'Google Photos', target: 'googlephotos://' },
-  { name: 'Google Drive', target: 'googledrive://' },
 ];
