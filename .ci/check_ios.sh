@@ -3,7 +3,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
-target_directories=(ios/Pegboard ios/PegboardWidget ios/Shared)
+target_directories=(ios/Pegboard ios/PegboardWidget ios/Shared ios/StoreKitTests)
 
 # The scratch path is inside SWIFT_ROOT, so the work tree stays clean.
 .ci/run_swift.sh swift test --package-path ios/WidgetCore --scratch-path /tmp/widget-core

@@ -16,11 +16,16 @@ import {
 
 const SOURCE_PATTERN = /\.(swift|mm?)$/;
 const SYMBOL_FONT = 'MaterialDesignIcons.ttf';
+const LOGO_FONT = 'PegboardLogos.ttf';
 
 function listBundledFonts(targetName: string): string[] {
   return listPhaseInputs(targetName, 'Resources').filter(filePath =>
     filePath.endsWith('.ttf'),
   );
+}
+
+function listMissingFiles(filePaths: string[]): string[] {
+  return filePaths.filter(filePath => !fs.existsSync(resolvePath(filePath)));
 }
 
 function listBaseNames(filePaths: string[]): string[] {
@@ -46,16 +51,24 @@ describe.each([APP_TARGET, WIDGET_TARGET])('the %s target', targetName => {
   });
 
   test('bundles only resources that exist', () => {
-    const missingResources = listPhaseInputs(targetName, 'Resources').filter(
-      filePath => !fs.existsSync(resolvePath(filePath)),
-    );
-    expect(missingResources).toEqual([]);
+    const resources = listPhaseInputs(targetName, 'Resources');
+    expect(listMissingFiles(resources)).toEqual([]);
   });
 
   test('bundles the theme colors', () => {
     expect(listPhaseInputs(targetName, 'Resources')).toContain(
       'Shared/Theme.xcassets',
     );
+  });
+
+  test('bundles the logo font', () => {
+    expect(listBundledFonts(targetName)).toContain(
+      `../src/assets/fonts/${LOGO_FONT}`,
+    );
+  });
+
+  test('registers the logo font', () => {
+    expect(readInfoPlist(targetName).UIAppFonts).toContain(LOGO_FONT);
   });
 
   test('requires iOS 18', () => {
@@ -85,13 +98,13 @@ test('the app bundles its privacy manifest', () => {
   );
 });
 
-test('the app bundles every text font', () => {
+test('the app bundles every font in src/assets', () => {
   expect(listBundledFonts(APP_TARGET)).toEqual(
     listFiles('../src/assets/fonts', /\.ttf$/),
   );
 });
 
-test('the app registers its text fonts and the symbol font from its pod', () => {
+test('the app registers its own fonts and the symbol font from its pod', () => {
   expect(readInfoPlist(APP_TARGET).UIAppFonts).toEqual(
     listBaseNames([...listBundledFonts(APP_TARGET), SYMBOL_FONT]),
   );
@@ -111,4 +124,12 @@ test('the widget registers every font that it bundles', () => {
   expect(readInfoPlist(WIDGET_TARGET).UIAppFonts).toEqual(
     listBaseNames(listBundledFonts(WIDGET_TARGET)),
   );
+});
+
+test('the StoreKit test project refers only to files that exist', () => {
+  const filePaths = listCaptures(
+    readText('StoreKitTests/generate_project.rb'),
+    /([\w/]+\.(?:swift|storekit))/g,
+  );
+  expect(listMissingFiles(filePaths)).toEqual([]);
 });
