@@ -1,3 +1,7 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { createFont } from 'fonteditor-core';
+import { LABEL_FONT_SIZE } from '../../constants/widgetSizes';
 import type { CatalogApp } from '../../types/catalog';
 import { getContrastRatio } from '../icons/color';
 import { findLogo } from '../icons/logos';
@@ -9,6 +13,26 @@ const THIRD_PARTY_APPS = CATALOG_APPS.filter(
 );
 const FIRST_100_APPS = THIRD_PARTY_APPS.slice(0, 100);
 const MATERIAL_BRAND_SYMBOL = /^(microsoft-.*|linkedin|slack|hulu|minecraft)$/;
+/** A cell of 80.5 pt, less the label's padding. */
+const MEDIUM_LABEL_WIDTH = 76.5;
+const LABEL_FONT = createFont(
+  Uint8Array.from(
+    fs.readFileSync(
+      path.join(__dirname, '../../assets/fonts/Inter-Regular.ttf'),
+    ),
+  ).buffer,
+  { type: 'ttf' },
+).get();
+
+/** Returns the width of `title` in points, without kerning. */
+function measureLabel(title: string): number {
+  const { cmap, glyf, head } = LABEL_FONT;
+  const advance = [...title].reduce(
+    (sum, character) => sum + glyf[cmap[character.codePointAt(0)]].advanceWidth,
+    0,
+  );
+  return (advance / head.unitsPerEm) * LABEL_FONT_SIZE;
+}
 
 function hasLogo({ symbol }: CatalogApp): boolean {
   return (
@@ -51,8 +75,11 @@ test('every symbol has a contrast of 3:1 with both background colors', () => {
   expect(lowContrastApps).toEqual([]);
 });
 
-test('every title has at most 14 characters', () => {
-  expect(CATALOG_APPS.filter(app => app.title.length > 14)).toEqual([]);
+test('every title fits a label of a Medium widget with 4 columns', () => {
+  const wideApps = CATALOG_APPS.filter(
+    app => measureLabel(app.title) > MEDIUM_LABEL_WIDTH,
+  );
+  expect(wideApps.map(app => app.title)).toEqual([]);
 });
 
 test.each([
