@@ -4,6 +4,8 @@ const { svgPathBbox } = require('svg-path-bbox');
 const svgpath = require('svgpath');
 
 const FONT_NAME = 'PegboardLogos';
+/** Fixed, so that equal logos give an identical file. */
+const FONT_TIMESTAMP = Date.UTC(2026, 0, 1);
 const UNITS_PER_EM = 1024;
 /** The proportions of Material Design Icons, so that both fonts share a baseline. */
 const ASCENT = 896;
@@ -130,7 +132,12 @@ function buildLogoFont(logos) {
       version: 'Version 1.0',
       postScriptName: FONT_NAME,
     },
-    head: { ...tables.head, unitsPerEm: UNITS_PER_EM },
+    head: {
+      ...tables.head,
+      unitsPerEm: UNITS_PER_EM,
+      created: FONT_TIMESTAMP,
+      modified: FONT_TIMESTAMP,
+    },
     maxp: { ...tables.maxp, maxZones: 1 },
     hhea: { ...tables.hhea, ascent: ASCENT, descent: -DESCENT, lineGap: 0 },
     'OS/2': {

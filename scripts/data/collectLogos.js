@@ -1,19 +1,24 @@
 const fs = require('node:fs');
+const path = require('node:path');
 const { XMLParser } = require('fast-xml-parser');
 const simpleIcons = require('simple-icons');
 const { acceptedLicenses, fontAwesomeLogos } = require('./logoSources.json');
 
+const FONT_AWESOME_DIRECTORY = path.join(
+  require.resolve('@fortawesome/fontawesome-free/package.json'),
+  '../svgs/brands',
+);
 /** The private use area of the Basic Multilingual Plane, without its last code point, Apple's logo. */
 const FIRST_CODE_POINT = 0xe000;
 const LAST_CODE_POINT = 0xf8fe;
 
 function readSimpleIcons() {
   return Object.values(simpleIcons)
-    .map(({ slug, title, hex, path, license, source }) => ({
+    .map(({ slug, title, hex, path: svgPath, license, source }) => ({
       slug,
       title,
       color: `#${hex}`,
-      svgPath: path,
+      svgPath,
       license: license?.type ?? 'CC0-1.0',
       source,
     }))
@@ -25,9 +30,7 @@ function readFontAwesomeLogos() {
   const parser = new XMLParser({ ignoreAttributes: false });
   return Object.entries(fontAwesomeLogos).map(
     ([slug, { iconName, title, color }]) => {
-      const filePath = require.resolve(
-        `@fortawesome/fontawesome-free/svgs/brands/${iconName}.svg`,
-      );
+      const filePath = path.join(FONT_AWESOME_DIRECTORY, `${iconName}.svg`);
       const { svg } = parser.parse(fs.readFileSync(filePath));
       return {
         slug,
