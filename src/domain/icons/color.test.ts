@@ -1,7 +1,11 @@
+import fc from 'fast-check';
 import {
   changeBackgroundType,
   getContrastRatio,
+  replaceBackgroundColor,
   resolveGradient,
+  toHexColor,
+  toHsvColor,
 } from './color';
 
 const colors = ['#FF0000', '#0000FF'];
@@ -56,4 +60,24 @@ test.each([
   ['#FFFFFF', 1],
 ])('the WCAG contrast of %s on white is %p', (color, expected) => {
   expect(getContrastRatio(color, '#FFFFFF')).toBeCloseTo(expected);
+});
+
+test.each([
+  [0, ['#00FF00', '#0000FF']],
+  [1, ['#FF0000', '#00FF00']],
+])('replacing the color at index %i keeps the other', (index, expected) => {
+  const gradient = { type: 'gradient', colors, angle: 45 };
+  expect(replaceBackgroundColor(gradient, index, '#00FF00')).toEqual({
+    ...gradient,
+    colors: expected,
+  });
+});
+
+test('any color is unchanged by a conversion to HSV and back', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^#[0-9A-F]{6}$/), color => {
+      expect(toHexColor(toHsvColor(color))).toBe(color);
+    }),
+    { numRuns: 2000 },
+  );
 });

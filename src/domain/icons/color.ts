@@ -1,3 +1,4 @@
+import Color from 'color';
 import type { Point } from '../../types/geometry';
 import type { Background } from '../../types/icon';
 
@@ -8,6 +9,28 @@ export interface Gradient {
   /** Fractions of the width and height, with the origin at the top left. May lie outside 0 to 1. */
   gradientStart: Point;
   gradientEnd: Point;
+}
+
+export interface HsvColor {
+  /** Degrees, from 0 to 360. */
+  hue: number;
+  /** Percentages. */
+  saturation: number;
+  brightness: number;
+}
+
+export function toHsvColor(hexColor: string): HsvColor {
+  const color = Color(hexColor).hsv();
+  return {
+    hue: color.hue(),
+    saturation: color.saturationv(),
+    brightness: color.value(),
+  };
+}
+
+/** Returns upper-case #RRGGBB. */
+export function toHexColor({ hue, saturation, brightness }: HsvColor): string {
+  return Color.hsv(hue, saturation, brightness).hex();
 }
 
 /** The WCAG 2 relative luminance of a #RRGGBB color. */
@@ -64,14 +87,8 @@ export function resolveGradient({ type, colors, angle }: Background): Gradient {
 
 /** Mixes `hexColor` with white for an `amount` of 0 to 1, and with black for 0 to -1. */
 export function shadeColor(hexColor: string, amount: number): string {
-  const targetChannel = amount > 0 ? 255 : 0;
-  const weight = Math.abs(amount);
-  return hexColor.replace(/[0-9A-F]{2}/g, digits => {
-    const channel = Math.round(
-      parseInt(digits, 16) * (1 - weight) + targetChannel * weight,
-    );
-    return channel.toString(16).padStart(2, '0').toUpperCase();
-  });
+  const mixedColor = Color(amount > 0 ? '#FFFFFF' : '#000000');
+  return Color(hexColor).mix(mixedColor, Math.abs(amount)).hex();
 }
 
 /** Returns a visibly darker shade of `hexColor`, or a lighter one if it is nearly black. */
@@ -89,4 +106,14 @@ export function changeBackgroundType(
   return type === background.type
     ? background
     : { ...background, type, colors: [firstColor, secondColor] };
+}
+
+export function replaceBackgroundColor<Fill extends Background>(
+  background: Fill,
+  index: 0 | 1,
+  color: string,
+): Fill {
+  const colors = [...background.colors];
+  colors[index] = color;
+  return { ...background, colors };
 }

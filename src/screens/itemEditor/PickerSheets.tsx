@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
+import { getBackgroundColorLabel } from '../../components/forms/BackgroundFields';
 import { CityList } from '../../components/forms/CityList';
 import { ColorPickerSheet } from '../../components/forms/ColorPickerSheet';
 import { BottomSheet } from '../../components/ui/BottomSheet';
-import { resolveGradient } from '../../domain/icons/color';
+import {
+  replaceBackgroundColor,
+  resolveGradient,
+} from '../../domain/icons/color';
 import { findCity } from '../../domain/items/cities';
 import type { Item } from '../../domain/items/item';
 import { deriveTitle } from '../../domain/items/itemDrafts';
@@ -32,9 +36,6 @@ export function PickerSheets({
   onClose,
 }: PickerSheetsProps): ReactElement {
   const { background } = draft;
-  const { startColor, endColor } = resolveGradient(background);
-  const changeColors = (colors: string[]): void =>
-    onChange({ background: { ...background, colors } });
 
   function applyChoice(changes: Partial<Item>): void {
     onChange(changes);
@@ -75,26 +76,20 @@ export function PickerSheets({
         />
       );
     case 'startColor':
+    case 'endColor': {
+      const index = picker === 'startColor' ? 0 : 1;
       return (
         <ColorPickerSheet
-          title={
-            background.type === 'solid' ? 'Background color' : 'First color'
-          }
-          color={startColor}
+          title={getBackgroundColorLabel(background, index)}
+          color={resolveGradient(background)[picker]}
           onChange={color =>
-            changeColors([color, ...background.colors.slice(1)])
+            onChange({
+              background: replaceBackgroundColor(background, index, color),
+            })
           }
           onClose={onClose}
         />
       );
-    case 'endColor':
-      return (
-        <ColorPickerSheet
-          title="Second color"
-          color={endColor}
-          onChange={color => changeColors([startColor, color])}
-          onClose={onClose}
-        />
-      );
+    }
   }
 }

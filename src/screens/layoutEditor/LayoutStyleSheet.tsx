@@ -8,6 +8,7 @@ import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { CORNER_RADIUS_RANGE, ICON_SIZE_RANGE } from '../../constants/limits';
+import { STYLE_PRESETS } from '../../constants/presets';
 import { resolvePreset } from '../../domain/icons/presets';
 import type { LayoutSettings } from '../../domain/layouts/layout';
 import { useViewport } from '../../hooks/useViewport';
@@ -55,6 +56,7 @@ export function LayoutStyleSheet({
         />
         <SectionLabel>Default preset</SectionLabel>
         <PresetPicker
+          presets={STYLE_PRESETS}
           selectedId={resolvePreset(settings.presetId).id}
           onSelect={preset => onSave({ presetId: preset.id })}
         />
