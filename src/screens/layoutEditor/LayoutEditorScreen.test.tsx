@@ -122,6 +122,7 @@ test('a slider drag saves once', async () => {
       state.storageEntries !== previous.storageEntries &&
       savedIconSizes.push(getHomeLayout(device).iconSize),
   );
+  fireEvent(screen.getByLabelText('Icon size'), 'slidingStart', 90);
   for (const iconSize of [80, 70, 60]) {
     fireEvent(screen.getByLabelText('Icon size'), 'valueChange', iconSize);
     await advanceTime();
@@ -135,6 +136,7 @@ test('a slider receives no new value until its drag ends', async () => {
   await openHome();
   await pressControl('Style');
   const slider = screen.getByLabelText('Icon size');
+  fireEvent(slider, 'slidingStart', 90);
   fireEvent(slider, 'valueChange', 60);
   expect(slider).toHaveProp('value', 90);
   fireEvent(slider, 'slidingComplete', 60);
