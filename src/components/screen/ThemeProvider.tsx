@@ -2,8 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -11,24 +10,25 @@ import { COLORS_BY_APPEARANCE, FONTS } from '../../constants/theme';
 import { useAppearance } from '../../hooks/useTheme';
 import type { Appearance } from '../../types/services';
 
+/** Paper's Babel plugin has no mapping for MD3DarkTheme and MD3LightTheme, so importing either bundles all of Paper. */
 function createPaperTheme(appearance: Appearance): MD3Theme {
-  const base = appearance === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = COLORS_BY_APPEARANCE[appearance];
   // A snackbar is dark in both appearances.
   const inverse = COLORS_BY_APPEARANCE.dark;
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: appearance === 'dark',
     fonts: configureFonts({
       config: {
         bodyMedium: {
-          ...base.fonts.bodyMedium,
+          ...DefaultTheme.fonts.bodyMedium,
           fontFamily: FONTS.regular,
           fontSize: 15,
           letterSpacing: 0,
         },
         labelLarge: {
-          ...base.fonts.labelLarge,
+          ...DefaultTheme.fonts.labelLarge,
           fontFamily: FONTS.semiBold,
           fontSize: 15,
           fontWeight: undefined,
@@ -37,7 +37,7 @@ function createPaperTheme(appearance: Appearance): MD3Theme {
       },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
       secondary: colors.primary,
       tertiary: colors.primary,
