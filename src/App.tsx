@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ServicesProvider } from './components/screen/ServicesProvider';
+import { TapGuard } from './components/screen/TapGuard';
 import { ThemeProvider } from './components/screen/ThemeProvider';
 import { Viewport } from './components/screen/Viewport';
-import { ServicesContext } from './hooks/useServices';
 import { useStoreLoader } from './hooks/useStoreLoader';
 import { StoresContext } from './hooks/useStores';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -18,19 +19,21 @@ export function App({ services }: AppProps): ReactElement {
   const { stores, hasFailed, retryLoad } = useStoreLoader(services);
   return (
     <GestureHandlerRootView>
-      <ServicesContext value={services}>
-        <Viewport>
-          <ThemeProvider>
-            {stores ? (
-              <StoresContext value={stores}>
-                <AppNavigator />
-              </StoresContext>
-            ) : (
-              <StartupScreen hasFailed={hasFailed} onRetry={retryLoad} />
-            )}
-          </ThemeProvider>
-        </Viewport>
-      </ServicesContext>
+      <ServicesProvider services={services}>
+        <TapGuard>
+          <Viewport>
+            <ThemeProvider>
+              {stores ? (
+                <StoresContext value={stores}>
+                  <AppNavigator />
+                </StoresContext>
+              ) : (
+                <StartupScreen hasFailed={hasFailed} onRetry={retryLoad} />
+              )}
+            </ThemeProvider>
+          </Viewport>
+        </TapGuard>
+      </ServicesProvider>
     </GestureHandlerRootView>
   );
 }

@@ -83,6 +83,10 @@ body {
 [data-testid='editor-board'] * {
   touch-action: pan-y !important;
 }
+/* On a phone, page coordinates start at the app's corner. */
+.app [data-testid='tap-guard-overlay'] {
+  position: fixed;
+}
 .app * {
   scrollbar-width: none;
 }

@@ -78,6 +78,9 @@ export const SPRING_CONFIG = { damping: 26, stiffness: 320, mass: 0.9 };
 /** Separates an icon from a widget background of the same color, in both appearances. */
 export const ICON_BORDER_COLOR = 'rgba(128, 128, 128, 0.25)';
 
+/** Visible on every surface, in both appearances. */
+export const PRESSED_HIGHLIGHT_COLOR = 'rgba(128, 128, 128, 0.18)';
+
 export const THUMB_COLOR = '#FFFFFF';
 
 /** Shows behind a transparent widget in the app, which cannot read the real wallpaper. */

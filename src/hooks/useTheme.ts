@@ -1,14 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { createContext } from 'react';
 import { COLORS_BY_APPEARANCE, type ThemeColors } from '../constants/theme';
 import type { Appearance } from '../types/services';
-import { useServices } from './useServices';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AppearanceContext = createContext<Appearance | null>(null);
 
 export function useAppearance(): Appearance {
-  const { deviceInfo } = useServices();
-  return useSyncExternalStore(
-    deviceInfo.subscribeToAppearance,
-    deviceInfo.getAppearance,
-  );
+  return useRequiredContext(AppearanceContext, 'AppearanceContext');
 }
 
 export function useColors(): ThemeColors {

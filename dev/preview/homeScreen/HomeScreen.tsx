@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { ServicesProvider } from '../../../src/components/screen/ServicesProvider';
 import {
   DIMENSIONS_BY_SIZE,
   LABEL_BY_SIZE,
@@ -9,7 +10,6 @@ import type {
   WidgetSnapshot,
   WidgetTile,
 } from '../../../src/domain/widgets/snapshotFormat';
-import { ServicesContext } from '../../../src/hooks/useServices';
 import type { WidgetSize } from '../../../src/types/geometry';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { DEVICE_MODELS, type PlacedWidget } from '../../fakes/deviceState';
@@ -90,7 +90,7 @@ export function HomeScreen({ device, onOpenLink }: HomeScreenProps) {
             : 'Add a widget, then tap a tile.'}
         </p>
       </header>
-      <ServicesContext value={services}>
+      <ServicesProvider services={services}>
         {widgets.map((widget, index) => (
           <div
             key={index}
@@ -142,7 +142,7 @@ export function HomeScreen({ device, onOpenLink }: HomeScreenProps) {
             </footer>
           </div>
         ))}
-      </ServicesContext>
+      </ServicesProvider>
     </section>
   );
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
+import { useTapGuard } from '../../hooks/useTapGuard';
 
 const MAX_FONT_SCALE = 1.5;
 
@@ -17,6 +18,7 @@ export function NoticeSnackbar({
 }: NoticeSnackbarProps): ReactElement | null {
   const { notices } = useStores();
   const notice = useStore(notices, state => state.notice);
+  const blockSecondTap = useTapGuard();
   useAnnouncement(notice?.message);
   if (notice === null) {
     return null;
@@ -30,7 +32,11 @@ export function NoticeSnackbar({
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       action={
         action && {
-          ...action,
+          label: action.label,
+          onPress() {
+            blockSecondTap();
+            action.onPress();
+          },
           contentStyle: styles.action,
           maxFontSizeMultiplier: MAX_FONT_SCALE,
         }

@@ -21,6 +21,7 @@ import { DotBoard } from '../tiles/DotBoard';
 import { AppText, CONTROL_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 import { sharedStyles } from './sharedStyles';
+import { useGuardedPress } from './useGuardedPress';
 import { useSheetFrame } from './useSheetFrame';
 
 const DISMISS_DISTANCE = 80;
@@ -69,6 +70,7 @@ export function BottomSheet({
 
   useModal('sheet', title);
   useBackButton(onClose);
+  const handleScrimPress = useGuardedPress(onClose);
 
   const dragGesture = usePanGesture({
     onUpdate: event => {
@@ -112,7 +114,7 @@ export function BottomSheet({
           <Pressable
             role="button"
             aria-label="Close"
-            onPress={() => onClose()}
+            onPress={handleScrimPress}
             style={styles.scrim}
           />
           {frame.preview && (

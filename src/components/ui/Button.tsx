@@ -39,6 +39,7 @@ interface ButtonProps {
   icon?: SymbolName;
   isSmall?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -51,6 +52,7 @@ export function Button({
   icon,
   isSmall = false,
   isDisabled = false,
+  isRepeatable,
   isLoading = false,
   accessibilityLabel = label,
   style,
@@ -68,7 +70,8 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       pressedScale={0.96}
       style={[
         styles.button,

@@ -7,6 +7,7 @@ import { useColors } from '../../hooks/useTheme';
 import { useViewport } from '../../hooks/useViewport';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useGuardedPress } from './useGuardedPress';
 
 const MAX_WIDTH = 400;
 const WIDTH_RATIO = 0.88;
@@ -32,6 +33,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const colors = useColors();
   const viewport = useViewport();
+  const handleDismiss = useGuardedPress(onCancel);
   useModal('dialog', title);
   useEffect(() => Keyboard.dismiss(), []);
   // On iOS, Paper applies `width` and `maxWidth` to different views, which moves the dialog off center.
@@ -43,7 +45,7 @@ export function ConfirmDialog({
     <Portal>
       <Dialog
         visible
-        onDismiss={onCancel}
+        onDismiss={handleDismiss}
         style={[
           styles.dialog,
           size,

@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress(): void;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,13 +21,15 @@ export function IconButton({
   onPress,
   isFilled = true,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <SpringPressable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[
         styles.button,
         isFilled && { backgroundColor: colors.surfaceVariant },

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from './AppText';
+import { HighlightPressable } from './HighlightPressable';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
@@ -31,12 +31,12 @@ export function ListRow({
   const colors = useColors();
   const isCheckbox = isAdded !== undefined;
   return (
-    <TouchableRipple
+    <HighlightPressable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-label={`${title}, ${subtitle}`}
       aria-checked={isAdded}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <View style={[sharedStyles.row, styles.row]}>
         {leading}
@@ -71,7 +71,7 @@ export function ListRow({
           </View>
         )}
       </View>
-    </TouchableRipple>
+    </HighlightPressable>
   );
 }
 

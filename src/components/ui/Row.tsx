@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import type { ColorToken } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
 import { AppText } from './AppText';
+import { HighlightPressable } from './HighlightPressable';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
@@ -33,7 +33,7 @@ export function Row({
 }: RowProps): ReactElement {
   const color = isDestructive ? 'error' : 'onSurface';
   const content = (
-    <View style={[sharedStyles.row, styles.row]}>
+    <>
       {icon && <Icon name={icon} color={iconColor ?? color} />}
       <View style={sharedStyles.fill}>
         <AppText color={color}>{title}</AppText>
@@ -45,22 +45,26 @@ export function Row({
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
-    </View>
+    </>
   );
-  if (!onPress) {
-    return content;
-  }
-  return (
-    <TouchableRipple
-      role="button"
+  return onPress ? (
+    <HighlightPressable
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
+      style={styles.row}
     >
       {content}
-    </TouchableRipple>
+    </HighlightPressable>
+  ) : (
+    <View style={styles.row}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: 16, paddingVertical: 10 },
+  row: {
+    ...sharedStyles.row,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
+import { useTapGuard } from '../../hooks/useTapGuard';
 import { useColors } from '../../hooks/useTheme';
 import { useViewport } from '../../hooks/useViewport';
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const blockSecondTap = useTapGuard();
   const isNarrow = useViewport().width < 360;
   const hasIcons = segments.some(segment => segment.icon);
   const selectedStyle = {
@@ -55,7 +57,10 @@ export function SegmentedControl<Value extends string>({
             aria-label={segment.label}
             aria-selected={isSelected}
             borderless
-            onPress={() => onChange(segment.value)}
+            onPress={() => {
+              blockSecondTap();
+              onChange(segment.value);
+            }}
             style={hasIcons ? styles.iconSegment : styles.segment}
           >
             <View
@@ -70,7 +75,6 @@ export function SegmentedControl<Value extends string>({
                 variant={hasIcons ? 'caption' : 'label'}
                 color={color}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 isCentered
                 maxFontSizeMultiplier={1.15}
                 style={

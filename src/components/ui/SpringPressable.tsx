@@ -1,42 +1,47 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { useState, type ReactElement } from 'react';
+import { Animated, Pressable } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { PRESSED_ICON_SCALE, SPRING_CONFIG } from '../../constants/theme';
+import { useGuardedPress, type GuardedPressableProps } from './useGuardedPress';
 
+// Unlike Reanimated's hooks, an Animated.Value costs no native work until it is first animated.
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-interface SpringPressableProps
-  extends Omit<PressableProps, 'style' | 'children'> {
+interface SpringPressableProps extends GuardedPressableProps {
   pressedScale?: number;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
+/** A button that shrinks while it is pressed. */
 export function SpringPressable({
   pressedScale = PRESSED_ICON_SCALE,
+  isRepeatable,
+  onPress,
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const isMotionReduced = useReducedMotion();
+
+  function animateScale(toValue: number): void {
+    if (isMotionReduced) {
+      scale.setValue(toValue);
+    } else {
+      Animated.spring(scale, {
+        ...SPRING_CONFIG,
+        toValue,
+        useNativeDriver: true,
+      }).start();
+    }
+  }
+
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      style={[style, animatedStyle]}
-      onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
-      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      style={[style, { transform: [{ scale }] }]}
+      onPress={useGuardedPress(onPress, isRepeatable)}
+      onPressIn={() => animateScale(pressedScale)}
+      onPressOut={() => animateScale(1)}
     />
   );
 }

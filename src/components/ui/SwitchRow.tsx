@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   withSpring,
@@ -8,6 +7,7 @@ import Animated, {
 import { SPRING_CONFIG, THUMB_COLOR } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
 import { useColors } from '../../hooks/useTheme';
+import { HighlightPressable } from './HighlightPressable';
 import { Row } from './Row';
 
 const THUMB_TRAVEL = 20;
@@ -17,12 +17,15 @@ interface SwitchRowProps {
   subtitle?: string;
   icon?: SymbolName;
   isOn: boolean;
+  /** False for a switch that can open a sheet or a dialog. */
+  isRepeatable?: boolean;
   onChange(isOn: boolean): void;
 }
 
 /** The whole row is the switch, so that it has one large target and one accessible name. */
 export function SwitchRow({
   isOn,
+  isRepeatable = true,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
@@ -43,15 +46,16 @@ export function SwitchRow({
     </View>
   );
   return (
-    <TouchableRipple
+    <HighlightPressable
       role="switch"
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
+      isRepeatable={isRepeatable}
       onPress={() => onChange(!isOn)}
     >
       <Row {...rowProps} trailing={track} />
-    </TouchableRipple>
+    </HighlightPressable>
   );
 }
 

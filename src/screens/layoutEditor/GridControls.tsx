@@ -77,6 +77,7 @@ export function GridControls({
         >
           <IconButton
             icon="minus"
+            isRepeatable
             label="Fewer columns"
             isDisabled={columnCount <= COLUMN_COUNT_RANGE.min}
             onPress={() => saveColumnCount(columnCount - 1)}
@@ -92,6 +93,7 @@ export function GridControls({
           </AppText>
           <IconButton
             icon="plus"
+            isRepeatable
             label="More columns"
             isDisabled={columnCount >= COLUMN_COUNT_RANGE.max}
             onPress={() => saveColumnCount(columnCount + 1)}
