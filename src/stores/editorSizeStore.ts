@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { WIDGET_SIZES } from '../constants/widgetSizes';
 import type { WidgetSize } from '../types/geometry';
-import type { RecordStorage } from './recordStorage';
+import type { RecordStorage } from './persistence/recordStorage';
 
 const EDITOR_SIZES_KEY = 'editorSizes';
 const editorSizesSchema = v.object({

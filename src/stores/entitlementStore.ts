@@ -6,7 +6,7 @@ import {
 import { getTrialEndTimestamp, isLocked } from '../domain/purchase/trial';
 import type { BillingResult, Clock } from '../types/services';
 import { getIsoTimestamp } from './isoTimestamp';
-import type { RecordStorage } from './recordStorage';
+import type { RecordStorage } from './persistence/recordStorage';
 
 const ENTITLEMENT_KEY = 'entitlement';
 const ENTITLEMENT_FORMAT = { version: 1, schema: entitlementSchema };

@@ -27,8 +27,8 @@ import { createFailure, createSuccess } from '../utils/result';
 import type { EditorSizeStore } from './editorSizeStore';
 import type { EntitlementStore } from './entitlementStore';
 import { getIsoTimestamp } from './isoTimestamp';
-import { loadRecords, saveRecords } from './libraryPersistence';
-import type { RecordStorage } from './recordStorage';
+import { loadRecords, saveRecords } from './persistence/libraryPersistence';
+import type { RecordStorage } from './persistence/recordStorage';
 
 const LAYOUT_NOT_FOUND = createFailure('This layout no longer exists.');
 const INVALID_EDIT = createFailure('This change can’t be saved.');

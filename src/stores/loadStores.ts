@@ -2,7 +2,8 @@ import type { Services } from '../types/services';
 import {
   createCloudBackupStore,
   type CloudBackupStore,
-} from './cloudBackupStore';
+} from './backup/cloudBackupStore';
+import { createRestoreStore, type RestoreStore } from './backup/restoreStore';
 import { createEditorSizeStore, type EditorSizeStore } from './editorSizeStore';
 import {
   createEntitlementStore,
@@ -11,9 +12,11 @@ import {
 import { createItemStore, type ItemStore } from './itemStore';
 import { createLayoutStore, type LayoutStore } from './layoutStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
+import {
+  createRecordStorage,
+  type RecordStorage,
+} from './persistence/recordStorage';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
-import { createRecordStorage, type RecordStorage } from './recordStorage';
-import { createRestoreStore, type RestoreStore } from './restoreStore';
 import { createWidgetStore, type WidgetStore } from './widgetStore';
 
 export interface Stores {

@@ -5,7 +5,7 @@ import type { Services } from '../types/services';
 import { createSerialTask } from '../utils/serialTask';
 import type { EntitlementStore } from './entitlementStore';
 import type { LayoutStore } from './layoutStore';
-import type { RecordStorage } from './recordStorage';
+import type { RecordStorage } from './persistence/recordStorage';
 
 interface WidgetState {
   /** One layout ID per placed widget, or null while the system has not reported them. */

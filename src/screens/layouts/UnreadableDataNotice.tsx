@@ -3,7 +3,7 @@ import { Callout } from '../../components/ui/Callout';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useStores } from '../../hooks/useStores';
-import { getUnreadableLayoutIds } from '../../stores/libraryPersistence';
+import { getUnreadableLayoutIds } from '../../stores/persistence/libraryPersistence';
 import { formatCount } from '../../utils/text';
 
 export function UnreadableDataNotice(): ReactElement | null {

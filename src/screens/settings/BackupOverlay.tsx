@@ -6,7 +6,7 @@ import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { useStores } from '../../hooks/useStores';
-import type { BackupConflict } from '../../stores/cloudBackupStore';
+import type { BackupConflict } from '../../stores/backup/cloudBackupStore';
 import { formatCount } from '../../utils/text';
 import { RestoreSheet } from './RestoreSheet';
 import type { BackupFlow } from './useBackupFlow';

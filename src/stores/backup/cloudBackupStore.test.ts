@@ -1,17 +1,17 @@
-import { advanceClock } from '../../dev/fakes/fakeClock';
-import { createSampleRecords } from '../../dev/sampleData';
-import { delayNextResult } from '../../dev/testing/serviceFaults';
+import { advanceClock } from '../../../dev/fakes/fakeClock';
+import { createSampleRecords } from '../../../dev/sampleData';
+import { delayNextResult } from '../../../dev/testing/serviceFaults';
 import {
   enterForeground,
   getRecords,
   restartStores,
   runPendingTasks,
   startWithRecords,
-} from '../../dev/testing/startStores';
-import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
-import { BACKUP_RETRY_MESSAGE } from '../domain/backup/backupMessages';
+} from '../../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
+import { BACKUP_RETRY_MESSAGE } from '../../domain/backup/backupMessages';
+import { BACKUP_DEBOUNCE_MS } from '../startSynchronization';
 import { CLOUD_TIMEOUT_MS } from './cloudBackupStore';
-import { BACKUP_DEBOUNCE_MS } from './startSynchronization';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,5 @@
-import { createSampleRecords } from '../../dev/sampleData';
-import { failWritesAfter } from '../../dev/testing/serviceFaults';
+import { createSampleRecords } from '../../../dev/sampleData';
+import { failWritesAfter } from '../../../dev/testing/serviceFaults';
 import {
   enterForeground,
   getRecords,
@@ -7,15 +7,15 @@ import {
   restartStores,
   runPendingTasks,
   startWithRecords,
-} from '../../dev/testing/startStores';
-import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
+} from '../../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
 import {
   createBackupSnapshot,
   getBackupRecords,
-} from '../domain/backup/backupSnapshot';
-import { deleteItem } from '../domain/layouts/arrangement';
-import { getLayoutContentKey } from '../domain/layouts/contentKey';
-import { createLayoutRecord } from '../domain/layouts/layoutRecord';
+} from '../../domain/backup/backupSnapshot';
+import { deleteItem } from '../../domain/layouts/arrangement';
+import { getLayoutContentKey } from '../../domain/layouts/contentKey';
+import { createLayoutRecord } from '../../domain/layouts/layoutRecord';
 
 jest.useFakeTimers();
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { createBackupJson, createSampleRecords } from '../../dev/sampleData';
+import { createBackupJson, createSampleRecords } from '../../../dev/sampleData';
 import {
   applyEdit,
   libraryArbitrary,
   libraryEditsArbitrary,
-} from '../../dev/testing/arbitraries';
+} from '../../../dev/testing/arbitraries';
 import {
   getPublishedSnapshot,
   getRecords,
@@ -12,11 +12,11 @@ import {
   restartStores,
   runPendingTasks,
   startWithRecords,
-} from '../../dev/testing/startStores';
-import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
-import backupFixture from '../../fixtures/backup-v1.json';
-import { parseBackupSnapshot } from '../domain/backup/backupSnapshot';
-import { getLayoutContentKey } from '../domain/layouts/contentKey';
+} from '../../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
+import backupFixture from '../../../fixtures/backup-v1.json';
+import { parseBackupSnapshot } from '../../domain/backup/backupSnapshot';
+import { getLayoutContentKey } from '../../domain/layouts/contentKey';
 import { CLOUD_TIMEOUT_MS } from './cloudBackupStore';
 
 jest.useFakeTimers();

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../types/services';
-import { parseJson } from '../utils/json';
-import { createSerialTask } from '../utils/serialTask';
+import type { KeyValueStorage } from '../../types/services';
+import { parseJson } from '../../utils/json';
+import { createSerialTask } from '../../utils/serialTask';
 import {
   migrateToCurrentVersion,
   type VersionedFormat,
-} from '../utils/versionedFormat';
+} from '../../utils/versionedFormat';
 
 interface RecordStorageState {
   /** Records that are invalid or from a newer version. They are never written or removed. */

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createFakeDevice } from '../../dev/fakes/fakeDevice';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
 import {
   createBackupJson,
   createLayoutEntries,
   createSampleRecords,
-} from '../../dev/sampleData';
+} from '../../../dev/sampleData';
 import {
   applyEdit,
   libraryArbitrary,
   libraryEditsArbitrary,
-} from '../../dev/testing/arbitraries';
-import { delayNextResult } from '../../dev/testing/serviceFaults';
+} from '../../../dev/testing/arbitraries';
+import { delayNextResult } from '../../../dev/testing/serviceFaults';
 import {
   enterForeground,
   getNames,
@@ -20,12 +20,12 @@ import {
   restartStores,
   runPendingTasks,
   startWithRecords,
-} from '../../dev/testing/startStores';
-import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
-import storageFixture from '../../fixtures/storage-v1.json';
-import { replaceItems } from '../domain/layouts/layoutRecord';
-import { loadStores } from './loadStores';
-import { BACKUP_DEBOUNCE_MS } from './startSynchronization';
+} from '../../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
+import storageFixture from '../../../fixtures/storage-v1.json';
+import { replaceItems } from '../../domain/layouts/layoutRecord';
+import { loadStores } from '../loadStores';
+import { BACKUP_DEBOUNCE_MS } from '../startSynchronization';
 
 jest.useFakeTimers();
 

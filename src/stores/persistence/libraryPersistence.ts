@@ -1,11 +1,11 @@
 import {
   layoutRecordSchema,
   type LayoutRecord,
-} from '../domain/layouts/layout';
-import { resolveCollisions, sortRecords } from '../domain/layouts/library';
-import { migrateFromVersion1 } from '../domain/layouts/migration';
+} from '../../domain/layouts/layout';
+import { resolveCollisions, sortRecords } from '../../domain/layouts/library';
+import { migrateFromVersion1 } from '../../domain/layouts/migration';
+import { layoutOrderSchema } from '../backup/backupSettings';
 import type { RecordStorage } from './recordStorage';
-import { layoutOrderSchema } from './storageSchemas';
 
 const LAYOUT_KEY_PREFIX = 'layout:';
 const ORDER_KEY = 'layoutOrder';

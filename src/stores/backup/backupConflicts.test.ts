@@ -1,25 +1,25 @@
-import { advanceClock } from '../../dev/fakes/fakeClock';
+import { advanceClock } from '../../../dev/fakes/fakeClock';
 import {
   createBackupJson,
   createLargeRecords,
   createLayoutEntries,
   createSampleRecords,
-} from '../../dev/sampleData';
+} from '../../../dev/sampleData';
 import {
   delayNextResult,
   failWritesAfter,
-} from '../../dev/testing/serviceFaults';
+} from '../../../dev/testing/serviceFaults';
 import {
   enterForeground,
   getValue,
   restartStores,
   runPendingTasks,
   startWithRecords,
-} from '../../dev/testing/startStores';
-import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
-import { MAX_LAYOUT_COUNT } from '../constants/limits';
-import { DAY_MS } from '../constants/time';
-import { BACKUP_DEBOUNCE_MS } from './startSynchronization';
+} from '../../../dev/testing/startStores';
+import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
+import { MAX_LAYOUT_COUNT } from '../../constants/limits';
+import { DAY_MS } from '../../constants/time';
+import { BACKUP_DEBOUNCE_MS } from '../startSynchronization';
 
 jest.useFakeTimers();
 

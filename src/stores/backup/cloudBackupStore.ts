@@ -1,26 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MAX_LAYOUT_COUNT } from '../constants/limits';
+import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import {
   BACKUP_RETRY_MESSAGE,
   getBackupErrorCode,
   getBackupErrorMessage,
-} from '../domain/backup/backupMessages';
-import type { BackupSnapshot } from '../domain/backup/backupSchema';
+} from '../../domain/backup/backupMessages';
+import type { BackupSnapshot } from '../../domain/backup/backupSchema';
 import {
   createBackupSnapshot,
   parseBackupSnapshot,
   serializeBackup,
-} from '../domain/backup/backupSnapshot';
-import type { Result } from '../types/result';
-import type { Services } from '../types/services';
-import { createFailure, createSuccess } from '../utils/result';
-import { createSerialTask } from '../utils/serialTask';
-import { rejectAfterTimeout } from '../utils/timeout';
-import { getIsoTimestamp } from './isoTimestamp';
-import type { LayoutStore } from './layoutStore';
-import { isLayoutKey } from './libraryPersistence';
-import type { RecordStorage } from './recordStorage';
-import { backupSettingsSchema, type BackupSettings } from './storageSchemas';
+} from '../../domain/backup/backupSnapshot';
+import type { Result } from '../../types/result';
+import type { Services } from '../../types/services';
+import { createFailure, createSuccess } from '../../utils/result';
+import { createSerialTask } from '../../utils/serialTask';
+import { rejectAfterTimeout } from '../../utils/timeout';
+import { getIsoTimestamp } from '../isoTimestamp';
+import type { LayoutStore } from '../layoutStore';
+import { isLayoutKey } from '../persistence/libraryPersistence';
+import type { RecordStorage } from '../persistence/recordStorage';
+import { backupSettingsSchema, type BackupSettings } from './backupSettings';
 
 const SETTINGS_KEY = 'backupSettings';
 const SETTINGS_FORMAT = { version: 1, schema: backupSettingsSchema };

@@ -1,21 +1,21 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getBackupErrorMessage } from '../domain/backup/backupMessages';
-import type { BackupSnapshot } from '../domain/backup/backupSchema';
-import { getBackupRecords } from '../domain/backup/backupSnapshot';
+import { getBackupErrorMessage } from '../../domain/backup/backupMessages';
+import type { BackupSnapshot } from '../../domain/backup/backupSchema';
+import { getBackupRecords } from '../../domain/backup/backupSnapshot';
 import {
   mergeRecords,
   replaceRecords,
   type RestoreInput,
-} from '../domain/backup/restore';
-import type { LayoutRecord } from '../domain/layouts/layout';
-import type { Result } from '../types/result';
-import type { Clock } from '../types/services';
-import { createFailure, createSuccess } from '../utils/result';
+} from '../../domain/backup/restore';
+import type { LayoutRecord } from '../../domain/layouts/layout';
+import type { Result } from '../../types/result';
+import type { Clock } from '../../types/services';
+import { createFailure, createSuccess } from '../../utils/result';
+import { getIsoTimestamp } from '../isoTimestamp';
+import type { LayoutStore } from '../layoutStore';
+import { getUnreadableLayoutIds } from '../persistence/libraryPersistence';
+import type { RecordStorage } from '../persistence/recordStorage';
 import type { CloudBackupStore } from './cloudBackupStore';
-import { getIsoTimestamp } from './isoTimestamp';
-import type { LayoutStore } from './layoutStore';
-import { getUnreadableLayoutIds } from './libraryPersistence';
-import type { RecordStorage } from './recordStorage';
 
 interface RestoreState {
   isReading: boolean;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, isoDateTimeSchema } from '../utils/schemas';
+import { idSchema, isoDateTimeSchema } from '../../utils/schemas';
 
 export const layoutOrderSchema = v.object({ layoutIds: v.array(idSchema) });
 
