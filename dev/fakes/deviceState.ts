@@ -76,6 +76,7 @@ export interface DeviceState {
     | 'working'
     | 'slowReads'
     | 'failingReads'
+    | 'slowWrites'
     | 'failingWrites'
     | 'failingSnapshot';
   widgetSnapshotJson: string | null;

@@ -10,25 +10,36 @@ export function createFakeStorage(device: FakeDevice): KeyValueStorage {
     return storageMode === 'slowReads' ? waitForever() : storageEntries;
   }
 
-  async function writeEntry(key: string, value: string | null): Promise<void> {
-    if (device.getState().storageMode === 'failingWrites') {
-      throw new Error(
-        `write of key ${key} rejected because storageMode is failingWrites`,
-      );
+  async function checkWritable(): Promise<void> {
+    const { storageMode } = device.getState();
+    if (storageMode === 'failingWrites') {
+      throw new Error('write rejected because storageMode is failingWrites');
     }
-    const storageEntries = { ...device.getState().storageEntries };
-    if (value === null) {
-      delete storageEntries[key];
-    } else {
-      storageEntries[key] = value;
+    if (storageMode === 'slowWrites') {
+      await waitForever();
     }
-    device.setState({ storageEntries });
   }
 
   return {
     getAllKeys: async () => Object.keys(await readEntries()),
-    getItem: async key => (await readEntries())[key] ?? null,
-    setItem: writeEntry,
-    removeItem: key => writeEntry(key, null),
+
+    async getMany(keys) {
+      const entries = await readEntries();
+      return Object.fromEntries(keys.map(key => [key, entries[key] ?? null]));
+    },
+
+    async setMany(entries) {
+      await checkWritable();
+      device.setState(state => ({
+        storageEntries: { ...state.storageEntries, ...entries },
+      }));
+    },
+
+    async removeMany(keys) {
+      await checkWritable();
+      const storageEntries = { ...device.getState().storageEntries };
+      keys.forEach(key => delete storageEntries[key]);
+      device.setState({ storageEntries });
+    },
   };
 }

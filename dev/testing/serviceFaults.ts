@@ -5,15 +5,15 @@ export function failWritesAfter(
   storage: KeyValueStorage,
   successCount: number,
 ): void {
-  const { setItem, removeItem } = storage;
+  const { setMany, removeMany } = storage;
   let callCount = 0;
   async function countCall(): Promise<void> {
     if (++callCount > successCount) {
       throw new Error(`call ${callCount} exceeds successCount=${successCount}`);
     }
   }
-  storage.setItem = (key, value) => countCall().then(() => setItem(key, value));
-  storage.removeItem = key => countCall().then(() => removeItem(key));
+  storage.setMany = entries => countCall().then(() => setMany(entries));
+  storage.removeMany = keys => countCall().then(() => removeMany(keys));
 }
 
 /** Runs the next call of a service method at once, and withholds its result until the returned function is called. */

@@ -211,7 +211,7 @@ describe('the layout limit', () => {
       'You can have up to 100 layouts. Delete one to add another.',
     );
     await runPendingTasks();
-    expect(app.layouts.getState()).toEqual({
+    expect(app.layouts.getState()).toMatchObject({
       records,
       highlightedLayoutId: null,
     });

@@ -8,21 +8,36 @@ const EDITOR_SIZES_KEY = 'editorSizes';
 const editorSizesSchema = v.object({
   sizeByLayoutId: v.record(v.string(), v.picklist(WIDGET_SIZES)),
 });
-const EDITOR_SIZES_FORMAT = { version: 1, schema: editorSizesSchema };
+const EDITOR_SIZES_FORMAT = {
+  version: 1,
+  schema: editorSizesSchema,
+  isDisposable: true,
+};
 
 type EditorSizeState = v.InferOutput<typeof editorSizesSchema>;
 
 /** The size at which each layout was last shown. Choosing one is not an edit, and no backup holds it. */
 export interface EditorSizeStore extends StoreApi<EditorSizeState> {
-  loadSizes(): Promise<void>;
   getSize(layoutId: string): WidgetSize;
   setSize(layoutId: string, size: WidgetSize): void;
 }
 
+/** Keeps only the sizes of `layoutIds`, so that those of deleted layouts do not accumulate. */
 export function createEditorSizeStore(
   recordStorage: RecordStorage,
+  layoutIds: readonly string[],
 ): EditorSizeStore {
-  const store = createStore<EditorSizeState>(() => ({ sizeByLayoutId: {} }));
+  const record = recordStorage.readRecord(
+    EDITOR_SIZES_KEY,
+    EDITOR_SIZES_FORMAT,
+  );
+  const store = createStore<EditorSizeState>(() => ({
+    sizeByLayoutId: Object.fromEntries(
+      Object.entries(record?.sizeByLayoutId ?? {}).filter(([layoutId]) =>
+        layoutIds.includes(layoutId),
+      ),
+    ),
+  }));
 
   function getSize(layoutId: string): WidgetSize {
     const storedSize = store.getState().sizeByLayoutId[layoutId];
@@ -32,14 +47,6 @@ export function createEditorSizeStore(
   return {
     ...store,
     getSize,
-
-    async loadSizes() {
-      const record = await recordStorage.readRecord(
-        EDITOR_SIZES_KEY,
-        EDITOR_SIZES_FORMAT,
-      );
-      store.setState(record ?? {});
-    },
 
     setSize(layoutId, size) {
       if (size !== getSize(layoutId)) {

@@ -18,20 +18,23 @@ interface EntitlementState {
 }
 
 export interface EntitlementStore extends StoreApi<EntitlementState> {
-  /** Reads the stored entitlement. On a new install, it stores the start of the trial. */
-  loadEntitlement(): Promise<void>;
   /** The one guard for edits and editors. After the trial, it requests the paywall and returns false. */
   requireEditAccess(): boolean;
   applyBillingResult(result: BillingResult): void;
 }
 
+/** On a new install, it stores the start of the trial. */
 export function createEntitlementStore(
   clock: Clock,
   recordStorage: RecordStorage,
 ): EntitlementStore {
   const startedAt = getIsoTimestamp(clock);
+  const storedEntitlement = recordStorage.readRecord(
+    ENTITLEMENT_KEY,
+    ENTITLEMENT_FORMAT,
+  );
   const store = createStore<EntitlementState>(() => ({
-    entitlement: {
+    entitlement: storedEntitlement ?? {
       trialStart: startedAt,
       purchased: false,
       transactionId: null,
@@ -46,20 +49,12 @@ export function createEntitlementStore(
     store.setState({ entitlement });
   }
 
+  if (storedEntitlement === null) {
+    saveEntitlement({});
+  }
+
   return {
     ...store,
-
-    async loadEntitlement() {
-      const entitlement = await recordStorage.readRecord(
-        ENTITLEMENT_KEY,
-        ENTITLEMENT_FORMAT,
-      );
-      if (entitlement) {
-        store.setState({ entitlement });
-      } else {
-        saveEntitlement({});
-      }
-    },
 
     requireEditAccess() {
       const trialEndTimestamp = getTrialEndTimestamp(

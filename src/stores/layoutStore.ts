@@ -2,6 +2,7 @@ import stringifySorted from 'fast-json-stable-stringify';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { itemSchema } from '../domain/items/item';
+import { prepareRestoredRecord } from '../domain/layouts/deletedLayout';
 import {
   layoutSchema,
   type Layout,
@@ -27,8 +28,13 @@ import { createFailure, createSuccess } from '../utils/result';
 import type { EditorSizeStore } from './editorSizeStore';
 import type { EntitlementStore } from './entitlementStore';
 import { getIsoTimestamp } from './isoTimestamp';
-import { loadRecords, saveRecords } from './persistence/libraryPersistence';
+import {
+  getUnreadableLayoutIds,
+  saveLibrary,
+  type StoredLibrary,
+} from './persistence/libraryPersistence';
 import type { RecordStorage } from './persistence/recordStorage';
+import type { RecentlyDeletedStore } from './recentlyDeletedStore';
 
 const LAYOUT_NOT_FOUND = createFailure('This layout no longer exists.');
 const INVALID_EDIT = createFailure('This change can’t be saved.');
@@ -55,14 +61,12 @@ function isUnchanged(edited: LayoutRecord, previous: LayoutRecord): boolean {
   );
 }
 
-interface LayoutState {
-  records: readonly LayoutRecord[];
-  /** The copy that the layouts list has yet to scroll to and highlight. */
+interface LayoutState extends StoredLibrary {
+  /** The added layout that the layouts list has yet to scroll to and highlight. */
   highlightedLayoutId: string | null;
 }
 
 export interface LayoutStore extends StoreApi<LayoutState> {
-  loadLayouts(): Promise<void>;
   /** Every edit passes through here: the trial guard first, then the change, then the save. */
   editRecords(
     edit: (records: readonly LayoutRecord[]) => Result<readonly LayoutRecord[]>,
@@ -78,7 +82,10 @@ export interface LayoutStore extends StoreApi<LayoutState> {
   createLayout(nameInput: string): Result<Layout>;
   duplicateLayout(layoutId: string): Result<Layout>;
   renameLayout(layoutId: string, nameInput: string): Result<unknown>;
-  deleteLayout(layoutId: string): Result<unknown>;
+  /** Moves the layout to Recently deleted. The value is the ID of its entry there. */
+  deleteLayout(layoutId: string): Result<string>;
+  /** Moves a loaded entry of Recently deleted back to its index, under its own ID if that is free. */
+  restoreLayout(entryId: string): Result<Layout>;
   updateSettings(
     layoutId: string,
     settings: Partial<LayoutSettings>,
@@ -86,14 +93,25 @@ export interface LayoutStore extends StoreApi<LayoutState> {
   clearHighlight(): void;
 }
 
+interface LayoutStoreDependencies {
+  recordStorage: RecordStorage;
+  entitlement: EntitlementStore;
+  editorSizes: EditorSizeStore;
+  recentlyDeleted: RecentlyDeletedStore;
+}
+
 export function createLayoutStore(
   clock: Clock,
-  recordStorage: RecordStorage,
-  entitlement: EntitlementStore,
-  editorSizes: EditorSizeStore,
+  library: StoredLibrary,
+  {
+    recordStorage,
+    entitlement,
+    editorSizes,
+    recentlyDeleted,
+  }: LayoutStoreDependencies,
 ): LayoutStore {
   const store = createStore<LayoutState>(() => ({
-    records: [],
+    ...library,
     highlightedLayoutId: null,
   }));
   const getRecords = (): readonly LayoutRecord[] => store.getState().records;
@@ -104,8 +122,11 @@ export function createLayoutStore(
     }
     const result = edit(getRecords());
     if (result.ok && result.value !== getRecords()) {
-      saveRecords(recordStorage, result.value, getRecords());
-      store.setState({ records: result.value });
+      saveLibrary(recordStorage, result.value, getRecords());
+      store.setState({
+        records: result.value,
+        isCleared: result.value.length === 0,
+      });
     }
     return result;
   };
@@ -186,7 +207,11 @@ export function createLayoutStore(
 
   function addRecord(record: LayoutRecord, index: number): Result<Layout> {
     const result = editRecords(records => insertRecord(records, record, index));
-    return result.ok ? createSuccess(record.layout) : result;
+    if (!result.ok) {
+      return result;
+    }
+    store.setState({ highlightedLayoutId: record.layout.id });
+    return createSuccess(record.layout);
   }
 
   return {
@@ -197,10 +222,6 @@ export function createLayoutStore(
     canUndoEdit: record => previousRecords.has(record),
     updateSettings: updateLayout,
     clearHighlight: () => store.setState({ highlightedLayoutId: null }),
-
-    async loadLayouts() {
-      store.setState({ records: await loadRecords(recordStorage) });
-    },
 
     createLayout(nameInput) {
       const name = normalizeLayoutName(nameInput, getLayoutNames(getRecords()));
@@ -223,7 +244,6 @@ export function createLayoutStore(
       const result = addRecord(copy, records.indexOf(source) + 1);
       if (result.ok) {
         editorSizes.setSize(copy.layout.id, editorSizes.getSize(layoutId));
-        store.setState({ highlightedLayoutId: copy.layout.id });
       }
       return result;
     },
@@ -238,9 +258,39 @@ export function createLayoutStore(
         : nameResult;
     },
 
-    deleteLayout: layoutId =>
-      editRecords(records =>
-        createSuccess(records.filter(record => record.layout.id !== layoutId)),
-      ),
+    deleteLayout(layoutId) {
+      const record = findRecord(getRecords(), layoutId);
+      if (!record) {
+        return LAYOUT_NOT_FOUND;
+      }
+      const index = getRecords().indexOf(record);
+      const editResult = editRecords(records =>
+        createSuccess(records.filter(current => current !== record)),
+      );
+      return editResult.ok
+        ? createSuccess(
+            recentlyDeleted.addEntry({ ...record, index, cause: 'delete' }),
+          )
+        : editResult;
+    },
+
+    restoreLayout(entryId) {
+      const content = recentlyDeleted.getContent(entryId);
+      if (!content) {
+        return createFailure('This layout is no longer in Recently deleted.');
+      }
+      const { layout, items, index } = content;
+      const record = prepareRestoredRecord(
+        { layout, items },
+        getRecords(),
+        getUnreadableLayoutIds(recordStorage.getState()),
+        getIsoTimestamp(clock),
+      );
+      const addResult = addRecord(record, index);
+      if (addResult.ok) {
+        recentlyDeleted.removeEntries([entryId]);
+      }
+      return addResult;
+    },
   };
 }

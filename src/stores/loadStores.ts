@@ -1,3 +1,4 @@
+import { getLayoutIds } from '../domain/layouts/library';
 import type { Services } from '../types/services';
 import {
   createCloudBackupStore,
@@ -12,11 +13,17 @@ import {
 import { createItemStore, type ItemStore } from './itemStore';
 import { createLayoutStore, type LayoutStore } from './layoutStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
+import { loadLibrary } from './persistence/libraryPersistence';
 import {
-  createRecordStorage,
+  loadRecordStorage,
   type RecordStorage,
 } from './persistence/recordStorage';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
+import {
+  createRecentlyDeletedStore,
+  DELETED_LAYOUT_KEY_PREFIX,
+  type RecentlyDeletedStore,
+} from './recentlyDeletedStore';
 import { createWidgetStore, type WidgetStore } from './widgetStore';
 
 export interface Stores {
@@ -25,6 +32,7 @@ export interface Stores {
   purchase: PurchaseStore;
   layouts: LayoutStore;
   items: ItemStore;
+  recentlyDeleted: RecentlyDeletedStore;
   editorSizes: EditorSizeStore;
   widgets: WidgetStore;
   backup: CloudBackupStore;
@@ -35,35 +43,36 @@ export interface Stores {
 /** Resolves stores that hold everything in storage. Rejects, having written nothing, when a read fails. */
 export async function loadStores(services: Services): Promise<Stores> {
   const { clock } = services;
-  const recordStorage = createRecordStorage(services.storage);
+  const recordStorage = await loadRecordStorage(
+    services,
+    DELETED_LAYOUT_KEY_PREFIX,
+  );
+  const library = loadLibrary(recordStorage);
   const entitlement = createEntitlementStore(clock, recordStorage);
-  const editorSizes = createEditorSizeStore(recordStorage);
-  const layouts = createLayoutStore(
-    clock,
+  const editorSizes = createEditorSizeStore(
+    recordStorage,
+    getLayoutIds(library.records),
+  );
+  const recentlyDeleted = createRecentlyDeletedStore(services, recordStorage);
+  const layouts = createLayoutStore(clock, library, {
     recordStorage,
     entitlement,
     editorSizes,
-  );
+    recentlyDeleted,
+  });
   const backup = createCloudBackupStore(services, recordStorage, layouts);
-
-  await Promise.all([
-    layouts.loadLayouts(),
-    editorSizes.loadSizes(),
-    backup.loadSettings(),
-  ]);
-  // Last, because it is the only step that can write.
-  await entitlement.loadEntitlement();
 
   return {
     recordStorage,
     entitlement,
     layouts,
+    recentlyDeleted,
     editorSizes,
     backup,
     purchase: createPurchaseStore(services.billing, entitlement),
     items: createItemStore(layouts),
     widgets: createWidgetStore(services, recordStorage, layouts, entitlement),
     restore: createRestoreStore(clock, recordStorage, layouts, backup),
-    notices: createNoticeStore(),
+    notices: createNoticeStore(recordStorage),
   };
 }

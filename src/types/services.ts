@@ -8,9 +8,10 @@ export type Appearance = 'light' | 'dark';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Stores all of `entries` or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
 }
 
 export interface WidgetHost {

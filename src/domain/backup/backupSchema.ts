@@ -3,9 +3,9 @@ import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import { isoDateTimeSchema } from '../../utils/schemas';
 import { itemSchema } from '../items/item';
 import { layoutSchema } from '../layouts/layout';
-import { migrateFromVersion1 } from '../layouts/migration';
+import { LAYOUT_VERSIONING } from '../layouts/migration';
 
-export const BACKUP_VERSION = 2;
+export const BACKUP_VERSION = LAYOUT_VERSIONING.version;
 
 const backupSnapshotSchema = v.object({
   version: v.literal(BACKUP_VERSION),
@@ -15,9 +15,8 @@ const backupSnapshotSchema = v.object({
 });
 
 export const BACKUP_FORMAT = {
-  version: BACKUP_VERSION,
+  ...LAYOUT_VERSIONING,
   schema: backupSnapshotSchema,
-  migrations: { 1: migrateFromVersion1 },
 };
 
 export type BackupSnapshot = v.InferOutput<typeof backupSnapshotSchema>;

@@ -9,6 +9,10 @@ export function getLayoutNames(records: readonly LayoutRecord[]): string[] {
   return records.map(record => record.layout.name);
 }
 
+export function getLayoutIds(records: readonly LayoutRecord[]): string[] {
+  return records.map(record => record.layout.id);
+}
+
 export function findRecord(
   records: readonly LayoutRecord[],
   layoutId: string,
@@ -83,7 +87,7 @@ export function resolveCollisions(
   return renewDuplicateItemIds(renameCollisions(records));
 }
 
-/** Sorts by `layoutIds`. Records that it omits, after an interrupted save, follow by age. */
+/** Sorts by `layoutIds`. Records that it omits follow, oldest first. */
 export function sortRecords(
   records: readonly LayoutRecord[],
   layoutIds: readonly string[],

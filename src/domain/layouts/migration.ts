@@ -32,7 +32,7 @@ function migrateObjects(
 }
 
 /** Returns version 2 of an unvalidated layout record (`layout`, `items`) or backup (`layouts`, `items`). */
-export function migrateFromVersion1(json: JsonObject): JsonObject {
+function migrateFromVersion1(json: JsonObject): JsonObject {
   return {
     ...json,
     version: 2,
@@ -41,3 +41,9 @@ export function migrateFromVersion1(json: JsonObject): JsonObject {
     items: migrateObjects(json.items, migrateItem),
   };
 }
+
+/** Every format that holds layouts and items has this version. */
+export const LAYOUT_VERSIONING = {
+  version: 2,
+  migrations: { 1: migrateFromVersion1 },
+};

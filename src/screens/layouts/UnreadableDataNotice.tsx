@@ -13,7 +13,7 @@ export function UnreadableDataNotice(): ReactElement | null {
   if (!hasUnreadableData) {
     return null;
   }
-  const layoutCount = getUnreadableLayoutIds(recordStorage).length;
+  const layoutCount = getUnreadableLayoutIds(recordStorage.getState()).length;
   const subject =
     layoutCount > 0 ? formatCount(layoutCount, 'layout') : 'Some settings';
 

@@ -1,7 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, isoDateTimeSchema } from '../../utils/schemas';
-
-export const layoutOrderSchema = v.object({ layoutIds: v.array(idSchema) });
+import { isoDateTimeSchema } from '../../utils/schemas';
 
 export const backupSettingsSchema = v.object({
   isAutomatic: v.boolean(),

@@ -18,7 +18,7 @@ import { createSerialTask } from '../../utils/serialTask';
 import { rejectAfterTimeout } from '../../utils/timeout';
 import { getIsoTimestamp } from '../isoTimestamp';
 import type { LayoutStore } from '../layoutStore';
-import { isLayoutKey } from '../persistence/libraryPersistence';
+import { getUnreadableLayoutIds } from '../persistence/libraryPersistence';
 import type { RecordStorage } from '../persistence/recordStorage';
 import { backupSettingsSchema, type BackupSettings } from './backupSettings';
 
@@ -41,7 +41,6 @@ interface BackupState {
 }
 
 export interface CloudBackupStore extends StoreApi<BackupState> {
-  loadSettings(): Promise<void>;
   setAutomatic(isAutomatic: boolean): Promise<void>;
   /** Records that the library changed, so that an automatic backup survives a restart. */
   markChanged(): void;
@@ -71,7 +70,7 @@ export function createCloudBackupStore(
   layouts: LayoutStore,
 ): CloudBackupStore {
   const store = createStore<BackupState>(() => ({
-    settings: {
+    settings: recordStorage.readRecord(SETTINGS_KEY, SETTINGS_FORMAT) ?? {
       isAutomatic: false,
       isPending: false,
       lastBackupAt: null,
@@ -228,8 +227,8 @@ export function createCloudBackupStore(
   recordStorage.subscribe((state, previousState) => {
     // The backup may hold the only good copy of an unreadable layout that the user discards.
     if (
-      previousState.unreadableKeys.some(isLayoutKey) &&
-      !state.unreadableKeys.some(isLayoutKey)
+      getUnreadableLayoutIds(previousState).length > 0 &&
+      getUnreadableLayoutIds(state).length === 0
     ) {
       setKnownBackup(null);
     }
@@ -242,14 +241,6 @@ export function createCloudBackupStore(
     runPendingBackup: runBackup,
     backUpNow: () => requestBackup(null),
     overwriteBackup: () => requestBackup(store.getState().conflict),
-
-    async loadSettings() {
-      const settings = await recordStorage.readRecord(
-        SETTINGS_KEY,
-        SETTINGS_FORMAT,
-      );
-      store.setState({ settings: settings ?? getSettings() });
-    },
 
     setAutomatic(isAutomatic) {
       saveSettings({ isAutomatic, isPending: isAutomatic });

@@ -52,7 +52,7 @@ export function createRestoreStore(
   function createRestoreInput(snapshot: BackupSnapshot): RestoreInput {
     return {
       backupRecords: getBackupRecords(snapshot),
-      unreadableLayoutIds: getUnreadableLayoutIds(recordStorage),
+      unreadableLayoutIds: getUnreadableLayoutIds(recordStorage.getState()),
       restoredAt: getIsoTimestamp(clock),
     };
   }

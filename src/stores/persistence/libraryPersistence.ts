@@ -1,54 +1,67 @@
+import * as v from 'valibot';
 import {
   layoutRecordSchema,
   type LayoutRecord,
 } from '../../domain/layouts/layout';
-import { resolveCollisions, sortRecords } from '../../domain/layouts/library';
-import { migrateFromVersion1 } from '../../domain/layouts/migration';
-import { layoutOrderSchema } from '../backup/backupSettings';
+import {
+  getLayoutIds,
+  resolveCollisions,
+  sortRecords,
+} from '../../domain/layouts/library';
+import { LAYOUT_VERSIONING } from '../../domain/layouts/migration';
+import { idSchema } from '../../utils/schemas';
 import type { RecordStorage } from './recordStorage';
 
 const LAYOUT_KEY_PREFIX = 'layout:';
+const LAYOUT_FORMAT = { ...LAYOUT_VERSIONING, schema: layoutRecordSchema };
 const ORDER_KEY = 'layoutOrder';
-const LAYOUT_FORMAT = {
-  version: 2,
-  schema: layoutRecordSchema,
-  migrations: { 1: migrateFromVersion1 },
+const ORDER_FORMAT = {
+  version: 1,
+  schema: v.object({ layoutIds: v.array(idSchema) }),
+  isDisposable: true,
 };
-const ORDER_FORMAT = { version: 1, schema: layoutOrderSchema };
 
-function getLayoutIds(records: readonly LayoutRecord[]): string[] {
-  return records.map(record => record.layout.id);
+export interface StoredLibrary {
+  records: readonly LayoutRecord[];
+  /** The user removed the last layout. A library that is new, lost or unreadable has no records either. */
+  isCleared: boolean;
 }
 
-export function isLayoutKey(key: string): boolean {
-  return key.startsWith(LAYOUT_KEY_PREFIX);
-}
-
-export function getUnreadableLayoutIds(recordStorage: RecordStorage): string[] {
-  return recordStorage
-    .getState()
-    .unreadableKeys.filter(isLayoutKey)
+export function getUnreadableLayoutIds({
+  unreadableKeys,
+}: {
+  unreadableKeys: readonly string[];
+}): string[] {
+  return unreadableKeys
+    .filter(key => key.startsWith(LAYOUT_KEY_PREFIX))
     .map(key => key.slice(LAYOUT_KEY_PREFIX.length));
 }
 
-/** Finds layouts by their keys, so that one which the order record lacks still opens. */
-export async function loadRecords(
-  recordStorage: RecordStorage,
-): Promise<LayoutRecord[]> {
-  const keys = (await recordStorage.listKeys()).filter(isLayoutKey);
-  const [order, records] = await Promise.all([
-    recordStorage.readRecord(ORDER_KEY, ORDER_FORMAT),
-    Promise.all(keys.map(key => recordStorage.readRecord(key, LAYOUT_FORMAT))),
-  ]);
-  const readableRecords = records.filter(record => record !== null);
-  // An interrupted restore can leave an old and a restored layout with the same name or item ID.
-  return resolveCollisions(
+function saveOrder(recordStorage: RecordStorage, layoutIds: string[]): void {
+  recordStorage.writeRecord(ORDER_KEY, ORDER_FORMAT, { layoutIds });
+}
+
+/** Finds layouts by their keys, and rebuilds an order record that is missing or unreadable. */
+export function loadLibrary(recordStorage: RecordStorage): StoredLibrary {
+  const order = recordStorage.readRecord(ORDER_KEY, ORDER_FORMAT);
+  const readableRecords = recordStorage
+    .listKeys(LAYOUT_KEY_PREFIX)
+    .flatMap(key => recordStorage.readRecord(key, LAYOUT_FORMAT) ?? []);
+  // A record that becomes readable after an update can have another layout's name or item IDs.
+  const records = resolveCollisions(
     sortRecords(readableRecords, order?.layoutIds ?? []),
   );
+  if (order === null && records.length > 0) {
+    saveOrder(recordStorage, getLayoutIds(records));
+  }
+  return {
+    records,
+    isCleared: records.length === 0 && order?.layoutIds.length === 0,
+  };
 }
 
 /** Queues only what differs between the two lists. */
-export function saveRecords(
+export function saveLibrary(
   recordStorage: RecordStorage,
   records: readonly LayoutRecord[],
   previousRecords: readonly LayoutRecord[],
@@ -65,15 +78,11 @@ export function saveRecords(
       ),
     );
   if (layoutIds.join() !== previousLayoutIds.join()) {
-    recordStorage.writeRecord(ORDER_KEY, ORDER_FORMAT, { layoutIds });
+    saveOrder(recordStorage, layoutIds);
+    previousLayoutIds
+      .filter(layoutId => !layoutIds.includes(layoutId))
+      .forEach(layoutId =>
+        recordStorage.removeRecord(LAYOUT_KEY_PREFIX + layoutId),
+      );
   }
-  previousLayoutIds
-    .filter(layoutId => !layoutIds.includes(layoutId))
-    .forEach(layoutId =>
-      recordStorage.writeRecord(
-        LAYOUT_KEY_PREFIX + layoutId,
-        LAYOUT_FORMAT,
-        null,
-      ),
-    );
 }

@@ -1,12 +1,19 @@
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../../types/services';
-import { parseJson } from '../../utils/json';
-import { createSerialTask } from '../../utils/serialTask';
+import type { Services } from '../../types/services';
+import { rejectAfterTimeout } from '../../utils/timeout';
 import {
   migrateToCurrentVersion,
   type VersionedFormat,
 } from '../../utils/versionedFormat';
+import { createWriteQueue, TOMBSTONE } from './writeQueue';
+
+export const READ_TIMEOUT_MS = 15_000;
+
+export interface RecordFormat<T> extends VersionedFormat<T> {
+  /** An unreadable record of this format counts as missing, and can be overwritten or removed. */
+  isDisposable?: boolean;
+}
 
 interface RecordStorageState {
   /** Records that are invalid or from a newer version. They are never written or removed. */
@@ -14,102 +21,118 @@ interface RecordStorageState {
   hasWriteFailure: boolean;
 }
 
-/** Versioned, validated JSON records with a write queue that outlasts failures. */
+/** Versioned, validated JSON records. */
 export interface RecordStorage extends StoreApi<RecordStorageState> {
-  listKeys(): Promise<string[]>;
-  /** Resolves null for a missing or unreadable record. Rejects when storage itself fails. */
-  readRecord<T>(key: string, format: VersionedFormat<T>): Promise<T | null>;
-  /** Queues a write, or a removal when `record` is null, and starts a flush. */
+  /** Returns the keys with `prefix` that storage held at the start. */
+  listKeys(prefix: string): string[];
+  /** Returns a record that was read at the start, or null when it is missing or unreadable. Call it once per key. */
+  readRecord<T>(key: string, format: RecordFormat<T>): T | null;
+  /** Reads deferred records, in the order of `keys`. Rejects when storage fails. */
+  fetchRecords<T>(
+    keys: string[],
+    format: RecordFormat<T>,
+  ): Promise<(T | null)[]>;
+  /** The writes and removals of one synchronous run reach storage together or not at all. */
   writeRecord<T extends object>(
     key: string,
-    format: VersionedFormat<T>,
-    record: T | null,
+    format: RecordFormat<T>,
+    record: T,
   ): void;
-  /** Resolves whether every queued write has reached storage. */
+  removeRecord(key: string): void;
+  /** Resolves whether every earlier write has reached storage. */
   flushWrites(): Promise<boolean>;
   discardUnreadableRecords(): void;
 }
 
-export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
+/** Reads every record except those whose key has `deferredKeyPrefix`. Rejects, having written nothing, when storage fails. */
+export async function loadRecordStorage(
+  services: Pick<Services, 'storage' | 'logger'>,
+  deferredKeyPrefix: string,
+): Promise<RecordStorage> {
+  const { storage, logger } = services;
+  const readTexts = (keys: string[]): Promise<Record<string, string | null>> =>
+    rejectAfterTimeout(storage.getMany(keys), READ_TIMEOUT_MS);
+  const initialKeys = await rejectAfterTimeout(
+    storage.getAllKeys(),
+    READ_TIMEOUT_MS,
+  );
+  const initialTexts = await readTexts(
+    initialKeys.filter(key => !key.startsWith(deferredKeyPrefix)),
+  );
+
   const store = createStore<RecordStorageState>(() => ({
     unreadableKeys: [],
     hasWriteFailure: false,
   }));
-  const queue = new Map<string, object | null>();
+  const { queueWrite, flushWrites } = createWriteQueue(services, isSaved =>
+    store.setState({ hasWriteFailure: !isSaved }),
+  );
   /** The latest record that was withheld from each unreadable key. */
   const withheldRecords = new Map<string, object | null>();
 
-  /** Removals come last, so that an interruption never leaves fewer layouts than either state had. */
-  function getNextEntry(): [string, object | null] | undefined {
-    const entries = [...queue];
-    return entries.find(([, record]) => record !== null) ?? entries[0];
-  }
-
-  async function writeQueue(): Promise<void> {
-    for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
-      const [key, record] = entry;
-      await (record === null
-        ? storage.removeItem(key)
-        : storage.setItem(key, JSON.stringify(record)));
-      if (queue.get(key) === record) {
-        queue.delete(key);
+  function parseRecord<T>(
+    key: string,
+    text: string | null,
+    format: RecordFormat<T>,
+  ): T | null {
+    if (text === null || text === TOMBSTONE) {
+      return null;
+    }
+    try {
+      const json = migrateToCurrentVersion(format, JSON.parse(text));
+      return v.parse(format.schema, json, { abortEarly: true });
+    } catch (cause) {
+      logger.logError(`parse of record ${key}`, cause);
+      if (!format.isDisposable) {
+        store.setState(state => ({
+          unreadableKeys: [...state.unreadableKeys, key],
+        }));
       }
+      return null;
     }
   }
 
-  const flushWrites = createSerialTask(async () => {
-    const isSaved = await writeQueue().then(
-      () => true,
-      () => false,
-    );
-    store.setState({ hasWriteFailure: !isSaved });
-    return isSaved;
-  });
-
-  function writeRecord<T extends object>(
-    key: string,
-    { version }: VersionedFormat<T>,
-    record: T | null,
-  ): void {
-    const isUnreadable = store.getState().unreadableKeys.includes(key);
-    (isUnreadable ? withheldRecords : queue).set(
-      key,
-      record && { version, ...record },
-    );
-    flushWrites();
+  function queueOrWithhold(key: string, record: object | null): void {
+    if (store.getState().unreadableKeys.includes(key)) {
+      withheldRecords.set(key, record);
+    } else {
+      queueWrite(key, record);
+    }
   }
+
+  // The process can end between a transaction and the removal of its tombstones.
+  initialKeys
+    .filter(key => initialTexts[key] === TOMBSTONE)
+    .forEach(key => queueWrite(key, null));
 
   return {
     ...store,
     flushWrites,
-    writeRecord,
-    listKeys: () => storage.getAllKeys(),
+    listKeys: prefix => initialKeys.filter(key => key.startsWith(prefix)),
+    writeRecord: (key, { version }, record) =>
+      queueOrWithhold(key, { version, ...record }),
+    removeRecord: key => queueOrWithhold(key, null),
 
-    async readRecord(key, format) {
-      const text = await storage.getItem(key);
-      if (text === null) {
-        return null;
-      }
-      const json = migrateToCurrentVersion(format, parseJson(text));
-      const parsed = json && v.safeParse(format.schema, json);
-      if (parsed?.success) {
-        return parsed.output;
-      }
-      store.setState(state => ({
-        unreadableKeys: [...new Set([...state.unreadableKeys, key])],
-      }));
-      return null;
+    readRecord(key, format) {
+      const text = initialTexts[key] ?? null;
+      // The texts of a large library take megabytes.
+      initialTexts[key] = null;
+      return parseRecord(key, text, format);
+    },
+
+    async fetchRecords(keys, format) {
+      const texts = await readTexts(keys);
+      return keys.map(key => parseRecord(key, texts[key] ?? null, format));
     },
 
     discardUnreadableRecords() {
       store
         .getState()
         .unreadableKeys.forEach(key =>
-          queue.set(key, withheldRecords.get(key) ?? null),
+          queueWrite(key, withheldRecords.get(key) ?? null),
         );
       // After queuing, so that a record written by a listener replaces the withheld one.
       store.setState({ unreadableKeys: [] });
-      flushWrites();
     },
   };
 }
