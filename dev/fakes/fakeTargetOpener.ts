@@ -21,7 +21,10 @@ export function createFakeTargetOpener(device: FakeDevice): TargetOpener {
     const builtInTargets = [
       'https://',
       'http://',
-      ...(isIos() ? ['shortcuts://'] : []),
+      'tel:',
+      'sms:',
+      'mailto:',
+      isIos() ? 'shortcuts://' : 'geo:',
     ];
     const matchesUrl = (target: string): boolean => url.startsWith(target);
     const isInstalled =

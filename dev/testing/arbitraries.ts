@@ -7,15 +7,20 @@ import {
 } from '../../src/constants/limits';
 import { STYLE_PRESETS } from '../../src/constants/presets';
 import { CITY_ROWS, createCity } from '../../src/domain/items/cities';
-import type { ItemDraft, ItemKind } from '../../src/domain/items/item';
+import { deriveTitle } from '../../src/domain/items/defaultTitle';
+import type {
+  ItemDraft,
+  ItemKind,
+  LaunchTarget,
+} from '../../src/domain/items/item';
 import {
   createAppDraft,
   createAutomationDraft,
   createClockDraft,
   createCountdownDraft,
   createDateDraft,
+  createLaunchDraft,
   createWebDraft,
-  deriveTitle,
 } from '../../src/domain/items/itemDrafts';
 import { normalizeTarget } from '../../src/domain/items/itemKinds';
 import type {
@@ -71,6 +76,13 @@ function createTargetArbitrary(
     .filter(target => target !== null);
 }
 
+const actionTargetArbitrary: fc.Arbitrary<LaunchTarget> = fc.constantFrom(
+  { kind: 'call', target: '5550100,,4821#' },
+  { kind: 'message', target: '+15550100123' },
+  { kind: 'email', target: 'help+app@example.org' },
+  { kind: 'directions', target: '1 Main St #4 & 5' },
+);
+
 const isoDateArbitrary = fc
   .date({
     min: new Date('1900-01-01'),
@@ -92,6 +104,9 @@ const draftArbitrary: fc.Arbitrary<ItemDraft> = fc
       ),
       createTargetArbitrary('automation', '').map(name =>
         createAutomationDraft(name, colors),
+      ),
+      actionTargetArbitrary.map(target =>
+        createLaunchDraft(target, title, colors),
       ),
       fc.constant(createDateDraft(colors)),
       fc

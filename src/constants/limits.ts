@@ -10,6 +10,8 @@ export const MAX_LAYOUT_NAME_LENGTH = 30;
 export const MAX_TITLE_LENGTH = 24;
 /** Counted after percent-encoding, so that a full library always fits in a backup. */
 export const MAX_TARGET_LENGTH = 2048;
+/** In UTF-16 units, for any text field. It leaves room for the words around the longest link. */
+export const MAX_INPUT_LENGTH = 2 * MAX_TARGET_LENGTH;
 export const MAX_BACKUP_BYTE_COUNT = 32 * 1024 * 1024;
 
 export const COLUMN_COUNT_RANGE = { min: 2, max: 8 };

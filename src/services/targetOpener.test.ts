@@ -1,5 +1,5 @@
-import { QUERIED_APPS } from '../constants/queriedApps';
 import { Linking } from 'react-native';
+import { QUERIED_APPS } from '../constants/queriedApps';
 import { createTargetOpener } from './targetOpener';
 
 beforeEach(() => jest.resetAllMocks());
@@ -16,6 +16,18 @@ describe('on iOS', () => {
   test('a rejection of openURL is the failure', async () => {
     Linking.openURL.mockRejectedValue(new Error('no app'));
     await expect(opener.openUrl('cafebar://')).rejects.toThrow('no app');
+  });
+
+  test('a declined call is not a failure', async () => {
+    Linking.openURL.mockRejectedValue(new Error('declined'));
+    Linking.canOpenURL.mockResolvedValue(true);
+    await expect(opener.openUrl('tel:5550100')).resolves.toBeUndefined();
+  });
+
+  test('a call on a device that cannot make calls is a failure', async () => {
+    Linking.openURL.mockRejectedValue(new Error('no app'));
+    Linking.canOpenURL.mockResolvedValue(false);
+    await expect(opener.openUrl('tel:5550100')).rejects.toThrow('no app');
   });
 
   test('the installed apps are the declared ones that canOpenURL confirms', async () => {

@@ -1,3 +1,6 @@
+import { MAX_INPUT_LENGTH } from '../constants/limits';
+import type { Result } from '../types/result';
+import { createFailure, createSuccess } from './result';
 import { UNPRINTABLE_CHARACTER } from './schemas';
 
 // Hermes has no Intl.Segmenter. This matches a flag, or a base character with its combining
@@ -6,24 +9,45 @@ const GRAPHEME =
   /\p{Regional_Indicator}{2}|[^](?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}\u1160-\u11FF]|\u200D[^]?)*/gu;
 
 /** Whitespace, and the zero-width and direction marks that surround text copied from other apps. */
-const INVISIBLE_EDGES =
-  /^[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]+|[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]+$/g;
+const INVISIBLE_CHARACTER =
+  /[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/;
+
+/** Every field and every target normalizer calls this before it does any other work on `input`. */
+export function checkInputLength(input: string): Result<string> {
+  return input.length > MAX_INPUT_LENGTH
+    ? createFailure('That text is too long. Paste only the part that you need.')
+    : createSuccess(input);
+}
 
 export function countCodePoints(text: string): number {
   return [...text].length;
+}
+
+/** A pattern anchored at the end, such as /\s+$/, would take quadratic time on inner spaces. */
+function trimInvisibleCharacters(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && INVISIBLE_CHARACTER.test(text.charAt(start))) {
+    start++;
+  }
+  while (start < end && INVISIBLE_CHARACTER.test(text.charAt(end - 1))) {
+    end--;
+  }
+  return text.slice(start, end);
 }
 
 /** Turns typed or pasted text into one trimmed, printable line. */
 export function sanitizeText(text: string): string {
   // Each code point is tested alone: as compiled by Babel, the pattern for an unpaired surrogate
   // also consumes the UTF-16 unit before it.
-  return [...text]
+  const printableText = [...text]
     .map(character =>
       UNPRINTABLE_CHARACTER.test(character) ? '\n' : character,
     )
-    .join('')
-    .replace(/[\n\u2028\u2029]+/g, ' ')
-    .replace(INVISIBLE_EDGES, '');
+    .join('');
+  return trimInvisibleCharacters(
+    printableText.replace(/[\n\u2028\u2029]+/g, ' '),
+  );
 }
 
 export function splitGraphemes(text: string): string[] {

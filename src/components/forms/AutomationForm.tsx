@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import {
   buildAutomationUrl,
   normalizeAutomationName,
-} from '../../domain/items/launchTarget';
+} from '../../domain/items/targets/automation';
 import { useFormValidation } from '../../hooks/useFormValidation';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { AppText } from '../ui/AppText';

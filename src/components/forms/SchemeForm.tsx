@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { guessSchemes, normalizeAppUrl } from '../../domain/items/launchTarget';
+import {
+  guessSchemes,
+  normalizeAppUrl,
+} from '../../domain/items/targets/appUrl';
 import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
 import { useFormValidation } from '../../hooks/useFormValidation';
 import { Button } from '../ui/Button';

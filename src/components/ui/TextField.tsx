@@ -9,6 +9,8 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADII } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../../hooks/useTheme';
+import { getFailureReason } from '../../utils/result';
+import { checkInputLength } from '../../utils/text';
 import { AppText } from './AppText';
 import { FocusedFieldContext } from './ScrollColumn';
 
@@ -34,7 +36,8 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden,
-  error,
+  error: valueError,
+  onChangeText,
   leading,
   trailing,
   ...inputProps
@@ -44,8 +47,19 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setFocused] = useState(false);
+  const [lengthError, setLengthError] = useState<string>();
+  const error = lengthError ?? valueError;
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   useAnnouncement(error);
+
+  /** Overlong text never reaches `onChangeText`, and the field keeps its value. */
+  function changeText(text: string): void {
+    const lengthResult = checkInputLength(text);
+    setLengthError(getFailureReason(lengthResult));
+    if (lengthResult.ok) {
+      onChangeText?.(text);
+    }
+  }
 
   function changeFocus(hasFocus: boolean): void {
     setFocused(hasFocus);
@@ -77,6 +91,7 @@ export function TextField({
           cursorColor={colors.primary}
           returnKeyType="done"
           {...inputProps}
+          onChangeText={changeText}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           style={[styles.input, { color: colors.onSurface }]}

@@ -96,6 +96,7 @@ describe('targets are validated like typed ones', () => {
   test.each([
     [0, ' Spotify://Album ', 'spotify://Album'],
     [1, 'Example.org/café', 'https://example.org/caf%C3%A9'],
+    [1, 'example.org/my menu', 'https://example.org/my%20menu'],
     [2, ' Lights off ', 'Lights off'],
   ])('item %i with %p is accepted as %p', (index, target, expected) => {
     expect(parseWithItem(index, { target }).value.items[index].target).toBe(
@@ -106,7 +107,7 @@ describe('targets are validated like typed ones', () => {
   test.each([
     ...FORBIDDEN_SCHEMES.map(scheme => [0, `${scheme}://x`]),
     [0, ' PEGBOARD://paywall'],
-    [0, 'spotify'],
+    [0, 'day one'],
     [0, null],
     [1, 'javascript:alert(1)'],
     [1, 'ftp://example.org'],

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { URL } from 'whatwg-url-minimum';
 import { itemSchema, type Item, type ItemKind } from '../items/item';
 import { normalizeTarget, RULES_BY_KIND } from '../items/itemKinds';
+import { findPastedLink } from '../items/targets/webUrl';
 
 const editedItemSchema = v.object({
   kind: v.picklist(Object.keys(RULES_BY_KIND) as ItemKind[]),
@@ -28,6 +29,10 @@ export function normalizeEditedTarget(item: unknown): unknown {
   ) {
     return item;
   }
-  const targetResult = normalizeTarget(item.kind, item.target ?? '');
+  const input = item.target ?? '';
+  // No form shows which link was taken, so the words after a space stay part of it.
+  const wholeLink =
+    item.kind === 'web' ? findPastedLink(input)?.extendedUrl : null;
+  const targetResult = normalizeTarget(item.kind, wholeLink ?? input);
   return { ...item, target: targetResult.ok ? targetResult.value : null };
 }

@@ -7,7 +7,7 @@ import {
   getCatalogTarget,
 } from './catalog';
 import { itemSchema } from './item';
-import { normalizeAppUrl } from './launchTarget';
+import { normalizeAppUrl } from './targets/appUrl';
 
 const TARGETS = CATALOG_APPS.flatMap(app => [
   getCatalogTarget(app, 'ios'),

@@ -2,7 +2,7 @@ import catalogEntries from '../../assets/catalog.json';
 import type { CatalogApp } from '../../types/catalog';
 import type { Background } from '../../types/icon';
 import type { PlatformName } from '../../types/services';
-import { buildAndroidAppUrl } from './launchTarget';
+import { buildAndroidAppUrl } from './targets/appUrl';
 
 const GRADIENT_ANGLE = 160;
 

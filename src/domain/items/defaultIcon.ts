@@ -1,25 +1,30 @@
 import type { IconColors } from '../../types/icon';
-import { findBrandByUrl } from '../icons/brands';
-import { copyIconColors } from '../icons/presets';
+import { findBrandByUrl, type Brand } from '../icons/brands';
+import { copyIconColors, resolvePreset } from '../icons/presets';
 import { createInitialSymbol } from '../icons/symbols';
 import { findCatalogAppByTarget } from './catalog';
-import type { ItemDraft, ItemIcon } from './item';
+import type { ItemDraft, ItemIcon, ItemKind } from './item';
 import { RULES_BY_KIND } from './itemKinds';
-import { isAndroidAppUrl } from './launchTarget';
+import { isAndroidAppUrl } from './targets/appUrl';
+
+function findBrand(kind: ItemKind, target: string): Brand | undefined {
+  if (kind === 'web') {
+    return findBrandByUrl(target);
+  }
+  return kind === 'app' ? findCatalogAppByTarget(target) : undefined;
+}
 
 /** Returns the icon of a new item: its app's own, its brand's, its kind's or its initial. */
 export function getDefaultIcon(
   { kind, title, target }: Pick<ItemDraft, 'kind' | 'title' | 'target'>,
   preset: IconColors,
 ): ItemIcon {
-  const findBrand = kind === 'web' ? findBrandByUrl : findCatalogAppByTarget;
-  const brand = target === null ? undefined : findBrand(target);
+  const brand = target === null ? undefined : findBrand(kind, target);
+  const { defaultSymbol, defaultPresetId } = RULES_BY_KIND[kind];
+  const kindPreset = defaultPresetId ? resolvePreset(defaultPresetId) : preset;
   return {
-    symbol:
-      brand?.symbol ??
-      RULES_BY_KIND[kind].defaultSymbol ??
-      createInitialSymbol(title),
-    ...copyIconColors(brand ?? preset),
-    usesAppIcon: target !== null && isAndroidAppUrl(target),
+    symbol: brand?.symbol ?? defaultSymbol ?? createInitialSymbol(title),
+    ...copyIconColors(brand ?? kindPreset),
+    usesAppIcon: kind === 'app' && target !== null && isAndroidAppUrl(target),
   };
 }

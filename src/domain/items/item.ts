@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { createTextSchema, idSchema, isoDateSchema } from '../../utils/schemas';
 import { iconColorsEntries, iconColorsSchema } from '../icons/iconSchema';
-import { isStoredAppUrl, isStoredText, isStoredWebUrl } from './storedTarget';
+import {
+  isStoredAppUrl,
+  isStoredEmailAddress,
+  isStoredPhoneNumber,
+  isStoredText,
+  isStoredWebUrl,
+} from './targets/storedTarget';
 
 const commonEntries = {
   id: idSchema,
@@ -45,6 +51,26 @@ export const itemSchema = v.variant('kind', [
     ...commonEntries,
     target: createTargetSchema(isStoredText),
   }),
+  v.object({
+    kind: v.literal('call'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredPhoneNumber),
+  }),
+  v.object({
+    kind: v.literal('message'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredPhoneNumber),
+  }),
+  v.object({
+    kind: v.literal('email'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredEmailAddress),
+  }),
+  v.object({
+    kind: v.literal('directions'),
+    ...commonEntries,
+    target: createTargetSchema(isStoredText),
+  }),
   v.object({ kind: v.literal('dateTile'), ...commonEntries }),
   v.object({
     kind: v.literal('clockTile'),
@@ -72,3 +98,9 @@ export type ItemIcon = Pick<
   Item,
   'symbol' | 'symbolColor' | 'background' | 'usesAppIcon'
 >;
+
+/** A normalized target, with the kind that says how to open it. */
+export interface LaunchTarget {
+  kind: LaunchKind;
+  target: string;
+}

@@ -2,7 +2,7 @@ import { findCity } from './cities';
 import { formatDate } from './dateFormat';
 import type { ItemDraft } from './item';
 import { RULES_BY_KIND } from './itemKinds';
-import { isAndroidAppUrl } from './launchTarget';
+import { isAndroidAppUrl } from './targets/appUrl';
 
 /** Returns the title, or the kind's label for an item without one. */
 export function getItemName(item: Pick<ItemDraft, 'kind' | 'title'>): string {
@@ -25,7 +25,11 @@ export function getItemDetail(item: ItemDraft): string {
     case 'web':
       return item.target;
     case 'automation':
-      return `Automation · ${item.target}`;
+    case 'call':
+    case 'message':
+    case 'email':
+    case 'directions':
+      return `${RULES_BY_KIND[item.kind].name} · ${item.target}`;
     case 'dateTile':
       return 'Live tile';
     case 'clockTile':

@@ -1,20 +1,12 @@
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { DEFAULT_PRESET } from '../../constants/presets';
 import type { City } from '../../types/catalog';
 import type { IconColors } from '../../types/icon';
-import { sanitizeText, truncateText } from '../../utils/text';
-import { findBrandByUrl } from '../icons/brands';
-import { findCatalogAppByTarget } from './catalog';
 import { getDefaultIcon } from './defaultIcon';
-import type { Item, ItemDraft, ItemKind, LaunchKind } from './item';
-import { getDisplayHost } from './launchTarget';
+import { deriveTitle, getDefaultTitle } from './defaultTitle';
+import type { Item, ItemDraft, ItemKind, LaunchTarget } from './item';
 
 /** A date tile has only the fields that every kind has. */
 type CommonFields = Omit<Extract<ItemDraft, { kind: 'dateTile' }>, 'kind'>;
-
-export function deriveTitle(name: string): string {
-  return truncateText(sanitizeText(name), MAX_TITLE_LENGTH);
-}
 
 function createCommonFields(
   kind: ItemKind,
@@ -34,26 +26,22 @@ function createCommonFields(
   };
 }
 
-/** `target` is normalized. */
-function createLaunchDraft(
-  kind: LaunchKind,
-  name: string,
-  target: string,
+/** `target` is normalized. A blank `title` gives the target's default title. */
+export function createLaunchDraft(
+  { kind, target }: LaunchTarget,
+  title: string,
   preset: IconColors,
 ): ItemDraft {
+  const name = title.trim() || getDefaultTitle(kind, target);
   return { kind, ...createCommonFields(kind, name, preset, target), target };
 }
 
 export function createAppDraft(
-  name: string,
+  title: string,
   target: string,
   preset: IconColors,
 ): ItemDraft {
-  const title =
-    name.trim() ||
-    findCatalogAppByTarget(target)?.title ||
-    target.slice(0, target.indexOf(':'));
-  return createLaunchDraft('app', title, target, preset);
+  return createLaunchDraft({ kind: 'app', target }, title, preset);
 }
 
 export function createWebDraft(
@@ -61,12 +49,7 @@ export function createWebDraft(
   url: string,
   preset: IconColors,
 ): ItemDraft {
-  return createLaunchDraft(
-    'web',
-    title.trim() || findBrandByUrl(url)?.title || getDisplayHost(url),
-    url,
-    preset,
-  );
+  return createLaunchDraft({ kind: 'web', target: url }, title, preset);
 }
 
 export function createAutomationDraft(
@@ -74,9 +57,8 @@ export function createAutomationDraft(
   preset: IconColors,
 ): ItemDraft {
   return createLaunchDraft(
-    'automation',
-    automationName,
-    automationName,
+    { kind: 'automation', target: automationName },
+    '',
     preset,
   );
 }

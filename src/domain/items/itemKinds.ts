@@ -2,16 +2,30 @@ import type { Result } from '../../types/result';
 import type { PlatformName } from '../../types/services';
 import { createSuccess } from '../../utils/result';
 import type { SymbolName } from '../icons/symbols';
-import type { ItemDraft, ItemKind, LaunchKind } from './item';
+import type {
+  Item,
+  ItemDraft,
+  ItemKind,
+  LaunchKind,
+  LaunchTarget,
+} from './item';
+import { normalizeAppUrl } from './targets/appUrl';
 import {
   buildAutomationUrl,
-  normalizeAppUrl,
   normalizeAutomationName,
-  normalizeWebUrl,
-} from './launchTarget';
+} from './targets/automation';
+import { buildDirectionsUrl, normalizeDestination } from './targets/directions';
+import { buildEmailUrl, normalizeEmailAddress } from './targets/emailAddress';
+import {
+  buildPhoneUrl,
+  normalizeCallNumber,
+  normalizeMessageNumber,
+} from './targets/phoneNumber';
+import type { TargetNormalizer } from './targets/targetInput';
+import { normalizeWebUrl } from './targets/webUrl';
 
 interface TargetRules {
-  normalizeInput(input: string): Result<string>;
+  normalizeInput: TargetNormalizer;
   buildLaunchUrl(target: string, platform: PlatformName): string;
 }
 
@@ -20,6 +34,8 @@ interface KindRules<Kind extends ItemKind> {
   name: string;
   /** Null starts an item with its title's initial. */
   defaultSymbol: SymbolName | null;
+  /** The preset of a new item. Without one, it takes its brand's colors or its layout's preset. */
+  defaultPresetId?: string;
   /** A live tile shows a value that changes with time, in place of its symbol. */
   isLive: boolean;
   target: Kind extends LaunchKind ? TargetRules : null;
@@ -47,6 +63,46 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
       buildLaunchUrl: buildAutomationUrl,
     },
   },
+  call: {
+    name: 'Call',
+    defaultSymbol: 'phone',
+    defaultPresetId: 'forest',
+    isLive: false,
+    target: {
+      normalizeInput: normalizeCallNumber,
+      buildLaunchUrl: number => buildPhoneUrl('tel', number),
+    },
+  },
+  message: {
+    name: 'Message',
+    defaultSymbol: 'message',
+    defaultPresetId: 'lagoon',
+    isLive: false,
+    target: {
+      normalizeInput: normalizeMessageNumber,
+      buildLaunchUrl: number => buildPhoneUrl('sms', number),
+    },
+  },
+  email: {
+    name: 'Email',
+    defaultSymbol: 'email',
+    defaultPresetId: 'ocean',
+    isLive: false,
+    target: {
+      normalizeInput: normalizeEmailAddress,
+      buildLaunchUrl: buildEmailUrl,
+    },
+  },
+  directions: {
+    name: 'Directions',
+    defaultSymbol: 'navigation-variant',
+    defaultPresetId: 'sunset',
+    isLive: false,
+    target: {
+      normalizeInput: normalizeDestination,
+      buildLaunchUrl: buildDirectionsUrl,
+    },
+  },
   dateTile: {
     name: 'Date and week',
     defaultSymbol: 'calendar',
@@ -72,7 +128,19 @@ export function isLiveTile(kind: ItemKind): boolean {
   return RULES_BY_KIND[kind].isLive;
 }
 
+export function isLaunchKind(kind: ItemKind): kind is LaunchKind {
+  return RULES_BY_KIND[kind].target !== null;
+}
+
 /** The value is null for a kind that has no target. */
+export function normalizeTarget(
+  kind: LaunchKind,
+  input: string,
+): Result<string>;
+export function normalizeTarget(
+  kind: ItemKind,
+  input: string,
+): Result<string | null>;
 export function normalizeTarget(
   kind: ItemKind,
   input: string,
@@ -82,7 +150,26 @@ export function normalizeTarget(
   );
 }
 
+/** The rules for typed input never apply to the target that `storedItem` already has. */
+export function normalizeChangedTarget(
+  storedItem: Pick<Item, 'kind' | 'target'>,
+  kind: LaunchKind,
+  input: string,
+): Result<string> {
+  return kind === storedItem.kind && input === storedItem.target
+    ? createSuccess(input)
+    : normalizeTarget(kind, input);
+}
+
 /** Returns the URL that a tap on the item opens, or null for a kind that has no target. */
+export function getLaunchUrl(
+  item: LaunchTarget,
+  platform: PlatformName,
+): string;
+export function getLaunchUrl(
+  item: Pick<ItemDraft, 'kind' | 'target'>,
+  platform: PlatformName,
+): string | null;
 export function getLaunchUrl(
   { kind, target }: Pick<ItemDraft, 'kind' | 'target'>,
   platform: PlatformName,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { AutomationForm } from '../../components/forms/AutomationForm';
-import {
-  createAutomationDraft,
-  deriveTitle,
-} from '../../domain/items/itemDrafts';
+import { deriveTitle } from '../../domain/items/defaultTitle';
+import { createAutomationDraft } from '../../domain/items/itemDrafts';
 import type { CatalogApp } from '../../types/catalog';
 import type { AddItemTabProps } from './addItemForm';
 

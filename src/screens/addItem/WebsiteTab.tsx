@@ -8,7 +8,7 @@ import { normalizeTitle } from '../../domain/items/itemInput';
 import {
   getDisplayHost,
   normalizeWebUrl,
-} from '../../domain/items/launchTarget';
+} from '../../domain/items/targets/webUrl';
 import { useFormValidation } from '../../hooks/useFormValidation';
 import { getFailureReason } from '../../utils/result';
 import type { AddItemTabProps } from './addItemForm';

@@ -1,24 +1,11 @@
 import type { ReactElement } from 'react';
 import { DateRow } from '../../components/forms/DateRow';
+import { TargetField } from '../../components/forms/TargetField';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
-import {
-  TextField,
-  URL_INPUT_PROPS,
-  type TextFieldProps,
-} from '../../components/ui/TextField';
-import type { Item, ItemKind } from '../../domain/items/item';
+import { TextField } from '../../components/ui/TextField';
+import type { Item } from '../../domain/items/item';
 import { getCityLabel } from '../../domain/items/itemDescription';
-
-const TARGET_FIELD_BY_KIND: Partial<Record<ItemKind, TextFieldProps>> = {
-  app: { ...URL_INPUT_PROPS, label: 'Opens', placeholder: 'appname://' },
-  web: { ...URL_INPUT_PROPS, label: 'Web address', placeholder: 'example.org' },
-  automation: {
-    label: 'Shortcut name',
-    placeholder: 'Exactly as it appears in Shortcuts',
-    autoCorrect: false,
-  },
-};
 
 interface ContentFieldsProps {
   draft: Item;
@@ -36,7 +23,6 @@ export function ContentFields({
   onChange,
   onChooseCity,
 }: ContentFieldsProps): ReactElement {
-  const targetField = TARGET_FIELD_BY_KIND[draft.kind];
   return (
     <>
       <TextField
@@ -48,10 +34,11 @@ export function ContentFields({
         error={titleError}
         onChangeText={title => onChange({ title })}
       />
-      {targetField && (
-        <TextField
-          {...targetField}
-          value={draft.target ?? ''}
+      {draft.target !== null && (
+        <TargetField
+          kind={draft.kind}
+          value={draft.target}
+          onKindChange={link => onChange(link as Partial<Item>)}
           error={targetError}
           onChangeText={target => onChange({ target })}
         />

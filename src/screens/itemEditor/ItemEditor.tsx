@@ -14,10 +14,11 @@ import type { Item } from '../../domain/items/item';
 import { normalizeTitle } from '../../domain/items/itemInput';
 import {
   getLaunchUrl,
+  isLaunchKind,
   isLiveTile,
-  normalizeTarget,
+  normalizeChangedTarget,
 } from '../../domain/items/itemKinds';
-import { getOpenFailureMessage } from '../../domain/items/launchTarget';
+import { getOpenFailureAdvice } from '../../domain/items/targets/openFailure';
 import { getItemContentKey } from '../../domain/layouts/contentKey';
 import type { Layout } from '../../domain/layouts/layout';
 import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
@@ -28,7 +29,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useIsCompactHeight } from '../../hooks/useViewport';
-import { getFailureReason } from '../../utils/result';
+import { createSuccess, getFailureReason } from '../../utils/result';
 import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
 import { PickerSheets, type Picker } from './PickerSheets';
@@ -62,7 +63,10 @@ export function ItemEditor({
     getItemContentKey(draft) !== getItemContentKey(savedItem),
   );
   const title = normalizeTitle(draft.title);
-  const target = normalizeTarget(draft.kind, draft.target ?? '');
+  const target =
+    draft.target === null
+      ? createSuccess(null)
+      : normalizeChangedTarget(savedItem, draft.kind, draft.target);
 
   function updateDraft(changes: Partial<Item>): void {
     setDraft(current => ({ ...current, ...changes } as Item));
@@ -184,10 +188,10 @@ export function ItemEditor({
         </View>
       )}
       <ScrollColumn ref={scrollRef}>
-        {hasOpenFailed && (
+        {hasOpenFailed && isLaunchKind(draft.kind) && (
           <Callout
             tone="error"
-            message={getOpenFailureMessage(platform)}
+            message={getOpenFailureAdvice(draft.kind, platform).message}
             actions={[
               {
                 label: 'Guess scheme',

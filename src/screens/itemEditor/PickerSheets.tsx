@@ -8,8 +8,8 @@ import {
   resolveGradient,
 } from '../../domain/icons/color';
 import { findCity } from '../../domain/items/cities';
+import { deriveTitle } from '../../domain/items/defaultTitle';
 import type { Item } from '../../domain/items/item';
-import { deriveTitle } from '../../domain/items/itemDrafts';
 import { isLiveTile } from '../../domain/items/itemKinds';
 import type { City } from '../../types/catalog';
 import { SymbolPickerSheet } from './SymbolPickerSheet';

@@ -1,0 +1,28 @@
+import type { Result } from '../../../types/result';
+import { checkInputLength, sanitizeText } from '../../../utils/text';
+
+export type TargetNormalizer = (input: string) => Result<string>;
+
+/** The soft hyphen, zero-width spaces and direction marks, which copied text often contains. */
+const INVISIBLE_MARKS =
+  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+/** A colon alone, as in "Alarm: 7 am", does not make a link. */
+const LINK = /[a-z\d]:\/\/|^(?:tel|sms|mailto|geo):\S/i;
+
+/** Returns a normalizer that calls `parseText` with one trimmed line, once the input's length is checked. */
+export function createTargetNormalizer(
+  parseText: (text: string) => Result<string>,
+): TargetNormalizer {
+  return input => {
+    const lengthResult = checkInputLength(input);
+    return lengthResult.ok ? parseText(sanitizeText(input)) : lengthResult;
+  };
+}
+
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
+export function containsLink(text: string): boolean {
+  return LINK.test(text);
+}

@@ -1,0 +1,144 @@
+import { find as findLinks } from 'linkifyjs';
+import { toUnicode } from 'punycode/';
+import { URL } from 'whatwg-url-minimum';
+import type { Result } from '../../../types/result';
+import { createFailure, createSuccess } from '../../../utils/result';
+import { sanitizeText } from '../../../utils/text';
+import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
+import { encodeUrl } from './urlEncoding';
+
+/** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
+const EXPLICIT_SCHEME = /^[a-z][a-z0-9+.-]*:(?!\d+(?:[/?#]|$))/i;
+/** Also matches "tel:5550100", but not the labels in "Sale: …" and "Link:https://…". */
+const NON_WEB_SCHEME =
+  /^(?:tel:|sms:|(?!https?:)[a-z][a-z0-9+-]*:(?=[^\s\d])(?!https?:))/i;
+/** A domain name or an IP address. The URL standard also allows punctuation, as in "example.org,". */
+const HOSTNAME = /^(?:[\w-]+(?:\.[\w-]+)*\.?|\[.+\])$/;
+/** A name such as "Amazon.com" or "notes.md", which beside a full link is not a second link. */
+const BARE_DOMAIN = /^(?!www\.)[^/:]+$/i;
+const INVALID_WEB_URL = createFailure(
+  'Enter a web address, such as example.org.',
+);
+
+/** A part of a text, and its offset in that text. */
+interface TextRange {
+  text: string;
+  start: number;
+}
+
+export interface PastedLink {
+  url: string;
+  /** The link with the words after it, for a path with spaces: "example.org/Shared Documents". */
+  extendedUrl: string | null;
+}
+
+function createSchemeFailure(protocol: string): Result<never> {
+  return createFailure(
+    `A website starts with https:// or http://, not ${protocol}`,
+  );
+}
+
+/** Reads all of `text` as one URL. */
+function parseWebUrl(text: string): Result<string> {
+  const hasScheme = EXPLICIT_SCHEME.test(text);
+  const url = URL.parse(hasScheme ? text : `https://${text}`);
+  if (url === null) {
+    return INVALID_WEB_URL;
+  }
+  if (url.protocol !== 'https:' && url.protocol !== 'http:') {
+    return createSchemeFailure(url.protocol);
+  }
+  const { hostname } = url;
+  const isEmailAddress = !hasScheme && url.username !== '';
+  // The parser expands a number such as "5551234" or "192.168.1" to some IPv4 address.
+  const isPartialAddress =
+    /^[\d.]+$/.test(hostname) && !text.includes(hostname);
+  // "https//example.org" and "https://https://example.org" parse with the host "https".
+  const hasSchemeAsHost =
+    /^https?$/.test(hostname) && url.pathname.startsWith('//');
+  if (
+    isEmailAddress ||
+    isPartialAddress ||
+    hasSchemeAsHost ||
+    !HOSTNAME.test(hostname)
+  ) {
+    return INVALID_WEB_URL;
+  }
+  const isSingleWord =
+    !hasScheme && /^[\w-]+\.?$/.test(hostname) && !/^[^/]*:\d/.test(text);
+  return isSingleWord
+    ? createFailure(
+        'Add the ending, such as .com or .org. For a site on your own network, start with http://',
+      )
+    : encodeUrl(url.href);
+}
+
+function listLinks(text: string): TextRange[] {
+  // A link in the query of another link, as in "app://open?url=https://…", is part of that one.
+  const links = findLinks(text, 'url')
+    .filter(({ start }) => !/:\/\/\S*$/.test(text.slice(0, start)))
+    .map(({ value, start }) => ({ text: value, start }));
+  // Without a scheme, linkify knows only public domains, and misses "nas.local:5000".
+  const [firstWord = ''] = text.split(/\s/, 1);
+  const startsWithUnknownLink =
+    !links.some(({ start }) => start < firstWord.length) &&
+    parseWebUrl(firstWord).ok &&
+    !BARE_DOMAIN.test(firstWord);
+  return startsWithUnknownLink
+    ? [{ text: firstWord, start: 0 }, ...links]
+    : links;
+}
+
+/** Returns the one link in `text`. Text that has no link is returned whole, for `parseWebUrl` to refuse. */
+function findSingleLink(text: string): Result<TextRange> {
+  const wholeText = { text, start: 0 };
+  if (!/\s/.test(text) && parseWebUrl(text).ok) {
+    return createSuccess(wholeText);
+  }
+  if (NON_WEB_SCHEME.test(text)) {
+    return createSchemeFailure(`${text.split(':', 1)[0]}:`.toLowerCase());
+  }
+  const links = listLinks(text);
+  const fullLinks = links.filter(link => !BARE_DOMAIN.test(link.text));
+  const candidates = fullLinks.length > 0 ? fullLinks : links;
+  const [link = wholeText] = candidates;
+  return candidates.some(candidate => candidate.text !== link.text)
+    ? createFailure('This has several links. Keep only the one to open.')
+    : createSuccess(link);
+}
+
+export const normalizeWebUrl = createTargetNormalizer(text => {
+  const linkResult = findSingleLink(removeInvisibleMarks(text));
+  return linkResult.ok ? parseWebUrl(linkResult.value.text) : linkResult;
+});
+
+/** Returns the link that `normalizeWebUrl` takes from other text, or null when `input` has no other text. */
+export function findPastedLink(input: string): PastedLink | null {
+  const text = removeInvisibleMarks(sanitizeText(input));
+  const linkResult = findSingleLink(text);
+  if (!linkResult.ok || linkResult.value.text === text) {
+    return null;
+  }
+  const link = linkResult.value;
+  const extendedText = text.slice(link.start);
+  const urlResult = parseWebUrl(link.text);
+  const extendedResult = parseWebUrl(extendedText);
+  const isExtensible = extendedResult.ok && /\s/.test(extendedText);
+  return urlResult.ok
+    ? {
+        url: urlResult.value,
+        extendedUrl: isExtensible ? extendedResult.value : null,
+      }
+    : null;
+}
+
+/** Returns the host of a stored web URL, without "www.". */
+export function getDisplayHost(webUrl: string): string {
+  const host = (URL.parse(webUrl)?.hostname ?? webUrl).replace(/^www\./, '');
+  try {
+    return toUnicode(host);
+  } catch {
+    // The URL parser accepts labels such as "xn--0" that are not valid Punycode.
+    return host;
+  }
+}
