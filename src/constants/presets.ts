@@ -1,4 +1,5 @@
 import type { StylePreset } from '../types/catalog';
+import type { IconColors } from '../types/icon';
 
 const WHITE = '#FFFFFF';
 
@@ -27,6 +28,11 @@ export const DEFAULT_PRESET = createPreset(
 
 /** Stands for the layout's own `customPreset`. */
 export const CUSTOM_PRESET_ID = 'custom';
+
+export const INITIAL_CUSTOM_PRESET: IconColors = {
+  symbolColor: '#B04F2C',
+  background: { type: 'solid', colors: ['#FFF8F3'], angle: 160 },
+};
 
 /** Draws symbols in the label color, with no tile. */
 const PLAIN_PRESET: StylePreset = {

@@ -10,10 +10,11 @@ import {
   moveItem,
   removeCell,
 } from '../domain/layouts/arrangement';
-import type { LayoutRecord } from '../domain/layouts/layout';
+import type { LayoutRecord, LayoutSettings } from '../domain/layouts/layout';
 import { createItem } from '../domain/layouts/layoutRecord';
 import { findRecord } from '../domain/layouts/library';
 import {
+  applyStyleSettings,
   applyUniformStyle,
   hasUniformStyle,
   matchUniformStyle,
@@ -44,6 +45,11 @@ export interface ItemStore {
   /** The value is whether any item changed. */
   applyUniformStyle(layoutId: string): Result<boolean>;
   undoUniformStyle(layoutId: string): Result<unknown>;
+  /** Changes the layout's settings. The items of a uniform layout follow a new preset. */
+  updateStyle(
+    layoutId: string,
+    changes: Partial<LayoutSettings>,
+  ): Result<unknown>;
 }
 
 export function createItemStore(layouts: LayoutStore): ItemStore {
@@ -103,5 +109,8 @@ export function createItemStore(layouts: LayoutStore): ItemStore {
     },
 
     undoUniformStyle: layoutId => updateRecord(layoutId, undoUniformStyle),
+
+    updateStyle: (layoutId, changes) =>
+      updateRecord(layoutId, record => applyStyleSettings(record, changes)),
   };
 }

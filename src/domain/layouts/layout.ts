@@ -72,7 +72,11 @@ export interface LayoutRecord {
   items: Item[];
 }
 
-/** Returns the settings of `style` that decide a grid's geometry. */
+const GRID_STYLE_KEYS = Object.keys(gridStyleSchema.entries);
+
+/** Returns only the settings that decide a grid's geometry, with the same values by identity. */
 export function getGridStyle(style: GridStyle): GridStyle {
-  return v.parse(gridStyleSchema, style);
+  return Object.fromEntries(
+    Object.entries(style).filter(([key]) => GRID_STYLE_KEYS.includes(key)),
+  ) as GridStyle;
 }

@@ -5,7 +5,7 @@ import {
   haveEqualColors,
 } from '../icons/presets';
 import type { Item } from '../items/item';
-import type { LayoutRecord } from './layout';
+import type { LayoutRecord, LayoutSettings } from './layout';
 import { isGap, replaceItems } from './layoutRecord';
 
 function hasUniformColors(item: Item, preset: IconColors): boolean {
@@ -44,6 +44,19 @@ export function matchUniformStyle(record: LayoutRecord, newItem: Item): Item {
   return hasUniformStyle(record)
     ? applyPreset(newItem, getLayoutPreset(record.layout))
     : newItem;
+}
+
+/** Applies `changes`. A uniform layout stays uniform, so its items follow a new preset. */
+export function applyStyleSettings(
+  record: LayoutRecord,
+  changes: Partial<LayoutSettings>,
+): LayoutRecord {
+  const changedRecord = { ...record, layout: { ...record.layout, ...changes } };
+  const hasNewPreset =
+    getLayoutPreset(changedRecord.layout) !== getLayoutPreset(record.layout);
+  return hasNewPreset && hasUniformStyle(record)
+    ? applyUniformStyle(changedRecord)
+    : changedRecord;
 }
 
 export function canUndoUniformStyle(record: LayoutRecord): boolean {

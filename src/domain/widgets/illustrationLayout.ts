@@ -5,7 +5,7 @@ import type { LayoutRecord } from '../layouts/layout';
 import { countItems, createDefaultSettings } from '../layouts/layoutRecord';
 import type { TileContent, WidgetLayout } from './snapshotFormat';
 import { resolveTile } from './tileContent';
-import { resolveWidgetColors } from './widgetColors';
+import { SYSTEM_WIDGET_COLORS } from './widgetColors';
 import { resolveWidgetLayout } from './widgetSnapshot';
 
 function createSymbolTile(symbol: string, presetId: string): TileContent {
@@ -17,7 +17,7 @@ export const ILLUSTRATION_LAYOUT: WidgetLayout = {
   id: '',
   name: 'Home',
   ...createDefaultSettings(),
-  ...resolveWidgetColors({ type: 'system' }),
+  ...SYSTEM_WIDGET_COLORS,
   tiles: [
     createSymbolTile('email', 'ocean'),
     createSymbolTile('music', 'berry'),

@@ -23,3 +23,5 @@ export const resolveWidgetColors = memoizeByIdentity(
     };
   },
 );
+
+export const SYSTEM_WIDGET_COLORS = resolveWidgetColors({ type: 'system' });

@@ -1,86 +1,105 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/ui/AppText';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { DIMENSIONS_BY_SIZE, LABEL_BY_SIZE } from '../../constants/widgetSizes';
-import type { Layout } from '../../domain/layouts/layout';
-import { getGridMetrics } from '../../domain/widgets/gridMetrics';
+import type { LayoutRecord } from '../../domain/layouts/layout';
+import { countItems } from '../../domain/layouts/layoutRecord';
+import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useStores } from '../../hooks/useStores';
-import { useColors } from '../../hooks/useTheme';
+import { useIsShortScreen } from '../../hooks/useViewport';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
 import type { WidgetSize } from '../../types/geometry';
 import type { AppNavigation } from '../../types/navigation';
+import { formatCount } from '../../utils/text';
 
-interface BoardHintProps {
-  layout: Layout;
-  size: WidgetSize;
+function describeCapacity(
+  { layout, items }: LayoutRecord,
+  size: WidgetSize,
+): string {
+  const capacity = getCapacity(layout, size);
+  const shownCount = countItems(items.slice(0, capacity));
+  return items.length === 0
+    ? `Room for ${capacity} items`
+    : `Shows ${shownCount} of ${formatCount(countItems(items), 'item')}`;
 }
 
-/** What to do next, at the bottom of the editor's board. */
-export function BoardHint({ layout, size }: BoardHintProps): ReactElement {
+interface PlacementButtonProps {
+  layoutId: string;
+}
+
+/** Leads to the first widget: Android can place one for each layout, and iOS only explains how. */
+const PlacementButton = memo(({ layoutId }: PlacementButtonProps) => {
   const navigation = useNavigation<AppNavigation>();
   const pinWidget = usePinWidget();
-  const textStyle = [styles.text, { backgroundColor: useColors().board }];
-  const hasNoWidget = useStore(
-    useStores().widgets,
-    state => !state.widgetLayoutIds?.length,
+  const hasAnyWidget = useStore(useStores().widgets, state =>
+    Boolean(state.widgetLayoutIds?.length),
   );
-  const isLayoutUnplaced = useWidgetCount(layout.id) === 0;
-  const hasItems = layout.itemIds.length > 0;
-  const areLabelsOmitted =
-    layout.showLabels &&
-    !getGridMetrics(layout, size, DIMENSIONS_BY_SIZE[size]).isLabelVisible;
+  const hasOwnWidget = useWidgetCount(layoutId) > 0;
+  if (pinWidget ? hasOwnWidget : hasAnyWidget) {
+    return null;
+  }
+  return (
+    <Button
+      label={pinWidget ? 'Add to Home Screen' : 'Put it on your Home Screen'}
+      icon="view-grid-plus-outline"
+      variant="tonal"
+      isSmall
+      onPress={() =>
+        pinWidget
+          ? pinWidget(layoutId)
+          : navigation.navigate('WidgetsHelp', { layoutId })
+      }
+      style={styles.button}
+    />
+  );
+});
 
+interface BoardHintProps {
+  record: LayoutRecord;
+  size: WidgetSize;
+  canScroll: boolean;
+}
+
+/** How full the widget is, and what to do next. */
+export function BoardHint({
+  record,
+  size,
+  canScroll,
+}: BoardHintProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+  const hasItems = record.items.length > 0;
+  const dragHint = canScroll
+    ? 'Touch and hold an item, then drag it.'
+    : 'Drag to any cell. Touch and hold for more.';
   return (
     <View style={styles.hint}>
-      {areLabelsOmitted && (
-        <AppText
-          variant="secondary"
-          color="warning"
-          isCentered
-          style={textStyle}
-        >
-          {`Labels don’t fit in ${LABEL_BY_SIZE[size]} with ${layout.columnsBySize[size]} columns.`}
-        </AppText>
-      )}
-      {hasItems && pinWidget && isLayoutUnplaced && (
-        <Button
-          label="Add to Home Screen"
-          icon="view-grid-plus-outline"
-          variant="tonal"
-          isSmall
-          onPress={() => pinWidget(layout.id)}
-        />
-      )}
-      {hasItems && !pinWidget && hasNoWidget && (
-        <Button
-          label="Put it on your Home Screen"
-          icon="view-grid-plus-outline"
-          variant="tonal"
-          isSmall
-          onPress={() =>
-            navigation.navigate('WidgetsHelp', { layoutId: layout.id })
-          }
-        />
-      )}
+      <AppText
+        variant="secondary"
+        isCentered
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+      >
+        {describeCapacity(record, size)}
+      </AppText>
       <AppText
         variant="secondary"
         color="onSurfaceVariant"
         isCentered
-        style={textStyle}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
       >
-        {hasItems
-          ? 'Drag to reorder. Touch and hold for more.'
-          : 'Tap + to add apps, websites and more.'}
+        {hasItems ? dragHint : 'Tap + to add apps, websites and more.'}
       </AppText>
+      {hasItems && !isShortScreen && (
+        <PlacementButton layoutId={record.layout.id} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { alignItems: 'center', gap: 10, padding: 16 },
-  text: { paddingHorizontal: 6 },
+  hint: { alignItems: 'center', gap: 1, paddingTop: 8, paddingHorizontal: 8 },
+  button: { marginTop: 6 },
 });

@@ -1,126 +1,114 @@
 import { memo } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { GridTile } from '../../components/tiles/GridTile';
-import { sharedStyles } from '../../components/ui/sharedStyles';
 import { SpringPressable } from '../../components/ui/SpringPressable';
-import { SPRING_CONFIG } from '../../constants/theme';
 import type { Item } from '../../domain/items/item';
 import { getItemName } from '../../domain/items/itemDescription';
-import {
-  getCellCenter,
-  type EditorGrid,
-} from '../../domain/layouts/editorGrid';
+import type { CellBlock } from '../../domain/layouts/editorGrid';
 import { resolveTile } from '../../domain/widgets/tileContent';
-import { resolveWidgetColors } from '../../domain/widgets/widgetColors';
-import { useWidgetPaint } from '../../hooks/useWidgetPaint';
-import type { DragState } from './useGridDrag';
+import type { WidgetPaint } from '../../hooks/useWidgetPaint';
+import type { CellActions } from './cellActions';
 
-const DRAGGED_SCALE = 1.15;
 const OVERFLOW_OPACITY = 0.65;
+const MOVE_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: 180,
+  transitionTimingFunction: 'ease-out',
+} as const;
 
-interface EditorCellProps {
+interface CellButtonProps {
   item: Item;
   index: number;
   isLast: boolean;
-  grid: EditorGrid;
-  sizeLabel: string;
-  dragState: DragState;
-  onEdit(itemId: string): void;
-  onOpenMenu(itemId: string): void;
-  onMove(itemId: string, toIndex: number): void;
+  /** The name of the widget size, for a cell that this size does not show. */
+  overflowSizeLabel: string | undefined;
+  block: CellBlock;
+  paint: WidgetPaint;
+  actions: CellActions;
 }
 
-export const EditorCell = memo(
+const CellButton = memo(
   ({
     item,
     index,
     isLast,
-    grid,
-    sizeLabel,
-    dragState,
-    onEdit,
-    onOpenMenu,
-    onMove,
-  }: EditorCellProps) => {
-    const { itemIds, draggedTile } = dragState;
-    const itemId = item.id;
-    const paint = useWidgetPaint(resolveWidgetColors({ type: 'system' }));
-    const width = grid.metrics.cellWidth;
-    const height = grid.overflowBlock.cellHeight;
-
-    // These two change only for the cells that a drag affects, so the others do no work per frame.
-    const displayedIndex = useDerivedValue(() => {
-      const position = itemIds.get().indexOf(itemId);
-      return position === -1 ? index : position;
-    });
-    const dragCenter = useDerivedValue(() => {
-      const dragged = draggedTile.get();
-      return dragged?.itemId === itemId ? dragged.center : null;
-    });
-
-    const animatedStyle = useAnimatedStyle(() => {
-      const isDragged = dragCenter.get() !== null;
-      const center =
-        dragCenter.get() ?? getCellCenter(grid, displayedIndex.get());
-      const x = center.x - width / 2;
-      const y = center.y - height / 2;
-      return {
-        zIndex: isDragged ? 1 : 0,
-        opacity: withTiming(
-          !isDragged && displayedIndex.get() >= grid.capacity
-            ? OVERFLOW_OPACITY
-            : 1,
-        ),
-        transform: [
-          { translateX: isDragged ? x : withSpring(x, SPRING_CONFIG) },
-          { translateY: isDragged ? y : withSpring(y, SPRING_CONFIG) },
-          { scale: withSpring(isDragged ? DRAGGED_SCALE : 1, SPRING_CONFIG) },
-        ],
-      };
-    });
-
+    overflowSizeLabel,
+    block,
+    paint,
+    actions,
+  }: CellButtonProps) => {
     const accessibilityActions = [
       ...(index > 0 ? [{ name: 'moveEarlier', label: 'Move earlier' }] : []),
       ...(isLast ? [] : [{ name: 'moveLater', label: 'Move later' }]),
+      { name: 'insertGap', label: 'Insert gap before' },
       { name: 'openMenu', label: 'More actions' },
     ];
 
     function handleAccessibilityAction({
-      nativeEvent: { actionName },
+      nativeEvent,
     }: AccessibilityActionEvent): void {
-      if (actionName === 'openMenu') {
-        onOpenMenu(itemId);
-      } else {
-        onMove(itemId, actionName === 'moveEarlier' ? index - 1 : index + 1);
+      switch (nativeEvent.actionName) {
+        case 'moveEarlier':
+          return actions.moveItem(item.id, index - 1);
+        case 'moveLater':
+          return actions.moveItem(item.id, index + 1);
+        case 'insertGap':
+          return actions.insertGap(index);
+        case 'openMenu':
+          return actions.openItemMenu(item.id);
       }
     }
 
-    const overflowNote =
-      index >= grid.capacity ? `, not shown in ${sizeLabel}` : '';
+    const overflowNote = overflowSizeLabel
+      ? `, not shown in ${overflowSizeLabel}`
+      : '';
     return (
-      <Animated.View style={[styles.cell, { width, height }, animatedStyle]}>
-        <SpringPressable
-          aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
-          accessibilityActions={accessibilityActions}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => onEdit(itemId)}
-          style={[sharedStyles.fill, sharedStyles.center]}
-        >
-          <View style={styles.content}>
-            <GridTile
-              tile={resolveTile(item)}
-              metrics={grid.metrics}
-              scale={grid.scale}
-              paint={paint}
-            />
-          </View>
-        </SpringPressable>
+      <SpringPressable
+        aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
+        accessibilityActions={accessibilityActions}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => actions.editItem(item.id)}
+        style={styles.button}
+      >
+        <GridTile
+          tile={resolveTile(item)}
+          metrics={block.metrics}
+          scale={block.scale}
+          paint={paint}
+        />
+      </SpringPressable>
+    );
+  },
+);
+
+interface EditorCellProps extends CellButtonProps {
+  centerX: number;
+  centerY: number;
+  /** The tile is drawn under the finger instead. */
+  isDragged: boolean;
+}
+
+/** An item on the board. A change of position moves it without rendering its tile again. */
+export const EditorCell = memo(
+  ({ centerX, centerY, isDragged, ...buttonProps }: EditorCellProps) => {
+    const isMotionReduced = useReducedMotion();
+    const { cellWidth: width, cellHeight: height } = buttonProps.block.metrics;
+    const opacity = buttonProps.overflowSizeLabel ? OVERFLOW_OPACITY : 1;
+    const frame = {
+      width,
+      height,
+      opacity: isDragged ? 0 : opacity,
+      transform: [
+        { translateX: centerX - width / 2 },
+        { translateY: centerY - height / 2 },
+      ],
+    };
+    return (
+      <Animated.View
+        style={[styles.cell, frame, !isMotionReduced && MOVE_TRANSITION]}
+      >
+        <CellButton {...buttonProps} />
       </Animated.View>
     );
   },
@@ -128,5 +116,10 @@ export const EditorCell = memo(
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute', top: 0, left: 0 },
-  content: { pointerEvents: 'none' },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+  },
 });

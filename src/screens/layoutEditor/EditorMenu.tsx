@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LayoutActions } from '../../components/forms/LayoutActions';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
+import { hasGaps } from '../../domain/layouts/arrangement';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { canUndoUniformStyle } from '../../domain/layouts/uniformStyle';
 import { usePinWidget } from '../../hooks/usePinWidget';
@@ -43,6 +44,13 @@ export function EditorMenu({ record, onClose }: EditorMenuProps): ReactElement {
                 navigation.navigate('WidgetsHelp', { layoutId }),
               )
             }
+          />
+        )}
+        {hasGaps(record) && (
+          <Row
+            icon="arrow-collapse-horizontal"
+            title="Close gaps"
+            onPress={() => closeAndRun(() => items.closeGaps(layoutId))}
           />
         )}
         {canUndoUniformStyle(record) && (

@@ -1,111 +1,120 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
-import { IconButton } from '../../components/ui/IconButton';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { COLUMN_COUNT_RANGE } from '../../constants/limits';
-import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
-import type { Layout, LayoutSettings } from '../../domain/layouts/layout';
-import { getCapacity } from '../../domain/widgets/gridMetrics';
+import {
+  COLUMN_COUNT_RANGE,
+  ROW_COUNT_RANGE_BY_SIZE,
+} from '../../constants/limits';
+import {
+  DIMENSIONS_BY_SIZE,
+  LABEL_BY_SIZE,
+  MIN_LABELED_CELL_WIDTH,
+  WIDGET_SIZES,
+} from '../../constants/widgetSizes';
+import type { GridStyle } from '../../domain/layouts/layout';
+import { getGridMetrics } from '../../domain/widgets/gridMetrics';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../hooks/useTheme';
+import { useStores } from '../../hooks/useStores';
 import type { WidgetSize } from '../../types/geometry';
-import { formatCount } from '../../utils/text';
+import { CountStepper } from './CountStepper';
 
-const PHONE_SIZES: WidgetSize[] = ['small', 'medium', 'large'];
-const TABLET_SIZES: WidgetSize[] = [...PHONE_SIZES, 'extraLarge'];
+const TABLET_SEGMENTS = WIDGET_SIZES.map(value => ({
+  value,
+  label: LABEL_BY_SIZE[value],
+}));
+const PHONE_SEGMENTS = TABLET_SEGMENTS.filter(
+  ({ value }) => value !== 'extraLarge',
+);
 
-function describeCapacity(itemCount: number, capacity: number): string {
-  if (itemCount === 0) {
-    return `Room for ${capacity} items`;
+/** Returns why labels that are switched on are not drawn, or null when they are. */
+function describeMissingLabels(
+  style: GridStyle,
+  size: WidgetSize,
+): string | null {
+  const { isLabelVisible, cellWidth, columnCount, rowCount } = getGridMetrics(
+    style,
+    size,
+    DIMENSIONS_BY_SIZE[size],
+  );
+  if (isLabelVisible || !style.showLabels) {
+    return null;
   }
-  return `Shows ${Math.min(itemCount, capacity)} of ${formatCount(
-    itemCount,
-    'item',
-  )}`;
+  const cause =
+    cellWidth < MIN_LABELED_CELL_WIDTH
+      ? `${columnCount} columns`
+      : `${rowCount} rows`;
+  return `Labels don’t fit in ${LABEL_BY_SIZE[size]} with ${cause}.`;
 }
 
 interface GridControlsProps {
-  layout: Layout;
+  layoutId: string;
+  gridStyle: GridStyle;
   size: WidgetSize;
-  onSizeChange(size: WidgetSize): void;
-  onSave(settings: Partial<LayoutSettings>): void;
 }
 
-/** The widget size to preview, and the number of columns at that size. */
-export function GridControls({
-  layout,
-  size,
-  onSizeChange,
-  onSave,
-}: GridControlsProps): ReactElement {
-  const colors = useColors();
-  const { deviceInfo, haptics } = useServices();
-  const sizes = deviceInfo.isTablet ? TABLET_SIZES : PHONE_SIZES;
-  const columnCount = layout.columnsBySize[size];
+/** The widget size to show, and the number of columns and rows at that size. */
+export const GridControls = memo(
+  ({ layoutId, gridStyle, size }: GridControlsProps) => {
+    const { deviceInfo } = useServices();
+    const { layouts, editorSizes } = useStores();
+    const { columnsBySize, rowsBySize } = gridStyle;
+    const missingLabelsMessage = describeMissingLabels(gridStyle, size);
+    const saveColumnCount = useCallback(
+      (count: number) =>
+        layouts.updateSettings(layoutId, {
+          columnsBySize: { ...columnsBySize, [size]: count },
+        }),
+      [columnsBySize, layoutId, layouts, size],
+    );
+    const saveRowCount = useCallback(
+      (count: number) =>
+        layouts.updateSettings(layoutId, {
+          rowsBySize: { ...rowsBySize, [size]: count },
+        }),
+      [layoutId, layouts, rowsBySize, size],
+    );
 
-  function saveColumnCount(nextCount: number): void {
-    haptics.playSelection();
-    AccessibilityInfo.announceForAccessibility(`${nextCount} columns`);
-    onSave({ columnsBySize: { ...layout.columnsBySize, [size]: nextCount } });
-  }
-
-  return (
-    <View style={[sharedStyles.column, styles.controls]}>
-      <SegmentedControl
-        label="Widget size"
-        segments={sizes.map(value => ({ value, label: LABEL_BY_SIZE[value] }))}
-        value={size}
-        onChange={onSizeChange}
-      />
-      <View style={sharedStyles.row}>
-        <View style={sharedStyles.fill}>
-          <AppText variant="label" maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
-            Columns
-          </AppText>
+    return (
+      <View style={[sharedStyles.column, styles.controls]}>
+        <SegmentedControl
+          label="Widget size"
+          segments={deviceInfo.isTablet ? TABLET_SEGMENTS : PHONE_SEGMENTS}
+          value={size}
+          onChange={nextSize => editorSizes.setSize(layoutId, nextSize)}
+        />
+        <View style={sharedStyles.row}>
+          <CountStepper
+            label="Columns"
+            noun="column"
+            count={columnsBySize[size]}
+            range={COLUMN_COUNT_RANGE}
+            onChange={saveColumnCount}
+          />
+          <CountStepper
+            label="Rows"
+            noun="row"
+            count={rowsBySize[size]}
+            range={ROW_COUNT_RANGE_BY_SIZE[size]}
+            onChange={saveRowCount}
+          />
+        </View>
+        {missingLabelsMessage && (
           <AppText
             variant="secondary"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
-          >
-            {describeCapacity(layout.itemIds.length, getCapacity(layout, size))}
-          </AppText>
-        </View>
-        <View
-          style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}
-        >
-          <IconButton
-            icon="minus"
-            isRepeatable
-            label="Fewer columns"
-            isDisabled={columnCount <= COLUMN_COUNT_RANGE.min}
-            onPress={() => saveColumnCount(columnCount - 1)}
-          />
-          <AppText
-            aria-label={`${columnCount} columns`}
-            variant="header"
+            color="warning"
             isCentered
             maxFontSizeMultiplier={CONTROL_FONT_SCALE}
-            style={styles.count}
           >
-            {columnCount}
+            {missingLabelsMessage}
           </AppText>
-          <IconButton
-            icon="plus"
-            isRepeatable
-            label="More columns"
-            isDisabled={columnCount >= COLUMN_COUNT_RANGE.max}
-            onPress={() => saveColumnCount(columnCount + 1)}
-          />
-        </View>
+        )}
       </View>
-    </View>
-  );
-}
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  controls: { gap: 12, paddingBottom: 12 },
-  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: 22 },
-  count: { minWidth: 30 },
+  controls: { gap: 8, paddingBottom: 12 },
 });

@@ -1,28 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { TOOLBAR_CLEARANCE } from '../../components/screen/FloatingToolbar';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { IconButton } from '../../components/ui/IconButton';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import type { LayoutRecord, LayoutSettings } from '../../domain/layouts/layout';
+import { getGridStyle, type LayoutRecord } from '../../domain/layouts/layout';
+import { useEditorSize } from '../../hooks/useEditorSize';
+import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useStores } from '../../hooks/useStores';
-import type { WidgetSize } from '../../types/geometry';
 import type { AppNavigation } from '../../types/navigation';
 import { AddItemSheet } from '../addItem/AddItemSheet';
-import { BoardHint } from './BoardHint';
-import { EditorBoard } from './EditorBoard';
+import { LayoutStyleSheet } from '../layoutStyle/LayoutStyleSheet';
+import { BoardSection } from './BoardSection';
+import type { CellActions } from './cellActions';
 import { EditorMenu } from './EditorMenu';
+import { EditorPanel } from './EditorPanel';
 import { EditorToolbar } from './EditorToolbar';
 import { GridControls } from './GridControls';
 import { ItemMenu } from './ItemMenu';
-import { LayoutStyleSheet } from './LayoutStyleSheet';
+
+const PANEL_BOTTOM_MARGIN = 12;
 
 type OpenSheet =
-  | { type: 'addItem' | 'style' | 'layoutMenu' }
+  | { type: 'addItem' | 'style' | 'layoutMenu'; startIndex?: number }
   | { type: 'itemMenu'; itemId: string };
 
 interface LayoutEditorProps {
@@ -32,138 +36,123 @@ interface LayoutEditorProps {
 export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const { layouts, items, notices, entitlement } = useStores();
-  const layoutId = record.layout.id;
-  const [size, setSize] = useState<WidgetSize>('medium');
+  const hasSidePanel = useHasSidePanel();
+  const { layout } = record;
+  const layoutId = layout.id;
+  const size = useEditorSize(layoutId);
+  // Keeps its identity through an edit of the items, which then leaves the other cells alone.
+  const gridStyle = useShallow(getGridStyle)(layout);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  /** The values of a slider that is still being dragged. They are drawn, but not saved yet. */
-  const [pendingSettings, setPendingSettings] = useState<
-    Partial<LayoutSettings>
-  >({});
-  const layout = { ...record.layout, ...pendingSettings };
   const closeSheet = useCallback(() => setSheet(null), []);
-
   const openSheet = useCallback(
     (nextSheet: OpenSheet) =>
       setSheet(entitlement.requireEditAccess() ? nextSheet : null),
     [entitlement],
   );
-  const openItemMenu = useCallback(
-    (itemId: string) => openSheet({ type: 'itemMenu', itemId }),
+  const openToolSheet = useCallback(
+    (type: 'addItem' | 'style') => openSheet({ type }),
     [openSheet],
   );
 
-  const editItem = useCallback(
-    (itemId: string) => {
-      setSheet(null);
-      if (entitlement.requireEditAccess()) {
-        notices.dismissNotice();
-        navigation.navigate('ItemEditor', { itemId });
-      }
-    },
-    [entitlement, navigation, notices],
+  const cellActions = useMemo<CellActions>(
+    () => ({
+      editItem(itemId) {
+        setSheet(null);
+        if (entitlement.requireEditAccess()) {
+          notices.dismissNotice();
+          navigation.navigate('ItemEditor', { itemId });
+        }
+      },
+      openItemMenu: itemId => openSheet({ type: 'itemMenu', itemId }),
+      addItemAt: startIndex => openSheet({ type: 'addItem', startIndex }),
+      moveItem: (itemId, toIndex) =>
+        notices.reportResult(items.moveItem(layoutId, itemId, toIndex)),
+      insertGap: index =>
+        notices.reportResult(items.insertGap(layoutId, index)),
+      removeGap: gapId =>
+        notices.reportResult(items.removeGap(layoutId, gapId)),
+    }),
+    [entitlement, items, layoutId, navigation, notices, openSheet],
   );
 
-  const moveItem = useCallback(
-    (itemId: string, toIndex: number) =>
-      items.moveItem(layoutId, itemId, toIndex).ok,
-    [items, layoutId],
-  );
-
-  function saveSettings(settings: Partial<LayoutSettings>): void {
-    layouts.updateSettings(layoutId, settings);
-    setPendingSettings({});
-  }
-
-  function closeStyleSheet(): void {
-    // A screen reader changes a slider without ever completing a drag.
-    if (Object.keys(pendingSettings).length > 0) {
-      saveSettings(pendingSettings);
+  function renderSheet(): ReactElement | undefined {
+    switch (sheet?.type) {
+      case 'addItem':
+        return (
+          <AddItemSheet
+            record={record}
+            size={size}
+            startIndex={sheet.startIndex}
+            onClose={closeSheet}
+          />
+        );
+      case 'style':
+        return (
+          <LayoutStyleSheet record={record} size={size} onClose={closeSheet} />
+        );
+      case 'layoutMenu':
+        return <EditorMenu record={record} onClose={closeSheet} />;
+      case 'itemMenu':
+        return (
+          <ItemMenu
+            record={record}
+            itemId={sheet.itemId}
+            onEdit={cellActions.editItem}
+            onClose={closeSheet}
+          />
+        );
     }
-    closeSheet();
   }
 
-  const overlay = (
-    <>
-      {sheet?.type === 'addItem' && (
-        <AddItemSheet record={record} onClose={closeSheet} />
-      )}
-      {sheet?.type === 'layoutMenu' && (
-        <EditorMenu record={record} onClose={closeSheet} />
-      )}
-      {sheet?.type === 'itemMenu' && (
-        <ItemMenu
-          record={record}
-          itemId={sheet.itemId}
-          onEdit={editItem}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.type === 'style' && (
-        <LayoutStyleSheet
-          settings={layout}
-          onPreview={settings =>
-            setPendingSettings({ ...pendingSettings, ...settings })
-          }
-          onSave={settings => saveSettings({ ...pendingSettings, ...settings })}
-          onClose={closeStyleSheet}
-        />
-      )}
-    </>
+  const header = useMemo(
+    () => (
+      <ScreenHeader
+        title={layout.name}
+        action={
+          <IconButton
+            icon="dots-horizontal"
+            label="Layout actions"
+            onPress={() => setSheet({ type: 'layoutMenu' })}
+          />
+        }
+      />
+    ),
+    [layout.name],
   );
-  const menuButton = (
-    <IconButton
-      icon="dots-horizontal"
-      label="Layout actions"
-      onPress={() => setSheet({ type: 'layoutMenu' })}
-    />
+  const gridControls = (
+    <GridControls layoutId={layoutId} gridStyle={gridStyle} size={size} />
   );
-  const marginBottom = useSafeAreaInsets().bottom + TOOLBAR_CLEARANCE;
-  const isStyling = sheet?.type === 'style';
+  const toolProps = {
+    layoutId,
+    showLabels: layout.showLabels,
+    canUndo: layouts.canUndoEdit(record),
+    onOpenSheet: openToolSheet,
+  };
+  const paddingBottom =
+    useSafeAreaInsets().bottom +
+    (hasSidePanel ? PANEL_BOTTOM_MARGIN : TOOLBAR_CLEARANCE);
 
   return (
     <Screen
-      header={<ScreenHeader title={layout.name} action={menuButton} />}
-      overlay={overlay}
-      footerHeight={TOOLBAR_CLEARANCE - 8}
+      header={header}
+      panel={
+        hasSidePanel && (
+          <EditorPanel {...toolProps} gridControls={gridControls} />
+        )
+      }
+      overlay={renderSheet()}
+      footerHeight={hasSidePanel ? 0 : TOOLBAR_CLEARANCE - 8}
     >
-      {/* While the style sheet is open, the grid moves up to stay in view. */}
-      {!isStyling && (
-        <GridControls
-          layout={layout}
+      {!hasSidePanel && gridControls}
+      <View style={[sharedStyles.fill, { paddingBottom }]}>
+        <BoardSection
+          record={record}
+          gridStyle={gridStyle}
           size={size}
-          onSizeChange={setSize}
-          onSave={saveSettings}
+          actions={cellActions}
         />
-      )}
-      <View style={sharedStyles.fill}>
-        <DotBoard style={[styles.board, { marginBottom }]}>
-          {boardSize => (
-            <EditorBoard
-              items={record.items}
-              gridStyle={layout}
-              size={size}
-              boardSize={boardSize}
-              isScrolledToTop={isStyling}
-              onAdd={() => openSheet({ type: 'addItem' })}
-              onEdit={editItem}
-              onOpenMenu={openItemMenu}
-              onMove={moveItem}
-            >
-              <BoardHint layout={layout} size={size} />
-            </EditorBoard>
-          )}
-        </DotBoard>
-        <EditorToolbar
-          layout={layout}
-          onAdd={() => openSheet({ type: 'addItem' })}
-          onStyle={() => openSheet({ type: 'style' })}
-          onSave={saveSettings}
-        />
+        {!hasSidePanel && <EditorToolbar {...toolProps} />}
       </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  board: { flex: 1, marginHorizontal: 8 },
-});

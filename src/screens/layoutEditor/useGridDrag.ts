@@ -1,180 +1,139 @@
-import { useEffect, useMemo } from 'react';
+import { useState } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
   type ComposedGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
-import type Animated from 'react-native-reanimated';
 import {
-  scrollTo,
   useAnimatedReaction,
   useDerivedValue,
-  useFrameCallback,
   useSharedValue,
-  type AnimatedRef,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { LONG_PRESS_DURATION_MS } from '../../constants/theme';
+import type { Cells } from '../../domain/layouts/arrangement';
 import {
   findCellIndex,
   getCellCenter,
-  getNearestCellIndex,
+  getDropIndex,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
 import { useServices } from '../../hooks/useServices';
 import type { Point } from '../../types/geometry';
+import { useAutoScroll, type BoardScroll } from './useBoardScroll';
 
 /** A finger that moves less than this, in points, has not started to drag. */
 const DRAG_THRESHOLD = 8;
 /** Well above the distance at which a hold fails. By default the two are equal, and a swipe can start a held drag. */
 const HELD_DRAG_MIN_DISTANCE = 100;
-const AUTO_SCROLL_EDGE = 56;
-const AUTO_SCROLL_POINTS_PER_MS = 0.6;
+const ORIGIN = { x: 0, y: 0 };
 
-interface DragStart {
+/** Changes only when the finger enters another cell, so React does no work for most frames. */
+export interface Drag {
   itemId: string;
-  index: number;
-  /** In the coordinates of the scrolled content. */
-  pointer: Point;
-  scrollOffset: number;
+  fromIndex: number;
+  toIndex: number;
+  /** The dragged cell's center at the start, in the coordinates of the board's viewport. */
+  startCenter: Point;
 }
 
-interface DraggedTile {
-  itemId: string;
+interface DragStart extends Drag {
+  /** In the coordinates of the board's viewport. */
   pointer: Point;
-  center: Point;
-}
-
-/** What the cells need in order to follow a drag on the UI thread. */
-export interface DragState {
-  itemIds: SharedValue<readonly string[]>;
-  draggedTile: DerivedValue<DraggedTile | null>;
 }
 
 interface GridDragOptions {
   grid: EditorGrid;
-  itemIds: readonly string[];
-  scrollRef: AnimatedRef<Animated.ScrollView>;
-  scrollOffset: SharedValue<number>;
-  viewportHeight: number;
-  maxScrollOffset: number;
-  /** Returns whether the move was accepted. */
-  onMove(itemId: string, toIndex: number): boolean;
+  cells: Cells;
+  scroll: BoardScroll;
+  onMove(itemId: string, toIndex: number): void;
   onLongPress(itemId: string): void;
 }
 
-/** Reorders by dragging. The gesture belongs on the view that holds the scrolled cells. */
-export function useGridDrag(options: GridDragOptions): {
+interface GridDrag {
+  /** Belongs on the view that holds the scrolled cells. */
   gesture: ComposedGesture;
-  dragState: DragState;
-} {
-  const {
-    grid,
-    itemIds,
-    scrollRef,
-    scrollOffset,
-    viewportHeight,
-    maxScrollOffset,
-    onMove,
-    onLongPress,
-  } = options;
-  const { playImpact, playSelection } = useServices().haptics;
+  drag: Drag | null;
+  /** The finger's distance from the start of the drag. */
+  translation: SharedValue<Point>;
+}
 
-  const displayedIds = useSharedValue(itemIds);
+export function useGridDrag({
+  grid,
+  cells,
+  scroll,
+  onMove,
+  onLongPress,
+}: GridDragOptions): GridDrag {
+  const { playImpact, playSelection } = useServices().haptics;
+  const scrollOffset = scroll.offset;
+  const cellCount = cells.length;
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const touchDown = useSharedValue({
+    pointer: ORIGIN,
+    absolutePointer: ORIGIN,
+  });
   const dragStart = useSharedValue<DragStart | null>(null);
-  const translation = useSharedValue<Point>({ x: 0, y: 0 });
+  const translation = useSharedValue<Point>(ORIGIN);
   const hasMoved = useSharedValue(false);
 
-  useEffect(() => displayedIds.set(itemIds), [displayedIds, itemIds]);
-
-  const drag = useDerivedValue(() => {
+  /** The finger in the viewport, once it has moved. */
+  const pointer = useDerivedValue(() => {
     const start = dragStart.get();
-    if (start === null) {
-      return null;
-    }
-    const deltaX = translation.get().x;
-    const deltaY =
-      translation.get().y + scrollOffset.get() - start.scrollOffset;
-    const startCenter = getCellCenter(grid, start.index);
-    return {
-      itemId: start.itemId,
-      pointer: { x: start.pointer.x + deltaX, y: start.pointer.y + deltaY },
-      center: { x: startCenter.x + deltaX, y: startCenter.y + deltaY },
-    };
+    const { x, y } = translation.get();
+    return start && hasMoved.get()
+      ? { x: start.pointer.x + x, y: start.pointer.y + y }
+      : null;
   });
+  const dropIndex = useDerivedValue(() => {
+    const point = pointer.get();
+    return (
+      point &&
+      getDropIndex(
+        grid,
+        { x: point.x, y: point.y + scrollOffset.get() },
+        cellCount,
+      )
+    );
+  });
+  const setAutoScrolling = useAutoScroll(scroll, pointer);
+
+  function handleStart(start: DragStart): void {
+    setDrag(start);
+    setAutoScrolling(true);
+    playImpact();
+  }
+
+  function handleHover(toIndex: number): void {
+    setDrag(current => current && { ...current, toIndex });
+    playSelection();
+  }
+
+  /** `toIndex` is null when the finger did not move. */
+  function handleEnd(itemId: string, toIndex: number | null): void {
+    setDrag(null);
+    setAutoScrolling(false);
+    if (toIndex === null) {
+      onLongPress(itemId);
+    } else {
+      onMove(itemId, toIndex);
+    }
+  }
 
   useAnimatedReaction(
-    () => drag.get(),
-    current => {
-      if (current === null || !hasMoved.get()) {
-        return;
-      }
-      const ids = displayedIds
-        .get()
-        .filter(itemId => itemId !== current.itemId);
-      const index = Math.min(
-        ids.length,
-        getNearestCellIndex(grid, current.pointer),
-      );
-      if (displayedIds.get()[index] !== current.itemId) {
-        ids.splice(index, 0, current.itemId);
-        displayedIds.set(ids);
-        scheduleOnRN(playSelection);
+    () => dropIndex.get(),
+    (index, previousIndex) => {
+      if (
+        index !== null &&
+        index !== (previousIndex ?? dragStart.get()?.fromIndex)
+      ) {
+        scheduleOnRN(handleHover, index);
       }
     },
   );
 
-  const autoScroll = useFrameCallback(frame => {
-    const current = drag.get();
-    if (current === null || !hasMoved.get()) {
-      return;
-    }
-    const viewportY = current.pointer.y - scrollOffset.get();
-    const edgeDepth =
-      Math.min(0, viewportY - AUTO_SCROLL_EDGE) +
-      Math.max(0, viewportY - viewportHeight + AUTO_SCROLL_EDGE);
-    const speed =
-      Math.max(-1, Math.min(1, edgeDepth / AUTO_SCROLL_EDGE)) *
-      AUTO_SCROLL_POINTS_PER_MS;
-    if (speed !== 0) {
-      const offset =
-        scrollOffset.get() + speed * (frame.timeSincePreviousFrame ?? 0);
-      scrollTo(
-        scrollRef,
-        0,
-        Math.max(0, Math.min(maxScrollOffset, offset)),
-        false,
-      );
-    }
-  }, false);
-
-  function handleStart(): void {
-    autoScroll.setActive(true);
-    playImpact();
-  }
-
-  function handleEnd(
-    start: DragStart,
-    toIndex: number,
-    isLongPress: boolean,
-  ): void {
-    autoScroll.setActive(false);
-    const isMoved = toIndex !== start.index && onMove(start.itemId, toIndex);
-    if (!isMoved) {
-      displayedIds.set(itemIds);
-    }
-    if (isLongPress) {
-      onLongPress(start.itemId);
-    }
-  }
-
-  const touchDown = useSharedValue({
-    pointer: { x: 0, y: 0 },
-    absolutePointer: { x: 0, y: 0 },
-  });
   const { onBegin, onActivate, onUpdate, onDeactivate }: PanGestureConfig = {
     onBegin: event => {
       'worklet';
@@ -185,52 +144,58 @@ export function useGridDrag(options: GridDragOptions): {
     },
     onActivate: () => {
       'worklet';
-      const index = findCellIndex(grid, touchDown.get().pointer);
-      const itemId = displayedIds.get()[index];
-      if (itemId !== undefined) {
-        translation.set({ x: 0, y: 0 });
-        hasMoved.set(false);
-        dragStart.set({
-          pointer: touchDown.get().pointer,
+      const { x, y } = touchDown.get().pointer;
+      const fromIndex = findCellIndex(grid, { x, y });
+      const itemId = cells[fromIndex];
+      if (typeof itemId === 'string') {
+        const center = getCellCenter(grid, fromIndex);
+        const start = {
           itemId,
-          index,
-          scrollOffset: scrollOffset.get(),
-        });
-        scheduleOnRN(handleStart);
+          fromIndex,
+          toIndex: fromIndex,
+          startCenter: { x: center.x, y: center.y - scrollOffset.get() },
+          pointer: { x, y: y - scrollOffset.get() },
+        };
+        translation.set(ORIGIN);
+        hasMoved.set(false);
+        dragStart.set(start);
+        scheduleOnRN(handleStart, start);
       }
     },
     onUpdate: event => {
       'worklet';
       // Window coordinates, because the view itself moves while the board scrolls.
       const { absolutePointer } = touchDown.get();
-      const next = {
-        x: event.absoluteX - absolutePointer.x,
-        y: event.absoluteY - absolutePointer.y,
-      };
-      hasMoved.set(
-        hasMoved.get() || Math.hypot(next.x, next.y) >= DRAG_THRESHOLD,
-      );
-      translation.set(next);
+      const x = event.absoluteX - absolutePointer.x;
+      const y = event.absoluteY - absolutePointer.y;
+      hasMoved.set(hasMoved.get() || Math.hypot(x, y) >= DRAG_THRESHOLD);
+      translation.set({ x, y });
     },
     onDeactivate: event => {
       'worklet';
       const start = dragStart.get();
-      if (start !== null) {
-        const toIndex = event.canceled
-          ? start.index
-          : displayedIds.get().indexOf(start.itemId);
-        dragStart.set(null);
-        scheduleOnRN(
-          handleEnd,
-          start,
-          toIndex,
-          !hasMoved.get() && !event.canceled,
-        );
+      if (start === null) {
+        return;
       }
+      // Computed again, because a derived value lags by up to a frame.
+      const { x, y } = translation.get();
+      const point = {
+        x: start.pointer.x + x,
+        y: start.pointer.y + y + scrollOffset.get(),
+      };
+      const toIndex = hasMoved.get()
+        ? getDropIndex(grid, point, cellCount)
+        : null;
+      dragStart.set(null);
+      scheduleOnRN(
+        handleEnd,
+        start.itemId,
+        event.canceled ? start.fromIndex : toIndex,
+      );
     },
   };
 
-  const canScroll = maxScrollOffset > 0;
+  const canScroll = scroll.maxOffset > 0;
   const threshold: [number, number] = [-DRAG_THRESHOLD, DRAG_THRESHOLD];
   const heldDrag = usePanGesture({
     onBegin,
@@ -251,9 +216,9 @@ export function useGridDrag(options: GridDragOptions): {
     failOffsetY: canScroll ? threshold : undefined,
   });
 
-  const dragState = useMemo(
-    () => ({ itemIds: displayedIds, draggedTile: drag }),
-    [displayedIds, drag],
-  );
-  return { gesture: useCompetingGestures(heldDrag, immediateDrag), dragState };
+  return {
+    gesture: useCompetingGestures(heldDrag, immediateDrag),
+    drag,
+    translation,
+  };
 }
