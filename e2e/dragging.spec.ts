@@ -24,6 +24,96 @@ async function openLongLayout(preview) {
   await preview.openLayout(record.layout.name);
 }
 
+function scrollBoard(preview, offset) {
+  return preview.app.getByTestId('editor-board').evaluate((board, top) => {
+    board.scrollTop = top;
+  }, offset);
+}
+
+test('a drop on a free cell leaves gaps that survive a restart and show in the widget', async ({
+  preview,
+}) => {
+  await preview.startApp(createSampleState());
+  await preview.openLayout('Travel');
+  await preview.dragTileTo(
+    'Maps',
+    preview.getControl('button', 'Free, cell 8'),
+  );
+  await preview.pressPreviewControl('Restart app');
+  await preview.openLayout('Travel');
+  const widget = await preview.addWidget('Medium', 'Travel');
+  const getLinkBox = name => widget.getByRole('link', { name }).boundingBox();
+  const [uberBox, mapsBox] = [
+    await getLinkBox('Uber'),
+    await getLinkBox('Maps'),
+  ];
+
+  await expect(preview.getTile('Maps')).toHaveAccessibleName('Maps, item 8');
+  // Uber stays in cell 4, directly above cell 8.
+  expect([mapsBox.x, mapsBox.y]).toEqual([
+    uberBox.x,
+    uberBox.y + uberBox.height,
+  ]);
+});
+
+test('a tile dragged past the board’s lower edge stays visible', async ({
+  preview,
+  page,
+}) => {
+  await openHome(preview);
+  const { x, y, height } = await preview.app
+    .getByTestId('editor-board')
+    .boundingBox();
+  await preview.holdTile('Mail');
+  await page.mouse.move(x + 100, y + height + 60, { steps: 10 });
+  const draggedTile = preview.app.getByTestId('dragged-tile');
+  await expect
+    .poll(async () => (await draggedTile.boundingBox()).y)
+    .toBeGreaterThan(y + height);
+  await expect(draggedTile).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a board that scrolls says to hold a tile first', async ({ preview }) => {
+  await openLongLayout(preview);
+  await expect(
+    preview.getText('Touch and hold an item, then drag it.'),
+  ).toBeInViewport();
+});
+
+test('choosing a size brings the widget back into view', async ({
+  preview,
+}) => {
+  await openLongLayout(preview);
+  await scrollBoard(preview, 5000);
+  await preview.getTile('Tile 60').waitFor();
+  await preview.pressControl('Small', 'tab');
+  await expect(preview.getTile('Tile 1')).toBeInViewport();
+});
+
+test('the reason for missing labels is in view in a long layout', async ({
+  preview,
+}) => {
+  await openLongLayout(preview);
+  await preview.pressControl('Small', 'tab');
+  await preview.pressControl('More columns');
+  await preview.pressControl('More columns');
+  await expect(preview.getText('Labels don’t fit')).toBeInViewport();
+});
+
+test('on a tablet, the Style sheet lies beside the grid', async ({
+  preview,
+}) => {
+  await preview.startApp({ ...createSampleState(), model: 'ipadPortrait' });
+  await preview.openLayout('Home');
+  await preview.pressControl('Style');
+  const widgetBox = await preview.app
+    .getByTestId('sheet-preview')
+    .getByTestId('widget-surface')
+    .boundingBox();
+  const sheetBox = await preview.getControl('dialog', 'Style').boundingBox();
+  expect(widgetBox.x + widgetBox.width).toBeLessThan(sheetBox.x);
+});
+
 test('an overflow item is dragged up across the divider', async ({
   preview,
 }) => {
@@ -54,9 +144,7 @@ test('a drop lands under the pointer while the board is scrolled', async ({
   preview,
 }) => {
   await openLongLayout(preview);
-  await preview
-    .getTile('Tile 42')
-    .evaluate(tile => tile.scrollIntoView({ block: 'center' }));
+  await scrollBoard(preview, 700);
   await preview.dragTile('Tile 42', 'Tile 39');
   await expect(preview.getTile('Tile 42')).toHaveAccessibleName(
     /^Tile 42, item 39,/,
@@ -72,7 +160,7 @@ test('a tile held at the bottom edge scrolls the board to its end', async ({
   await preview.holdTile('Tile 4');
   const { x, y, width, height } = await board.boundingBox();
   await page.mouse.move(x + width - 50, y + height - 4, { steps: 10 });
-  await expect(preview.getText('Drag to reorder')).toBeInViewport();
+  await expect(preview.getTile('Tile 60')).toBeInViewport();
   await page.mouse.up();
   await expect(preview.getTile('Tile 4')).toHaveAccessibleName(
     /^Tile 4, item 60,/,
@@ -107,12 +195,12 @@ test('the grid follows a slider before the drag is saved', async ({
 }) => {
   await openHome(preview);
   const icon = preview.app
-    .getByTestId('editor-board')
+    .getByTestId('sheet-preview')
     .getByTestId('tile-icon')
     .first();
-  const initialWidth = (await icon.boundingBox()).width;
   const { storageEntries } = await preview.readDeviceState();
   await preview.pressControl('Style');
+  const initialWidth = (await icon.boundingBox()).width;
   const slider = preview.getControl('slider', 'Icon size');
   await slider.hover();
   const { x, y } = await slider.boundingBox();

@@ -151,7 +151,11 @@ export class Preview {
   }
 
   async dragTile(name, targetName, { holdDurationMs = HOLD_DURATION_MS } = {}) {
-    const target = await getCenter(this.getTile(targetName));
+    await this.dragTileTo(name, this.getTile(targetName), holdDurationMs);
+  }
+
+  async dragTileTo(name, targetCell, holdDurationMs = HOLD_DURATION_MS) {
+    const target = await getCenter(targetCell);
     await this.holdTile(name, holdDurationMs);
     await this.page.mouse.move(target.x, target.y, { steps: 10 });
     await this.page.waitForTimeout(HOLD_DURATION_MS);

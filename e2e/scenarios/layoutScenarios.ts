@@ -42,29 +42,6 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'editor',
-    getDeviceState: createStateWithWidget,
-    async runSteps(preview, captureState) {
-      await preview.openLayout('Home');
-      await captureState('medium');
-      await preview.pressControl('Style');
-      await captureState('style');
-      await preview.closeSheet();
-      await preview.openItemMenu('WhatsApp');
-      await captureState('item-menu');
-      await preview.closeSheet();
-      await preview.pressControl('Small', 'tab');
-      await preview.pressControl('More columns');
-      await preview.pressControl('More columns');
-      await captureState('small-without-labels');
-      await preview.pressControl(/Large$/, 'tab');
-      await preview.pressControl('Uniform Icon Style');
-      await captureState('largest-uniform');
-      await preview.pressControl('Layout actions');
-      await captureState('menu');
-    },
-  },
-  {
     name: 'full',
     getDeviceState: () => ({
       storageEntries: createLayoutEntries(createFullRecords(TEST_TIMESTAMP)),

@@ -4,9 +4,10 @@ import {
   createEditorGrid,
   DIVIDER_HEIGHT,
   findCellIndex,
+  getCellBlock,
   getCellCenter,
+  getDropIndex,
   getEditorGridHeight,
-  getNearestCellIndex,
 } from './editorGrid';
 import { createDefaultSettings } from './layoutRecord';
 
@@ -16,7 +17,7 @@ function createGrid(size, columnCount = 4, boardWidth = 354) {
   return createEditorGrid(
     { ...createDefaultSettings(), columnsBySize: { [size]: columnCount } },
     size,
-    boardWidth,
+    { width: boardWidth, height: 500 },
   );
 }
 
@@ -50,7 +51,8 @@ test('the board is tall enough for its last item', () => {
   fc.assert(
     fc.property(gridArbitrary, fc.nat(MAX_ITEM_COUNT - 1), (grid, index) => {
       const bottom =
-        getCellCenter(grid, index).y + grid.overflowBlock.cellHeight / 2;
+        getCellCenter(grid, index).y +
+        getCellBlock(grid, index).metrics.cellHeight / 2;
       expect(getEditorGridHeight(grid, index + 1)).toBeGreaterThan(bottom);
     }),
   );
@@ -60,15 +62,16 @@ test('a drop lands in the last visible row above the divider and in the overflow
   const grid = createGrid('medium');
   const { x } = getCellCenter(grid, 1);
   const dividerY = grid.overflowBlock.y - DIVIDER_HEIGHT / 2;
-  expect(getNearestCellIndex(grid, { x, y: dividerY - 1 })).toBe(5);
-  expect(getNearestCellIndex(grid, { x, y: dividerY + 1 })).toBe(9);
+  expect(getDropIndex(grid, { x, y: dividerY - 1 }, 12)).toBe(5);
+  expect(getDropIndex(grid, { x, y: dividerY + 1 }, 12)).toBe(9);
 });
 
 test.each([
   [{ x: -500, y: -500 }, 0],
   [{ x: 900, y: -500 }, 3],
+  [{ x: 900, y: 900 }, 7],
 ])('a drop outside the board at %j lands in cell %i', (point, expected) => {
-  expect(getNearestCellIndex(createGrid('medium'), point)).toBe(expected);
+  expect(getDropIndex(createGrid('medium'), point, 8)).toBe(expected);
 });
 
 test.each(SIZES)(
@@ -82,3 +85,24 @@ test.each(SIZES)(
     expect(indexes).toEqual([-1, -1, -1]);
   },
 );
+
+test('a drop below the last overflow item makes no gap', () => {
+  expect(getDropIndex(createGrid('medium'), { x: 900, y: 2000 }, 10)).toBe(9);
+});
+
+test('an overflow cell is at least 44 pt wide and high, whatever the column count', () => {
+  fc.assert(
+    fc.property(gridArbitrary, grid => {
+      const { cellWidth, cellHeight } = grid.overflowBlock.metrics;
+      expect(Math.min(cellWidth, cellHeight)).toBeGreaterThanOrEqual(44);
+    }),
+  );
+});
+
+test('a widget that nearly fits the board shrinks so that the board does not scroll', () => {
+  const grid = createEditorGrid(createDefaultSettings(), 'large', {
+    width: 374,
+    height: 370,
+  });
+  expect(getEditorGridHeight(grid, 16)).toBeLessThanOrEqual(370);
+});

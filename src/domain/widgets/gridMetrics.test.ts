@@ -1,5 +1,10 @@
 import gridVectors from '../../../fixtures/grid-metrics.json';
-import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
+import {
+  DIMENSIONS_BY_SIZE,
+  LABEL_HEIGHT,
+  WIDGET_CORNER_RADIUS,
+  WIDGET_PADDING,
+} from '../../constants/widgetSizes';
 import { createDefaultSettings } from '../layouts/layoutRecord';
 import {
   getCapacity,
@@ -54,3 +59,31 @@ test('a scaled preview keeps the labels of the real widget', () => {
     isLabelVisible: true,
   });
 });
+
+const labeledVectors = gridVectors.filter(
+  ({ iconSize, expected }) =>
+    iconSize === style.iconSize && expected.isLabelVisible,
+);
+
+test.each(labeledVectors)(
+  '$name: a label is at least 4 pt from the next row’s icon',
+  ({ expected }) => {
+    expect(
+      expected.cellHeight - expected.iconSide - LABEL_HEIGHT,
+    ).toBeGreaterThanOrEqual(4);
+  },
+);
+
+test.each(labeledVectors)(
+  '$name: a corner label is inside the widget’s rounded corner',
+  ({ expected }) => {
+    const labelBottom =
+      WIDGET_PADDING +
+      (expected.cellHeight - expected.iconSide - LABEL_HEIGHT) / 2;
+    const distance = Math.hypot(
+      WIDGET_CORNER_RADIUS - WIDGET_PADDING,
+      Math.max(0, WIDGET_CORNER_RADIUS - labelBottom),
+    );
+    expect(distance).toBeLessThan(WIDGET_CORNER_RADIUS - 2);
+  },
+);

@@ -44,6 +44,7 @@ export const CountStepper = memo(
           <IconButton
             icon="minus"
             label={`Fewer ${noun}s`}
+            isRepeatable
             isDisabled={count <= range.min}
             onPress={() => changeCount(count - 1)}
           />
@@ -57,6 +58,7 @@ export const CountStepper = memo(
           <IconButton
             icon="plus"
             label={`More ${noun}s`}
+            isRepeatable
             isDisabled={count >= range.max}
             onPress={() => changeCount(count + 1)}
           />

@@ -53,6 +53,7 @@ export function EditorPanel({
           icon="undo"
           variant="neutral"
           isDisabled={!canUndo}
+          isRepeatable
           onPress={tools.undoEdit}
         />
       </ScrollColumn>

@@ -17,6 +17,7 @@ interface ToolbarButtonProps {
   /** Makes the button a switch. */
   isOn?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress(): void;
 }
 
@@ -27,6 +28,7 @@ const ToolbarButton = memo(
     accessibilityLabel = label,
     isOn,
     isDisabled,
+    isRepeatable,
     onPress,
   }: ToolbarButtonProps) => {
     const enabledColor = isOn ? 'primary' : 'onSurface';
@@ -38,6 +40,7 @@ const ToolbarButton = memo(
         aria-label={accessibilityLabel}
         aria-checked={isOn}
         disabled={isDisabled}
+        isRepeatable={isRepeatable}
         onPress={onPress}
         style={[sharedStyles.center, styles.button, { width }]}
       >
@@ -77,6 +80,7 @@ export const EditorToolbar = memo(
           label="Undo"
           accessibilityLabel="Undo last edit"
           isDisabled={!canUndo}
+          isRepeatable
           onPress={tools.undoEdit}
         />
         <ToolbarButton
@@ -94,6 +98,7 @@ export const EditorToolbar = memo(
           icon="format-text"
           label="Labels"
           isOn={showLabels}
+          isRepeatable
           onPress={toggleLabels}
         />
         <View style={[styles.separator, { backgroundColor: colors.outline }]} />

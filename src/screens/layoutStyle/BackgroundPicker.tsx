@@ -80,6 +80,7 @@ export const BackgroundPicker = memo(
         <SpringPressable
           key={name}
           role="radio"
+          isRepeatable
           aria-label={`${name} background`}
           aria-checked={isSelected}
           onPress={() => onSelect(swatch)}
