@@ -24,5 +24,5 @@ mapfile -t test_classes < <(find android/widgetcore/src/test/kotlin -name '*Test
 run_tool java -Duser.language=tr -Duser.country=TR \
   -classpath "$output_directory/widgetcore.jar:$library_path:fixtures" org.junit.runner.JUnitCore "${test_classes[@]}"
 
-run_tool ktlint --relative 'android/*/src/**/*.kt'
+run_tool ktlint --relative 'android/*/src/**/*.kt' 'android/widgetcore/benchmark/*.kt'
 find android/app/src -name '*.xml' -exec xmllint --noout {} +
