@@ -10,7 +10,7 @@ import { createFailure, createSuccess } from '../../utils/result';
 import { migrateToCurrentVersion } from '../../utils/versionedFormat';
 import type { Item } from '../items/item';
 import type { LayoutRecord } from '../layouts/layout';
-import { getNameKey } from '../layouts/layoutName';
+import { getStoredNameKey } from '../layouts/layoutName';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -76,7 +76,7 @@ function findReferenceError({ layouts, items }: BackupSnapshot): string | null {
   if (hasDuplicates(layouts.map(layout => layout.id))) {
     return 'two layouts have the same ID';
   }
-  if (hasDuplicates(layouts.map(layout => getNameKey(layout.name)))) {
+  if (hasDuplicates(layouts.map(layout => getStoredNameKey(layout.name)))) {
     return 'two layouts have the same name';
   }
   if (itemIds.size !== items.length) {

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { inputArbitrary } from '../../../dev/testing/arbitraries';
-import { createCopyName, normalizeLayoutName } from './layoutName';
+import {
+  createCopyName,
+  normalizeLayoutName,
+  splitCopySuffix,
+} from './layoutName';
 
 describe('createCopyName', () => {
   test.each([
@@ -15,6 +19,21 @@ describe('createCopyName', () => {
       ['Weekend errands and groce copy'],
       'Weekend errands and gro copy 2',
     ],
+    ['Morning routine at home copy', [], 'Morning routine at home copy 2'],
+    [
+      'Morning routine at home copy 2',
+      ['Morning routine at home copy'],
+      'Morning routine at home copy 3',
+    ],
+    ['Weekend errands and groce copy', [], 'Weekend errands and gro copy 2'],
+    ['Weekend errands and gro copy 2', [], 'Weekend errands and gro copy 3'],
+    ['Weekday morning commu copy', [], 'Weekday morning commu copy 2'],
+    [
+      'Weekday morning bus copy',
+      ['Weekday morning bus copy copy'],
+      'Weekday morning bus copy 2',
+    ],
+    ['My home', ['My\u00A0home copy'], 'My home copy 2'],
     ['Weekend errands and shop list', [], 'Weekend errands and shop copy'],
     ['😀'.repeat(30), [], `${'😀'.repeat(25)} copy`],
   ])('copies %p, with %j existing, as %p', (name, otherNames, expected) => {
@@ -68,12 +87,18 @@ describe('normalizeLayoutName', () => {
     expect(normalizeLayoutName(input, []).value).toBe(expected);
   });
 
-  test.each(['', '   ', '\n', '\u200B', '\u3000'])(
-    'refuses the blank name %j',
-    input => {
-      expect(normalizeLayoutName(input, []).reason).toBe('Enter a name.');
-    },
-  );
+  test.each([
+    '',
+    '   ',
+    '\n',
+    '\u200B',
+    '\u3000',
+    '\u3164',
+    '\u2800 \uFFA0',
+    '\u00AD\uFE0F',
+  ])('refuses the blank name %j', input => {
+    expect(normalizeLayoutName(input, []).reason).toBe('Enter a name.');
+  });
 
   test('refuses 31 code points', () => {
     expect(normalizeLayoutName('x'.repeat(31), []).reason).toBe(
@@ -87,6 +112,9 @@ describe('normalizeLayoutName', () => {
     ['STRASSE', 'Straße'],
     ['οδος', 'ΟΔΟΣ'],
     ['работа', 'Работа'],
+    ['My\u00A0home', 'My home'],
+    ['My home', 'My\u3000home'],
+    ['Home\u3164', 'Home'],
   ])('refuses %p when %p exists', (input, existingName) => {
     expect(normalizeLayoutName(input, [existingName]).reason).toBe(
       'You already have a layout with this name.',
@@ -96,4 +124,14 @@ describe('normalizeLayoutName', () => {
   test('accepts a name that differs by an accent', () => {
     expect(normalizeLayoutName('Cafe', ['Café']).ok).toBe(true);
   });
+});
+
+test.each([
+  ['Home', 'Home', ''],
+  ['Home copy 12', 'Home', 'copy 12'],
+  ['Home copy copy copy 2', 'Home copy', 'copy copy 2'],
+  ['Photocopy', 'Photocopy', ''],
+  ['copy', 'copy', ''],
+])('splitCopySuffix splits %p into %p and %p', (name, baseName, suffix) => {
+  expect(splitCopySuffix(name)).toEqual({ baseName, suffix });
 });
