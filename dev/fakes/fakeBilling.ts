@@ -19,8 +19,14 @@ export function emitTransaction(
   device.events.transaction.emit(createResult(status));
 }
 
+/** Ends a pending purchase while the user is away. Neither store sends a transaction for it. */
+export function declinePurchase(device: FakeDevice): void {
+  device.setState({ purchaseStatus: 'notOwned' });
+  device.events.foreground.emit();
+}
+
 export function createFakeBilling(device: FakeDevice): Billing {
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     const { billingMode, isAirplaneMode } = device.getState();
     if (isAirplaneMode || billingMode === 'unreachable') {
       throw new Error(
@@ -33,7 +39,7 @@ export function createFakeBilling(device: FakeDevice): Billing {
   }
 
   async function checkEntitlement(): Promise<BillingResult> {
-    await connect();
+    await connectToStore();
     const { purchaseStatus } = device.getState();
     return createResult(
       purchaseStatus === 'ownedElsewhere' ? 'notOwned' : purchaseStatus,
@@ -45,12 +51,12 @@ export function createFakeBilling(device: FakeDevice): Billing {
     subscribeToTransactions: device.events.transaction.subscribe,
 
     async getPrice() {
-      await connect();
+      await connectToStore();
       return '$4.99';
     },
 
     async purchase() {
-      await connect();
+      await connectToStore();
       const { billingMode } = device.getState();
       switch (billingMode) {
         case 'fails':
@@ -68,7 +74,7 @@ export function createFakeBilling(device: FakeDevice): Billing {
     },
 
     async restore() {
-      await connect();
+      await connectToStore();
       if (device.getState().purchaseStatus === 'ownedElsewhere') {
         device.setState({ purchaseStatus: 'purchased' });
       }

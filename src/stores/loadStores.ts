@@ -69,7 +69,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     recentlyDeleted,
     editorSizes,
     backup,
-    purchase: createPurchaseStore(services.billing, entitlement),
+    purchase: createPurchaseStore(services, entitlement),
     items: createItemStore(layouts),
     widgets: createWidgetStore(services, recordStorage, layouts, entitlement),
     restore: createRestoreStore(clock, recordStorage, layouts, backup),

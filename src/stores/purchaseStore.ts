@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PurchaseProblem } from '../domain/purchase/purchaseMessages';
-import type { Billing, BillingResult } from '../types/services';
+import type { BillingResult, Services } from '../types/services';
 import { rejectAfterTimeout } from '../utils/timeout';
 import type { EntitlementStore } from './entitlementStore';
 
@@ -10,8 +10,25 @@ export const TRANSACTION_TIMEOUT_MS = 120_000;
 
 type Operation = 'purchase' | 'restore';
 
+const PROBLEMS_BY_OPERATION: Record<
+  Operation,
+  Record<'notOwned' | 'rejected' | 'timeout', PurchaseProblem>
+> = {
+  purchase: {
+    notOwned: 'purchaseFailed',
+    rejected: 'purchaseFailed',
+    timeout: 'purchaseUnconfirmed',
+  },
+  restore: {
+    notOwned: 'nothingToRestore',
+    rejected: 'restoreFailed',
+    timeout: 'restoreFailed',
+  },
+};
+
 interface PurchaseState {
-  priceStatus: 'loading' | 'ready' | 'unreachable';
+  priceStatus: 'unrequested' | 'loading' | 'ready' | 'unreachable';
+  /** The latest answer, which stays while the next one loads. */
   price: string | null;
   activeOperation: Operation | null;
   problem: PurchaseProblem | null;
@@ -20,95 +37,122 @@ interface PurchaseState {
 
 export interface PurchaseStore extends StoreApi<PurchaseState> {
   loadPrice(): Promise<void>;
+  /** Loads the price unless it is known or loading. */
+  loadMissingPrice(): void;
   purchaseUnlock(): Promise<void>;
   restorePurchase(): Promise<void>;
+  clearProblem(): void;
   /** Reads the entitlement silently. A store error leaves the cached one in force. */
   refreshEntitlement(): Promise<void>;
   handleBillingResult(result: BillingResult): void;
 }
 
 export function createPurchaseStore(
-  billing: Billing,
+  { billing, logger }: Services,
   entitlement: EntitlementStore,
 ): PurchaseStore {
   const store = createStore<PurchaseState>(() => ({
-    priceStatus: 'loading',
+    priceStatus: 'unrequested',
     price: null,
     activeOperation: null,
     problem: null,
     isAwaitingApproval: false,
   }));
-  /** A request that timed out is awaited again, and is not sent a second time. */
-  const openRequests = new Map<Operation, Promise<BillingResult>>();
   let priceRequestCount = 0;
+  let operationCount = 0;
+  let resultCount = 0;
 
+  /** Neither store reports a declined approval, so any result but `pending` ends the wait. */
   function handleBillingResult(result: BillingResult): void {
+    resultCount++;
     entitlement.applyBillingResult(result);
-    if (result.purchased || result.status === 'pending') {
-      store.setState({ isAwaitingApproval: !result.purchased, problem: null });
+    const isAwaitingApproval = result.status === 'pending';
+    store.setState(state => ({
+      isAwaitingApproval,
+      problem: result.purchased || isAwaitingApproval ? null : state.problem,
+    }));
+  }
+
+  async function sendRequest(
+    operation: Operation,
+  ): Promise<PurchaseProblem | null> {
+    try {
+      const result = await billing[operation]();
+      handleBillingResult(result);
+      return result.status === 'notOwned' || result.status === 'revoked'
+        ? PROBLEMS_BY_OPERATION[operation].notOwned
+        : null;
+    } catch (cause) {
+      logger.logError(`billing.${operation}`, cause);
+      return PROBLEMS_BY_OPERATION[operation].rejected;
     }
   }
 
-  async function sendRequest(operation: Operation): Promise<BillingResult> {
-    const result = await billing[operation]();
-    handleBillingResult(result);
-    return result;
-  }
-
-  async function runOperation(
-    operation: Operation,
-    ifNotOwned: PurchaseProblem,
-    ifFailed: PurchaseProblem,
-  ): Promise<void> {
+  /** The timeout enables the buttons again. The request stays open, and its result replaces the message. */
+  async function runOperation(operation: Operation): Promise<void> {
     if (store.getState().activeOperation !== null) {
       return;
     }
+    const operationNumber = ++operationCount;
+    function finishOperation(problem: PurchaseProblem | null): void {
+      if (operationNumber === operationCount) {
+        store.setState({ activeOperation: null, problem });
+      }
+    }
+
     store.setState({ activeOperation: operation, problem: null });
-    const request =
-      openRequests.get(operation) ??
-      sendRequest(operation).finally(() => openRequests.delete(operation));
-    openRequests.set(operation, request);
-    const problem = await rejectAfterTimeout(
-      request,
+    await rejectAfterTimeout(
+      sendRequest(operation).then(finishOperation),
       TRANSACTION_TIMEOUT_MS,
-    ).then(
-      ({ status }) =>
-        status === 'notOwned' || status === 'revoked' ? ifNotOwned : null,
-      () => ifFailed,
-    );
-    store.setState({ activeOperation: null, problem });
+    ).catch(cause => {
+      logger.logError(`billing.${operation}`, cause);
+      finishOperation(PROBLEMS_BY_OPERATION[operation].timeout);
+    });
+  }
+
+  async function loadPrice(): Promise<void> {
+    const requestNumber = ++priceRequestCount;
+    store.setState({ priceStatus: 'loading' });
+    const price = await rejectAfterTimeout(
+      billing.getPrice(),
+      PRICE_TIMEOUT_MS,
+    ).catch(cause => {
+      logger.logError('billing.getPrice', cause);
+      return null;
+    });
+    if (requestNumber === priceRequestCount) {
+      store.setState({
+        priceStatus: price === null ? 'unreachable' : 'ready',
+        price,
+      });
+    }
   }
 
   return {
     ...store,
     handleBillingResult,
-    purchaseUnlock: () =>
-      runOperation('purchase', 'purchaseFailed', 'purchaseFailed'),
-    restorePurchase: () =>
-      runOperation('restore', 'nothingToRestore', 'restoreFailed'),
+    loadPrice,
+    purchaseUnlock: () => runOperation('purchase'),
+    restorePurchase: () => runOperation('restore'),
+    clearProblem: () => store.setState({ problem: null }),
 
-    async loadPrice() {
-      const requestNumber = ++priceRequestCount;
-      store.setState({ priceStatus: 'loading', price: null, problem: null });
-      const price = await rejectAfterTimeout(
-        billing.getPrice(),
-        PRICE_TIMEOUT_MS,
-      ).catch(() => null);
-      if (requestNumber === priceRequestCount) {
-        store.setState({
-          priceStatus: price === null ? 'unreachable' : 'ready',
-          price,
-        });
+    loadMissingPrice() {
+      const { price, priceStatus } = store.getState();
+      if (price === null && priceStatus !== 'loading') {
+        loadPrice();
       }
     },
 
     async refreshEntitlement() {
-      const cachedEntitlement = entitlement.getState().entitlement;
-      const result = await billing.checkEntitlement().catch(() => null);
-      // Closing the store's sheet starts a check, whose answer can predate the purchase.
-      const isStale = cachedEntitlement !== entitlement.getState().entitlement;
-      if (result && (result.purchased || !isStale)) {
-        handleBillingResult(result);
+      const initialResultCount = resultCount;
+      try {
+        const result = await billing.checkEntitlement();
+        // Closing the store's sheet starts a check, whose answer can predate the purchase's result.
+        if (result.purchased || resultCount === initialResultCount) {
+          handleBillingResult(result);
+        }
+      } catch (cause) {
+        logger.logError('billing.checkEntitlement', cause);
       }
     },
   };

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../src/constants/time';
 import type { LayoutRecord } from '../../../src/domain/layouts/layout';
 import { DEVICE_MODELS } from '../../fakes/deviceState';
-import { emitTransaction } from '../../fakes/fakeBilling';
+import { declinePurchase, emitTransaction } from '../../fakes/fakeBilling';
 import { getDeviceTimestamp } from '../../fakes/fakeClock';
 import type { FakeDevice } from '../../fakes/fakeDevice';
 import {
@@ -168,6 +168,7 @@ export function Controls({ device, appProcess }: ControlsProps) {
             'Trial day 30': () => setTrialAge(29),
             'Trial 31 days old': () => setTrialAge(31),
             'Approve purchase': () => emitTransaction(device, 'purchased'),
+            'Decline purchase': () => declinePurchase(device),
             Refund: () => emitTransaction(device, 'revoked'),
             'Bought elsewhere': () =>
               device.setState({ purchaseStatus: 'ownedElsewhere' }),

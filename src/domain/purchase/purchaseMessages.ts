@@ -2,6 +2,7 @@ import type { PlatformName } from '../../types/services';
 
 export type PurchaseProblem =
   | 'purchaseFailed'
+  | 'purchaseUnconfirmed'
   | 'restoreFailed'
   | 'nothingToRestore';
 
@@ -17,6 +18,8 @@ export function getPurchaseProblemMessage(
   switch (problem) {
     case 'purchaseFailed':
       return 'The purchase didn’t go through. Try again; you can’t be charged twice.';
+    case 'purchaseUnconfirmed':
+      return `No answer from ${STORE_NAME_BY_PLATFORM[platform]} yet. If you confirmed the purchase, Pegboard unlocks by itself. If not, try again; you can’t be charged twice.`;
     case 'restoreFailed':
       return `Couldn’t reach ${STORE_NAME_BY_PLATFORM[platform]}. Check your connection and try again.`;
     case 'nothingToRestore':

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import { TRIAL_DAY_COUNT } from '../../constants/time';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
 import { formatCount } from '../../utils/text';
@@ -17,9 +20,22 @@ interface TrialBannerProps {
 export function TrialBanner({
   onUnlock,
 }: TrialBannerProps): ReactElement | null {
-  const colors = useColors();
   const dayCount = useRemainingTrialDayCount();
-  if (dayCount === null) {
+  const colors = useColors();
+  const { appLifecycle } = useServices();
+  const { purchase } = useStores();
+  const price = useStore(purchase, state => state.price);
+  const isPurchased = dayCount === null;
+
+  useEffect(() => {
+    if (isPurchased) {
+      return;
+    }
+    purchase.loadMissingPrice();
+    return appLifecycle.subscribeToForeground(purchase.loadMissingPrice);
+  }, [appLifecycle, isPurchased, purchase]);
+
+  if (isPurchased) {
     return null;
   }
   const hasEnded = dayCount === 0;
@@ -57,8 +73,11 @@ export function TrialBanner({
         )}
         <AppText variant="secondary" color="onSurfaceVariant">
           {hasEnded
-            ? 'Widgets and editing are locked. Your layouts are safe.'
+            ? 'Your layouts are safe, but widgets and editing are locked.'
             : 'Then widgets and editing lock.'}
+          {price === null
+            ? '\nOne purchase unlocks them.'
+            : `\nUnlock them forever for ${price}.`}
         </AppText>
       </View>
       <Button

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
+  declinePurchase,
+  emitTransaction,
+} from '../../../dev/fakes/fakeBilling';
+import { advanceClock } from '../../../dev/fakes/fakeClock';
+import {
   advanceTime,
   changeDevice,
   getControl,
@@ -7,11 +12,12 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { emitTransaction } from '../../../dev/fakes/fakeBilling';
-import { advanceClock } from '../../../dev/fakes/fakeClock';
 import { createSampleState } from '../../../dev/testing/sampleState';
 import { DAY_MS } from '../../constants/time';
-import { PRICE_TIMEOUT_MS } from '../../stores/purchaseStore';
+import {
+  PRICE_TIMEOUT_MS,
+  TRANSACTION_TIMEOUT_MS,
+} from '../../stores/purchaseStore';
 
 async function openPaywall(deviceState = {}) {
   const device = await renderApp({
@@ -55,12 +61,64 @@ test('a failed purchase is explained', async () => {
   expect(screen.getByText(/^The purchase didn’t go through/)).toBeOnTheScreen();
 });
 
-test('a pending purchase closes the paywall once it is approved', async () => {
-  const device = await openPaywall({ billingMode: 'pending' });
-  await pressControl('Buy for $4.99');
-  expect(screen.getByText(/^Waiting for approval/)).toBeOnTheScreen();
-  await changeDevice(() => emitTransaction(device, 'purchased'));
-  expect(queryPaywall()).toBeNull();
+describe('a pending purchase', () => {
+  let device;
+  beforeEach(async () => {
+    device = await openPaywall({ billingMode: 'pending' });
+    await pressControl('Buy for $4.99');
+  });
+
+  test('is shown as waiting', () => {
+    expect(screen.getByText(/^Waiting for approval/)).toBeOnTheScreen();
+  });
+
+  test('closes the paywall once it is approved', async () => {
+    await changeDevice(() => emitTransaction(device, 'purchased'));
+    expect(queryPaywall()).toBeNull();
+  });
+
+  test('is no longer shown as waiting once it is declined', async () => {
+    await changeDevice(() => declinePurchase(device));
+    expect(screen.queryByText(/^Waiting for approval/)).toBeNull();
+  });
+});
+
+describe('a purchase without an answer after its timeout', () => {
+  let device;
+  beforeEach(async () => {
+    device = await openPaywall({ billingMode: 'slowPurchase' });
+    await pressControl('Buy for $4.99');
+    await advanceTime(TRANSACTION_TIMEOUT_MS);
+  });
+
+  test('is shown as open, not as failed', () => {
+    expect(
+      screen.getByText(/^No answer from the App Store yet/),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not delay a second purchase', async () => {
+    device.setState({ billingMode: 'succeeds' });
+    await pressControl('Buy for $4.99');
+    expect(screen.getByText(/^Pegboard is unlocked/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the price failed to load', () => {
+  beforeEach(async () => {
+    const device = await openPaywall({ billingMode: 'unreachable' });
+    device.setState({ billingMode: 'succeeds' });
+    await pressControl('Restore purchase');
+  });
+
+  test('Restore purchase shows its own result', () => {
+    expect(screen.getByText(/^No purchase to restore/)).toBeOnTheScreen();
+  });
+
+  test('the price can still be requested beside that result', async () => {
+    await pressControl('Get the price');
+    expect(getControl('Buy for $4.99')).toBeEnabled();
+  });
 });
 
 test('Restore purchase says when there is nothing to restore', async () => {

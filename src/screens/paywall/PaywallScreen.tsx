@@ -38,6 +38,7 @@ export function PaywallScreen({
 
   useEffect(() => {
     notices.dismissNotice();
+    purchase.clearProblem();
     purchase.loadPrice();
   }, [notices, purchase]);
 

@@ -3,14 +3,22 @@ import { useStore } from 'zustand';
 import { Footer } from '../../components/screen/Footer';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { Callout } from '../../components/ui/Callout';
+import { Callout, type CalloutProps } from '../../components/ui/Callout';
 import {
   getPurchaseProblemMessage,
   STORE_NAME_BY_PLATFORM,
+  type PurchaseProblem,
 } from '../../domain/purchase/purchaseMessages';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { formatCount } from '../../utils/text';
+
+const TONE_BY_PROBLEM: Record<PurchaseProblem, CalloutProps['tone']> = {
+  purchaseFailed: 'error',
+  purchaseUnconfirmed: 'warning',
+  restoreFailed: 'error',
+  nothingToRestore: 'warning',
+};
 
 function describeTrial(dayCount: number): string {
   return dayCount === 0
@@ -34,21 +42,23 @@ export function PurchaseControls({
   const { priceStatus, price, activeOperation, problem, isAwaitingApproval } =
     useStore(purchase);
 
+  function retryPrice(): void {
+    purchase.clearProblem();
+    purchase.loadPrice();
+  }
+
   function renderMessage(): ReactElement | null {
-    if (priceStatus === 'unreachable') {
-      return (
-        <Callout
-          tone="error"
-          message={`Couldn’t reach ${STORE_NAME_BY_PLATFORM[platform]} for the price. Check your connection.`}
-          actions={[{ label: 'Retry', onPress: purchase.loadPrice }]}
-        />
-      );
-    }
+    const isUnreachable = priceStatus === 'unreachable';
     if (problem) {
       return (
         <Callout
-          tone={problem === 'nothingToRestore' ? 'warning' : 'error'}
+          tone={TONE_BY_PROBLEM[problem]}
           message={getPurchaseProblemMessage(problem, platform)}
+          actions={
+            isUnreachable
+              ? [{ label: 'Get the price', onPress: retryPrice }]
+              : []
+          }
         />
       );
     }
@@ -56,7 +66,16 @@ export function PurchaseControls({
       return (
         <Callout
           tone="warning"
-          message="Waiting for approval. Pegboard unlocks by itself once the purchase goes through."
+          message="Waiting for approval. Pegboard unlocks by itself once it’s approved. If it’s declined, you aren’t charged."
+        />
+      );
+    }
+    if (isUnreachable) {
+      return (
+        <Callout
+          tone="error"
+          message={`Couldn’t reach ${STORE_NAME_BY_PLATFORM[platform]} for the price. Check your connection.`}
+          actions={[{ label: 'Retry', onPress: retryPrice }]}
         />
       );
     }
@@ -72,20 +91,26 @@ export function PurchaseControls({
     );
   }
 
-  const readyLabel =
-    activeOperation === 'purchase' ? 'Purchasing…' : `Buy for ${price}`;
-  const labelByStatus = {
-    loading: 'Getting the price…',
-    ready: readyLabel,
-    unreachable: 'Buy',
-  };
+  const isPriceLoading =
+    priceStatus === 'unrequested' || priceStatus === 'loading';
+
+  function getBuyLabel(): string {
+    if (activeOperation === 'purchase') {
+      return 'Purchasing…';
+    }
+    if (isPriceLoading) {
+      return 'Getting the price…';
+    }
+    return price === null ? 'Buy' : `Buy for ${price}`;
+  }
+
   return (
     <Footer>
       {renderMessage()}
       <Button
-        label={labelByStatus[priceStatus]}
+        label={getBuyLabel()}
         isDisabled={priceStatus !== 'ready' || activeOperation === 'restore'}
-        isLoading={priceStatus === 'loading' || activeOperation === 'purchase'}
+        isLoading={isPriceLoading || activeOperation === 'purchase'}
         onPress={purchase.purchaseUnlock}
       />
       <Button
