@@ -2,7 +2,7 @@ import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import type { Result } from '../../types/result';
 import { createFailure, createSuccess } from '../../utils/result';
 import type { LayoutRecord } from './layout';
-import { createCopyName, getNameKey } from './layoutName';
+import { createCopyName, getStoredNameKey } from './layoutName';
 import { createItem, replaceItems } from './layoutRecord';
 
 export function getLayoutNames(records: readonly LayoutRecord[]): string[] {
@@ -49,7 +49,7 @@ function renameCollisions(records: readonly LayoutRecord[]): LayoutRecord[] {
   const names = getLayoutNames(records);
   const usedKeys = new Set<string>();
   return records.map(record => {
-    const key = getNameKey(record.layout.name);
+    const key = getStoredNameKey(record.layout.name);
     if (!usedKeys.has(key)) {
       usedKeys.add(key);
       return record;
