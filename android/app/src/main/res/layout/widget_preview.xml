@@ -2,7 +2,7 @@
     android:id="@android:id/background"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
-    android:background="@drawable/widget_background"
+    android:background="@drawable/widget_preview_background"
     android:importantForAccessibility="no"
     android:scaleType="fitCenter"
     android:src="@drawable/widget_preview_tiles" />
