@@ -58,3 +58,39 @@ jobs:
           name: pegboard-apk
           path: android/app/build/outputs/apk/release/*.apk
           if-no-files-found: error
+
+  # No other job depends on this one, so a failing emulator cannot block the build.
+  instrumented-tests:
+    runs-on: ubuntu-24.04
+    timeout-minutes: 60
+    strategy:
+      fail-fast: false
+      matrix:
+        api-level: [26, 35]
+    steps:
+      - uses: actions/checkout@v5
+
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 22
+          cache: npm
+
+      - uses: actions/setup-java@v5
+        with:
+          distribution: temurin
+          java-version: 17
+
+      - uses: gradle/actions/setup-gradle@v5
+
+      - run: npm ci
+
+      - name: Let the emulator use KVM
+        run: sudo chmod 666 /dev/kvm
+
+      - uses: reactivecircus/android-emulator-runner@v2
+        with:
+          api-level: ${{ matrix.api-level }}
+          arch: x86_64
+          profile: pixel
+          working-directory: android
+          script: ./gradlew :app:connectedDebugAndroidTest -PreactNativeArchitectures=x86_64
