@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { TextInput, View } from 'react-native';
+import { Dimensions, TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { DEVICE_MODELS } from '../fakes/deviceState';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { TEST_TIMESTAMP } from './testTime';
 
@@ -49,6 +50,8 @@ export async function renderApp(
     fixedTimestamp: TEST_TIMESTAMP,
     ...deviceState,
   });
+  const { width, height } = DEVICE_MODELS[device.getState().model];
+  Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
   const services = createFakeServices(device, TEST_VIEWS, initialUrl);
   render(
     <SafeAreaProvider initialMetrics={{ frame: FRAME, insets: INSETS }}>
