@@ -1,4 +1,5 @@
 import { EDITOR_SCENARIOS } from './editorScenarios';
+import { ITEM_EDITOR_SCENARIOS } from './itemEditorScenarios';
 import { ITEM_SCENARIOS } from './itemScenarios';
 import { LAYOUT_SCENARIOS } from './layoutScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
@@ -7,5 +8,6 @@ export const SCENARIOS = [
   ...LAYOUT_SCENARIOS,
   ...EDITOR_SCENARIOS,
   ...ITEM_SCENARIOS,
+  ...ITEM_EDITOR_SCENARIOS,
   ...SETTINGS_SCENARIOS,
 ];

@@ -8,6 +8,8 @@ export const MAX_CELL_COUNT = 164;
 /** Name and title lengths are counted in code points. */
 export const MAX_LAYOUT_NAME_LENGTH = 30;
 export const MAX_TITLE_LENGTH = 24;
+/** Counted in UTF-16 units, with the symbol's prefix. */
+export const MAX_SYMBOL_LENGTH = 64;
 /** Counted after percent-encoding, so that a full library always fits in a backup. */
 export const MAX_TARGET_LENGTH = 2048;
 /** In UTF-16 units, for any text field. It leaves room for the words around the longest link. */

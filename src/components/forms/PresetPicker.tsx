@@ -4,10 +4,11 @@ import useLatestCallback from 'use-latest-callback';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import type { StylePreset } from '../../types/catalog';
-import { PresetOption } from './PresetOption';
+import { PresetGridToggle, PresetOption } from './PresetOption';
 
 const STRIP_OPTION_WIDTH = 64;
 const MIN_GRID_OPTION_WIDTH = 56;
+const COLLAPSED_ROW_COUNT = 2;
 
 interface PresetListProps {
   presets: readonly StylePreset[];
@@ -16,7 +17,7 @@ interface PresetListProps {
 }
 
 interface PresetPickerProps extends PresetListProps {
-  /** The default is one row that scrolls sideways. */
+  /** Two rows that expand to all presets. The default is one row that scrolls sideways. */
   isGrid?: boolean;
 }
 
@@ -54,20 +55,46 @@ const PresetStrip = memo(
   },
 );
 
+/** Returns the first `count` presets. A selected one from further on replaces the last. */
+function takeFirstPresets(
+  presets: readonly StylePreset[],
+  count: number,
+  selectedId: string | undefined,
+): StylePreset[] {
+  const selectedIndex = presets.findIndex(preset => preset.id === selectedId);
+  const lastIndex = Math.max(count - 1, selectedIndex);
+  return presets.filter((_, index) => index < count - 1 || index === lastIndex);
+}
+
 const PresetGrid = memo(
   ({ presets, selectedId, onSelect }: PresetListProps) => {
+    const [isExpanded, setExpanded] = useState(false);
     const columnCount = Math.floor(useColumnWidth() / MIN_GRID_OPTION_WIDTH);
+    // Rounded down, so that a rounding error cannot wrap a row's last option.
+    const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
+    const visiblePresets = isExpanded
+      ? presets
+      : takeFirstPresets(
+          presets,
+          COLLAPSED_ROW_COUNT * columnCount - 1,
+          selectedId,
+        );
     return (
       <View role="radiogroup" aria-label="Preset" style={styles.grid}>
-        {presets.map(preset => (
+        {visiblePresets.map(preset => (
           <PresetOption
             key={preset.id}
             preset={preset}
             isSelected={preset.id === selectedId}
-            width={`${Math.floor(10000 / columnCount) / 100}%`}
+            width={width}
             onSelect={onSelect}
           />
         ))}
+        <PresetGridToggle
+          isExpanded={isExpanded}
+          width={width}
+          onPress={() => setExpanded(!isExpanded)}
+        />
       </View>
     );
   },

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SWATCHES } from '../../constants/swatches';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
+import { HighlightPressable } from '../ui/HighlightPressable';
 import { ColorDot } from './ColorDot';
 
 interface SwatchGridProps {
@@ -16,13 +17,14 @@ export const SwatchGrid = memo(
     return (
       <View role="radiogroup" aria-label="Swatches" style={styles.grid}>
         {SWATCHES.map(({ name, color }) => (
-          <Pressable
+          <HighlightPressable
+            isRepeatable
             key={color}
             role="radio"
             aria-label={name}
             aria-checked={color === selectedColor}
             onPress={() => onSelect(color)}
-            style={({ pressed }) => [styles.swatch, pressed && styles.pressed]}
+            style={styles.swatch}
           >
             <View
               style={[
@@ -32,7 +34,7 @@ export const SwatchGrid = memo(
             >
               <ColorDot color={color} diameter={34} />
             </View>
-          </Pressable>
+          </HighlightPressable>
         ))}
       </View>
     );
@@ -41,8 +43,12 @@ export const SwatchGrid = memo(
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
-  swatch: { alignItems: 'center', width: '14.28%', minWidth: MIN_TOUCH_SIZE },
-  pressed: { opacity: 0.6 },
+  swatch: {
+    alignItems: 'center',
+    width: '14.28%',
+    minWidth: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
   ring: {
     padding: 3,
     borderRadius: MIN_TOUCH_SIZE / 2,

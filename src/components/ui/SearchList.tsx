@@ -19,6 +19,9 @@ type ListProps<Entry> = Pick<
   | 'keyExtractor'
   | 'numColumns'
   | 'columnWrapperStyle'
+  | 'initialNumToRender'
+  | 'windowSize'
+  | 'getItemLayout'
   | 'ListEmptyComponent'
 >;
 
@@ -72,11 +75,11 @@ export function SearchList<Entry>({
       </View>
       {children}
       <FlatList
+        initialNumToRender={12}
+        windowSize={5}
         {...listProps}
         key={listProps.numColumns}
         ref={listRef}
-        initialNumToRender={12}
-        windowSize={5}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         style={sharedStyles.fill}

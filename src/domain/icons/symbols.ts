@@ -1,4 +1,7 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { MAX_SYMBOL_LENGTH } from '../../constants/limits';
+import type { Result } from '../../types/result';
+import { createFailure, createSuccess } from '../../utils/result';
 import { sanitizeText, splitGraphemes } from '../../utils/text';
 import { findLogo } from './logos';
 
@@ -22,6 +25,7 @@ const TEXT_PREFIX = 'text:';
 const MAX_TEXT_LENGTH = 2;
 /** Spaces, ASCII punctuation, and the punctuation that opens a quotation or a question. */
 const NON_INITIAL = /^[\s!-/:-@[-`{-~¡¿«»‘-‟「『（]/;
+const EMOJI = /[\p{Emoji_Presentation}\uFE0F]/u;
 
 export function parseSymbol(symbol: string): ParsedSymbol {
   if (symbol.startsWith(LOGO_PREFIX)) {
@@ -36,8 +40,24 @@ export function createLogoSymbol(slug: string): string {
   return LOGO_PREFIX + slug;
 }
 
-export function createTextSymbol(text: string): string {
+function createTextSymbol(text: string): string {
   return TEXT_PREFIX + text;
+}
+
+/** Accepts one or two characters, or one emoji. The value is the `text:` symbol. */
+export function normalizeTextSymbol(input: string): Result<string> {
+  const text = sanitizeText(input);
+  const symbol = createTextSymbol(text);
+  const graphemeCount = splitGraphemes(text).length;
+  if (graphemeCount === 0) {
+    return createFailure('Enter one or two characters, or one emoji.');
+  }
+  if (graphemeCount > 1 && EMOJI.test(text)) {
+    return createFailure('An emoji fills the icon. Keep one, on its own.');
+  }
+  return graphemeCount > MAX_TEXT_LENGTH || symbol.length > MAX_SYMBOL_LENGTH
+    ? createFailure('Only two characters fit on an icon.')
+    : createSuccess(symbol);
 }
 
 /** Returns the first letter, digit or emoji of `title` as a symbol. */
@@ -81,5 +101,18 @@ export function resolveGlyph(symbol: string, title: string): Glyph {
         ? { glyphFont: 'logos', codePoint: logo.codePoint, text: null }
         : resolveGlyph(createInitialSymbol(title), title);
     }
+  }
+}
+
+/** Returns the name that screen readers give to `symbol`. */
+export function getSymbolLabel(symbol: string): string {
+  const parsed = parseSymbol(symbol);
+  switch (parsed.type) {
+    case 'symbol':
+      return parsed.name.replaceAll('-', ' ');
+    case 'text':
+      return parsed.text;
+    case 'logo':
+      return `${findLogo(parsed.slug)?.title ?? 'Unknown'} logo`;
   }
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { MAX_SYMBOL_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { createTextSchema, idSchema, isoDateSchema } from '../../utils/schemas';
 import { iconColorsEntries, iconColorsSchema } from '../icons/iconSchema';
 import {
@@ -15,7 +15,7 @@ const commonEntries = {
   title: createTextSchema(0, MAX_TITLE_LENGTH),
   target: v.null(),
   /** `parseSymbol` reads it. */
-  symbol: v.pipe(v.string(), v.maxLength(64)),
+  symbol: v.pipe(v.string(), v.maxLength(MAX_SYMBOL_LENGTH)),
   ...iconColorsEntries,
   /** Android: the installed app's own icon replaces the symbol and colors. */
   usesAppIcon: v.boolean(),

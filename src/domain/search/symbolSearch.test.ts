@@ -1,10 +1,27 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import symbolSynonyms from '../../assets/symbolSynonyms.json';
+import { listLogos } from '../icons/logos';
 import { isSymbolName } from '../icons/symbols';
-import { searchSymbols, SYMBOL_CATEGORIES } from './symbolSearch';
+import { CATALOG_APPS } from '../items/catalog';
+import {
+  listLogoSymbols,
+  searchSymbols,
+  SYMBOL_CATEGORIES,
+} from './symbolSearch';
 
-test('a blank query returns each symbol of the font once', () => {
-  expect(searchSymbols('').sort()).toEqual(Object.keys(glyphMap).sort());
+const LOGO_SYMBOLS = listLogos().map(({ slug }) => `logo:${slug}`);
+
+test('a blank query returns each symbol and each logo once', () => {
+  expect(searchSymbols('').sort()).toEqual(
+    [...Object.keys(glyphMap), ...LOGO_SYMBOLS].sort(),
+  );
+});
+
+test("listLogoSymbols starts with the catalog's logos, most popular first", () => {
+  const catalogLogos = [...new Set(CATALOG_APPS.map(app => app.symbol))].filter(
+    symbol => LOGO_SYMBOLS.includes(symbol),
+  );
+  expect(listLogoSymbols().slice(0, catalogLogos.length)).toEqual(catalogLogos);
 });
 
 test.each([
@@ -15,6 +32,9 @@ test.each([
   ['left arrow', 'arrow-left'],
   ['zodiac-leo', 'zodiac-leo'],
   ['calender', 'calendar'],
+  ['spotify', 'logo:spotify'],
+  ['chatgpt', 'logo:openai'],
+  ['grafana', 'logo:grafana'],
 ])('%p finds %s first', (query, symbol) => {
   expect(searchSymbols(query)[0]).toBe(symbol);
 });

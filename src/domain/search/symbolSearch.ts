@@ -2,7 +2,13 @@ import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps
 import symbolCategories from '../../assets/symbolCategories.json';
 import symbolKeywords from '../../assets/symbolKeywords.json';
 import symbolSynonyms from '../../assets/symbolSynonyms.json';
-import type { SymbolName } from '../icons/symbols';
+import { listLogos } from '../icons/logos';
+import {
+  createLogoSymbol,
+  parseSymbol,
+  type SymbolName,
+} from '../icons/symbols';
+import { CATALOG_APPS } from '../items/catalog';
 import { createSearch, type SearchDocument } from './searchIndex';
 
 interface SymbolCategory {
@@ -31,7 +37,7 @@ function getSymbolsByPopularity(): SymbolName[] {
   return [...new Set(categorizedSymbols.concat(symbolsByLength.flat()))];
 }
 
-export function createSymbolDocuments(): SearchDocument<SymbolName>[] {
+function createIconDocuments(): SearchDocument<string>[] {
   return getSymbolsByPopularity().map(symbol => {
     const synonyms = SYNONYMS[symbol]?.split(' ') ?? [];
     const keywords = KEYWORDS[symbol];
@@ -43,7 +49,47 @@ export function createSymbolDocuments(): SearchDocument<SymbolName>[] {
   });
 }
 
-/** Searches the whole icon font. A blank query returns every symbol. */
-export const searchSymbols: (query: string) => SymbolName[] = createSearch(
-  createSymbolDocuments,
-);
+/** Returns the logos of catalog apps, most popular first, and the other logos in slug order. */
+function createLogoDocuments(): {
+  catalogLogos: SearchDocument<string>[];
+  otherLogos: SearchDocument<string>[];
+} {
+  const documentBySymbol = new Map(
+    listLogos().map(({ slug, title }) => {
+      const value = createLogoSymbol(slug);
+      return [value, { value, names: [title], keywords: [] }];
+    }),
+  );
+  const catalogLogos = new Set<SearchDocument<string>>();
+  for (const app of CATALOG_APPS) {
+    const document = documentBySymbol.get(app.symbol);
+    if (document) {
+      document.names.push(app.name);
+      catalogLogos.add(document);
+    }
+  }
+  return {
+    catalogLogos: [...catalogLogos],
+    otherLogos: [...documentBySymbol.values()].filter(
+      document => !catalogLogos.has(document),
+    ),
+  };
+}
+
+/** Among equal matches, the popular symbols rank first, then the catalog's brands. */
+export function createSymbolDocuments(): SearchDocument<string>[] {
+  const icons = createIconDocuments();
+  const popularIcons = icons.splice(0, SYMBOL_CATEGORIES[0]?.symbols.length);
+  const { catalogLogos, otherLogos } = createLogoDocuments();
+  return popularIcons.concat(catalogLogos, icons, otherLogos);
+}
+
+/** Searches the icon font and the logos. A blank query returns every symbol. */
+export const searchSymbols = createSearch(createSymbolDocuments);
+
+/** Returns every `logo:` symbol, those of catalog apps first. */
+export function listLogoSymbols(): string[] {
+  return searchSymbols('').filter(
+    symbol => parseSymbol(symbol).type === 'logo',
+  );
+}

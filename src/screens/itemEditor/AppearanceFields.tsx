@@ -1,77 +1,133 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BackgroundFields } from '../../components/forms/BackgroundFields';
 import { ColorDot } from '../../components/forms/ColorDot';
 import { PresetPicker } from '../../components/forms/PresetPicker';
 import { GlyphText } from '../../components/tiles/GlyphText';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
-import { STYLE_PRESETS } from '../../constants/presets';
-import { copyIconColors, haveEqualColors } from '../../domain/icons/presets';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { listItemPresets } from '../../domain/icons/itemPresets';
+import {
+  copyIconColors,
+  getLayoutPreset,
+  haveEqualColors,
+} from '../../domain/icons/presets';
 import type { Item } from '../../domain/items/item';
+import { resetIcon, type ItemEdits } from '../../domain/items/itemEdits';
 import { isLiveTile } from '../../domain/items/itemKinds';
+import { getItemContentKey } from '../../domain/layouts/contentKey';
+import type { Layout } from '../../domain/layouts/layout';
 import { resolveTile } from '../../domain/widgets/tileContent';
 import { useColors } from '../../hooks/useTheme';
-import type { Picker } from './PickerSheets';
+import type { Background } from '../../types/icon';
+import { AppIconNote } from './AppIconNote';
+import { getSymbolColorLabel, type Picker } from './PickerSheets';
 
 interface AppearanceFieldsProps {
-  draft: Item;
-  onChange(changes: Partial<Item>): void;
+  layout: Layout;
+  item: Item;
+  onEdit(edits: ItemEdits): void;
   onOpenPicker(picker: Picker): void;
 }
 
 export function AppearanceFields({
-  draft,
-  onChange,
+  layout,
+  item,
+  onEdit,
   onOpenPicker,
 }: AppearanceFieldsProps): ReactElement {
   const { onSurface } = useColors();
-  const hasSymbol = !isLiveTile(draft.kind);
+  const tile = resolveTile(item);
+  const presets = useMemo(
+    () => listItemPresets(item.symbol, layout.customPreset),
+    [item.symbol, layout.customPreset],
+  );
+  const selectedPreset = presets.find(
+    preset => tile.appIconTarget === null && haveEqualColors(preset, item),
+  );
+  const hasDefaultIcon =
+    getItemContentKey(item) ===
+    getItemContentKey(resetIcon(item, getLayoutPreset(layout)));
+
+  function changeBackground(background: Background): void {
+    onEdit({ colors: { symbolColor: item.symbolColor, background } });
+  }
 
   return (
     <>
-      <RowGroup>
-        {hasSymbol && (
-          <Row
-            title="Symbol"
-            trailing={
-              <GlyphText
-                glyph={resolveTile(draft)}
-                side={40}
-                color={onSurface}
-              />
-            }
-            hasChevron
-            onPress={() => onOpenPicker('symbol')}
-          />
-        )}
-        <Row
-          title={hasSymbol ? 'Symbol color' : 'Text color'}
-          trailing={<ColorDot color={draft.symbolColor} />}
-          hasChevron
-          onPress={() => onOpenPicker('symbolColor')}
+      <View style={[sharedStyles.row, styles.header]}>
+        <AppText
+          role="heading"
+          variant="label"
+          color="onSurfaceVariant"
+          style={sharedStyles.fill}
+        >
+          Icon
+        </AppText>
+        <Button
+          label="Reset icon"
+          variant="text"
+          isSmall
+          isDisabled={hasDefaultIcon}
+          onPress={() =>
+            onEdit({ isIconReset: true, symbol: undefined, colors: undefined })
+          }
         />
-      </RowGroup>
+      </View>
+      {tile.appIconTarget !== null && (
+        <AppIconNote target={tile.appIconTarget} />
+      )}
+      <PresetPicker
+        isGrid
+        presets={presets}
+        selectedId={selectedPreset?.id}
+        onSelect={preset => onEdit({ colors: copyIconColors(preset) })}
+      />
+      {(!isLiveTile(item.kind) || tile.hasBackground) && (
+        <RowGroup>
+          {!isLiveTile(item.kind) && (
+            <Row
+              title="Symbol"
+              trailing={<GlyphText glyph={tile} side={40} color={onSurface} />}
+              hasChevron
+              onPress={() => onOpenPicker('symbol')}
+            />
+          )}
+          {tile.hasBackground && (
+            <Row
+              title={getSymbolColorLabel(item)}
+              trailing={<ColorDot color={item.symbolColor} />}
+              hasChevron
+              onPress={() => onOpenPicker('symbolColor')}
+            />
+          )}
+        </RowGroup>
+      )}
 
       <SectionLabel>Background</SectionLabel>
       <BackgroundFields
-        background={draft.background}
+        background={item.background}
         types={['solid', 'gradient', 'none']}
-        onChange={background => onChange({ background })}
-        onPreview={background => onChange({ background })}
+        onChange={changeBackground}
+        onPreview={changeBackground}
         onPickColor={index =>
           onOpenPicker(index === 0 ? 'startColor' : 'endColor')
         }
       />
-
-      <SectionLabel>Preset</SectionLabel>
-      <PresetPicker
-        presets={STYLE_PRESETS}
-        selectedId={
-          STYLE_PRESETS.find(preset => haveEqualColors(preset, draft))?.id
-        }
-        onSelect={preset => onChange(copyIconColors(preset))}
-      />
+      {!tile.hasBackground && (
+        <AppText variant="secondary" color="onSurfaceVariant">
+          With no background, the icon takes the color of the widget’s labels.
+        </AppText>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target is larger than its label.
+  header: { marginTop: -6, marginBottom: -16, marginRight: -14 },
+});

@@ -6,61 +6,93 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { TextField } from '../../components/ui/TextField';
 import type { Item } from '../../domain/items/item';
 import { getCityLabel } from '../../domain/items/itemDescription';
+import type { ItemEdits } from '../../domain/items/itemEdits';
 
 interface ContentFieldsProps {
-  draft: Item;
+  item: Item;
+  edits: ItemEdits;
   titleError: string | undefined;
   targetError: string | undefined;
-  onChange(changes: Partial<Item>): void;
+  onEdit(edits: ItemEdits): void;
   onChooseCity(): void;
+  onChooseApp(): void;
 }
 
 /** The title, and the target, city or date, whichever the item's kind has. */
 export function ContentFields({
-  draft,
+  item,
+  edits,
   titleError,
   targetError,
-  onChange,
+  onEdit,
   onChooseCity,
+  onChooseApp,
 }: ContentFieldsProps): ReactElement {
+  function renderKindFields(): ReactElement | null {
+    if (item.target !== null) {
+      const { kind, target } = edits.targetInput ?? item;
+      return (
+        <>
+          <TargetField
+            kind={kind}
+            value={target}
+            error={targetError}
+            onChangeText={input =>
+              onEdit({ targetInput: { kind, target: input } })
+            }
+            onKindChange={targetInput => onEdit({ targetInput })}
+          />
+          {kind === 'automation' && (
+            <RowGroup>
+              <Row
+                title="Open an app instead"
+                hasChevron
+                onPress={onChooseApp}
+              />
+            </RowGroup>
+          )}
+        </>
+      );
+    }
+    switch (item.kind) {
+      case 'clockTile':
+        return (
+          <RowGroup>
+            <Row
+              title="City"
+              subtitle={getCityLabel(item.cityId)}
+              hasChevron
+              onPress={onChooseCity}
+            />
+          </RowGroup>
+        );
+      case 'countdownTile':
+        return (
+          <RowGroup>
+            <DateRow
+              isoDate={item.countdownDate}
+              onChange={countdownDate => onEdit({ countdownDate })}
+            />
+          </RowGroup>
+        );
+      case 'dateTile':
+      case 'spacer':
+        return null;
+    }
+  }
+
   return (
     <>
       <TextField
         label="Title"
         placeholder={
-          draft.kind === 'dateTile' ? 'The current month' : 'No label'
+          item.kind === 'dateTile' ? 'The current month' : 'No label'
         }
-        value={draft.title}
+        value={edits.titleInput ?? item.title}
         error={titleError}
-        onChangeText={title => onChange({ title })}
+        onChangeText={titleInput => onEdit({ titleInput })}
       />
-      {draft.target !== null && (
-        <TargetField
-          kind={draft.kind}
-          value={draft.target}
-          onKindChange={link => onChange(link as Partial<Item>)}
-          error={targetError}
-          onChangeText={target => onChange({ target })}
-        />
-      )}
-      {draft.kind === 'clockTile' && (
-        <RowGroup>
-          <Row
-            title="City"
-            subtitle={getCityLabel(draft.cityId)}
-            hasChevron
-            onPress={onChooseCity}
-          />
-        </RowGroup>
-      )}
-      {draft.kind === 'countdownTile' && draft.countdownDate !== null && (
-        <RowGroup>
-          <DateRow
-            isoDate={draft.countdownDate}
-            onChange={countdownDate => onChange({ countdownDate })}
-          />
-        </RowGroup>
-      )}
+      {renderKindFields()}
     </>
   );
 }

@@ -1,76 +1,74 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { ItemPreview } from '../../components/tiles/ItemPreview';
 import { Button } from '../../components/ui/Button';
-import { Callout } from '../../components/ui/Callout';
 import { DiscardDialog } from '../../components/ui/DiscardDialog';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
-import { sharedStyles } from '../../components/ui/sharedStyles';
-import type { Item } from '../../domain/items/item';
-import { normalizeTitle } from '../../domain/items/itemInput';
-import {
-  getLaunchUrl,
-  isLaunchKind,
-  isLiveTile,
-  normalizeChangedTarget,
-} from '../../domain/items/itemKinds';
-import { getOpenFailureAdvice } from '../../domain/items/targets/openFailure';
+import { getLayoutPreset } from '../../domain/icons/presets';
+import type { Item, LaunchTarget } from '../../domain/items/item';
+import { applyItemEdits, type ItemEdits } from '../../domain/items/itemEdits';
+import { getLaunchUrl } from '../../domain/items/itemKinds';
+import { replaceTarget } from '../../domain/items/itemRepair';
 import { getItemContentKey } from '../../domain/layouts/contentKey';
-import type { Layout } from '../../domain/layouts/layout';
-import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useDeleteItem } from '../../hooks/useDeleteItem';
 import { useFormValidation } from '../../hooks/useFormValidation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useServices } from '../../hooks/useServices';
+import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useStores } from '../../hooks/useStores';
+import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { useIsCompactHeight } from '../../hooks/useViewport';
-import { createSuccess, getFailureReason } from '../../utils/result';
+import { getFailureReason } from '../../utils/result';
 import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
+import { OpenFailureCallout } from './OpenFailureCallout';
 import { PickerSheets, type Picker } from './PickerSheets';
+import { PreviewBoard } from './PreviewBoard';
 import { RepairSheet, type RepairRoute } from './RepairSheet';
 
 interface ItemEditorProps {
-  layout: Layout;
+  record: LayoutRecord;
   savedItem: Item;
   hasOpenFailedInitially: boolean;
 }
 
 export function ItemEditor({
-  layout,
+  record,
   savedItem,
   hasOpenFailedInitially,
 }: ItemEditorProps): ReactElement {
+  const { layout } = record;
   const { items, notices } = useStores();
   const { platform } = useServices().deviceInfo;
   const openTarget = useOpenTarget();
   const deleteItem = useDeleteItem();
-  const alternativeLabel = useAlternativeLabel();
-  const isCompact = useIsCompactHeight();
+  const runUndoableEdit = useUndoableEdit();
+  const hasSidePanel = useHasSidePanel();
+  const hasBoard = !useIsCompactHeight() || hasSidePanel;
   const validation = useFormValidation();
   const scrollRef = useRef<ScrollView>(null);
-  /** Holds the title and the target as typed; they are normalized on Save and Test. */
-  const [draft, setDraft] = useState(savedItem);
+  const [edits, setEdits] = useState<ItemEdits>({});
   const [hasOpenFailed, setOpenFailed] = useState(hasOpenFailedInitially);
   const [picker, setPicker] = useState<Picker | null>(null);
   const [repairRoute, setRepairRoute] = useState<RepairRoute | null>(null);
-  const leaveGuard = useLeaveGuard(
-    getItemContentKey(draft) !== getItemContentKey(savedItem),
+  const { item, titleResult, targetResult } = applyItemEdits(
+    savedItem,
+    edits,
+    getLayoutPreset(layout),
   );
-  const title = normalizeTitle(draft.title);
-  const target =
-    draft.target === null
-      ? createSuccess(null)
-      : normalizeChangedTarget(savedItem, draft.kind, draft.target);
+  const isValid = titleResult.ok && targetResult.ok;
+  const leaveGuard = useLeaveGuard(
+    !isValid || getItemContentKey(item) !== getItemContentKey(savedItem),
+  );
 
-  function updateDraft(changes: Partial<Item>): void {
-    setDraft(current => ({ ...current, ...changes } as Item));
-    if (changes.target !== undefined) {
+  function addEdits(newEdits: ItemEdits): void {
+    setEdits(current => ({ ...current, ...newEdits }));
+    if ('targetInput' in newEdits) {
       setOpenFailed(false);
     }
   }
@@ -81,36 +79,33 @@ export function ItemEditor({
   }
 
   function saveItem(): void {
-    if (!title.ok || !target.ok) {
+    if (!isValid) {
       showErrors();
-    } else if (
-      items.updateItem(layout.id, {
-        ...draft,
-        title: title.value,
-        target: target.value,
-      } as Item).ok
-    ) {
+    } else if (notices.reportResult(items.updateItem(layout.id, item))) {
       leaveGuard.leaveScreen();
     }
   }
 
-  async function testTarget(): Promise<void> {
-    const url = target.ok
-      ? getLaunchUrl({ kind: draft.kind, target: target.value }, platform)
-      : null;
-    const hasFailed = url !== null && !(await openTarget(url));
+  async function testTarget(launchTarget: LaunchTarget): Promise<void> {
+    const hasFailed =
+      targetResult.ok &&
+      !(await openTarget(getLaunchUrl(launchTarget, platform)));
     setOpenFailed(hasFailed);
-    if (url === null || hasFailed) {
+    if (!targetResult.ok || hasFailed) {
       showErrors();
     }
   }
 
   /** Saves at once, so that the widget works again however the user leaves the editor. */
-  function repairTarget(changes: Pick<Item, 'kind' | 'target'>): void {
-    if (items.updateItem(layout.id, { ...savedItem, ...changes } as Item).ok) {
-      updateDraft(changes as Partial<Item>);
+  function repairTarget(launchTarget: LaunchTarget): void {
+    const isAccepted = runUndoableEdit(
+      layout.id,
+      () => items.updateItem(layout.id, replaceTarget(savedItem, launchTarget)),
+      'Saved. Tap Test to try it.',
+    );
+    if (isAccepted) {
+      addEdits({ targetInput: undefined });
       setRepairRoute(null);
-      notices.showNotice('Saved. Tap Test to try it.');
     }
   }
 
@@ -129,28 +124,62 @@ export function ItemEditor({
     deleteItem(layout, savedItem);
   }
 
-  const testButton = !isLiveTile(draft.kind) && (
+  const testButton = item.target !== null && (
     <Button
       label="Test"
       icon="play"
       variant="neutral"
       isSmall
-      onPress={testTarget}
+      onPress={() => testTarget(item)}
     />
+  );
+  const fields = (
+    <ScrollColumn ref={scrollRef}>
+      {hasOpenFailed && item.target !== null && (
+        <OpenFailureCallout kind={item.kind} onRepair={openRepairSheet} />
+      )}
+      <ContentFields
+        item={item}
+        edits={edits}
+        titleError={getFailureReason(titleResult)}
+        targetError={validation.getError(targetResult)}
+        onEdit={addEdits}
+        onChooseCity={() => openPicker('city')}
+        onChooseApp={() =>
+          openRepairSheet(platform === 'ios' ? 'scheme' : 'alternative')
+        }
+      />
+      {!hasBoard && testButton}
+      <AppearanceFields
+        layout={layout}
+        item={item}
+        onEdit={addEdits}
+        onOpenPicker={openPicker}
+      />
+      <RowGroup>
+        <Row
+          icon="trash-can-outline"
+          title="Delete item"
+          isDestructive
+          onPress={removeItem}
+        />
+      </RowGroup>
+    </ScrollColumn>
   );
   const overlay = (
     <>
       {picker && (
         <PickerSheets
           picker={picker}
-          draft={draft}
-          onChange={updateDraft}
+          record={record}
+          item={item}
+          onEdit={addEdits}
           onClose={() => setPicker(null)}
         />
       )}
       {repairRoute && (
         <RepairSheet
-          item={savedItem}
+          item={item}
           route={repairRoute}
           onRouteChange={setRepairRoute}
           onRepair={repairTarget}
@@ -176,60 +205,13 @@ export function ItemEditor({
           }
         />
       }
+      panel={hasSidePanel && fields}
       overlay={overlay}
     >
-      {!isCompact && (
-        <View style={[sharedStyles.column, styles.preview]}>
-          <ItemPreview
-            item={draft}
-            cornerRadius={layout.cornerRadius}
-            action={testButton}
-          />
-        </View>
+      {hasBoard && (
+        <PreviewBoard record={record} item={item} action={testButton} />
       )}
-      <ScrollColumn ref={scrollRef}>
-        {hasOpenFailed && isLaunchKind(draft.kind) && (
-          <Callout
-            tone="error"
-            message={getOpenFailureAdvice(draft.kind, platform).message}
-            actions={[
-              {
-                label: 'Guess scheme',
-                onPress: () => openRepairSheet('scheme'),
-              },
-              {
-                label: alternativeLabel,
-                onPress: () => openRepairSheet('alternative'),
-              },
-            ]}
-          />
-        )}
-        <ContentFields
-          draft={draft}
-          titleError={getFailureReason(title)}
-          targetError={validation.getError(target)}
-          onChange={updateDraft}
-          onChooseCity={() => openPicker('city')}
-        />
-        {isCompact && testButton}
-        <AppearanceFields
-          draft={draft}
-          onChange={updateDraft}
-          onOpenPicker={openPicker}
-        />
-        <RowGroup>
-          <Row
-            icon="trash-can-outline"
-            title="Delete item"
-            isDestructive
-            onPress={removeItem}
-          />
-        </RowGroup>
-      </ScrollColumn>
+      {!hasSidePanel && fields}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { paddingBottom: 14 },
-});

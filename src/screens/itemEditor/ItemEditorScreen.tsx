@@ -16,7 +16,7 @@ export function ItemEditorScreen({
   // The item is gone only while the screen closes after Delete.
   return record && item ? (
     <ItemEditor
-      layout={record.layout}
+      record={record}
       savedItem={item}
       hasOpenFailedInitially={hasOpenFailed}
     />

@@ -7,11 +7,14 @@ import {
   replaceBackgroundColor,
   resolveGradient,
 } from '../../domain/icons/color';
-import { findCity } from '../../domain/items/cities';
-import { deriveTitle } from '../../domain/items/defaultTitle';
+import { copyIconColors } from '../../domain/icons/presets';
 import type { Item } from '../../domain/items/item';
+import type { ItemEdits } from '../../domain/items/itemEdits';
 import { isLiveTile } from '../../domain/items/itemKinds';
-import type { City } from '../../types/catalog';
+import type { LayoutRecord } from '../../domain/layouts/layout';
+import type { Size } from '../../types/geometry';
+import type { IconColors } from '../../types/icon';
+import { EditedItemPreview } from './EditedItemPreview';
 import { SymbolPickerSheet } from './SymbolPickerSheet';
 
 export type Picker =
@@ -23,72 +26,92 @@ export type Picker =
 
 interface PickerSheetsProps {
   picker: Picker;
-  draft: Item;
-  onChange(changes: Partial<Item>): void;
+  record: LayoutRecord;
+  item: Item;
+  onEdit(edits: ItemEdits): void;
   onClose(): void;
 }
 
-/** Shows the sheet for `picker`, and maps its choice to a change of the draft. */
+export function getSymbolColorLabel(item: Item): string {
+  return isLiveTile(item.kind) ? 'Text color' : 'Symbol color';
+}
+
+/** Shows the sheet for `picker`, and maps its choice to an edit of the item. */
 export function PickerSheets({
   picker,
-  draft,
-  onChange,
+  record,
+  item,
+  onEdit,
   onClose,
 }: PickerSheetsProps): ReactElement {
-  const { background } = draft;
+  const { symbolColor, background } = item;
 
-  function applyChoice(changes: Partial<Item>): void {
-    onChange(changes);
+  function applyChoice(edits: ItemEdits): void {
+    onEdit(edits);
     onClose();
   }
 
-  function chooseCity(city: City): void {
-    const previousName = findCity(draft.cityId ?? '')?.name ?? '';
-    const hasOwnTitle = draft.title !== deriveTitle(previousName);
-    applyChoice({
-      cityId: city.id,
-      title: hasOwnTitle ? draft.title : deriveTitle(city.name),
-    });
+  function renderColorPicker(
+    title: string,
+    currentColor: string,
+    replaceColor: (color: string) => IconColors,
+  ): ReactElement {
+    const renderPreview = (bounds: Size, color: string): ReactElement => (
+      <EditedItemPreview
+        record={record}
+        item={
+          color === currentColor
+            ? item
+            : { ...item, ...replaceColor(color), usesAppIcon: false }
+        }
+        bounds={bounds}
+      />
+    );
+    return (
+      <ColorPickerSheet
+        title={title}
+        color={currentColor}
+        preview={renderPreview}
+        onChange={color => onEdit({ colors: replaceColor(color) })}
+        onClose={onClose}
+      />
+    );
   }
 
   switch (picker) {
     case 'symbol':
       return (
         <SymbolPickerSheet
-          selectedSymbol={draft.symbol}
-          onSelect={symbol => applyChoice({ symbol })}
+          item={item}
+          // The colors on screen stay with a chosen symbol, whatever the target becomes.
+          onSelect={symbol =>
+            applyChoice({ symbol, colors: copyIconColors(item) })
+          }
           onClose={onClose}
         />
       );
     case 'city':
       return (
         <BottomSheet title="City" isFullHeight onClose={onClose}>
-          <CityList onSelect={chooseCity} />
+          <CityList onSelect={city => applyChoice({ cityId: city.id })} />
         </BottomSheet>
       );
     case 'symbolColor':
-      return (
-        <ColorPickerSheet
-          title={isLiveTile(draft.kind) ? 'Text color' : 'Symbol color'}
-          color={draft.symbolColor}
-          onChange={symbolColor => onChange({ symbolColor })}
-          onClose={onClose}
-        />
+      return renderColorPicker(
+        getSymbolColorLabel(item),
+        symbolColor,
+        color => ({ symbolColor: color, background }),
       );
     case 'startColor':
     case 'endColor': {
       const index = picker === 'startColor' ? 0 : 1;
-      return (
-        <ColorPickerSheet
-          title={getBackgroundColorLabel(background, index)}
-          color={resolveGradient(background)[picker]}
-          onChange={color =>
-            onChange({
-              background: replaceBackgroundColor(background, index, color),
-            })
-          }
-          onClose={onClose}
-        />
+      return renderColorPicker(
+        getBackgroundColorLabel(background, index),
+        resolveGradient(background)[picker],
+        color => ({
+          symbolColor,
+          background: replaceBackgroundColor(background, index, color),
+        }),
       );
     }
   }

@@ -3,7 +3,8 @@ import { AutomationForm } from '../../components/forms/AutomationForm';
 import { InstalledAppList } from '../../components/forms/InstalledAppList';
 import { SchemeForm } from '../../components/forms/SchemeForm';
 import { FormSheet } from '../../components/ui/FormSheet';
-import type { Item } from '../../domain/items/item';
+import type { Item, LaunchTarget } from '../../domain/items/item';
+import { suggestCatalogScheme } from '../../domain/items/itemRepair';
 import { useServices } from '../../hooks/useServices';
 
 /** The alternative is an automation on iOS and an installed app on Android. */
@@ -13,11 +14,11 @@ interface RepairSheetProps {
   item: Item;
   route: RepairRoute;
   onRouteChange(route: RepairRoute): void;
-  onRepair(changes: Pick<Item, 'kind' | 'target'>): void;
+  onRepair(launchTarget: LaunchTarget): void;
   onClose(): void;
 }
 
-/** Finds a new target for an item that did not open. */
+/** Finds a new target for an item that did not open, or for an automation that becomes an app. */
 export function RepairSheet({
   item,
   route,
@@ -27,9 +28,10 @@ export function RepairSheet({
 }: RepairSheetProps): ReactElement {
   const isIos = useServices().deviceInfo.platform === 'ios';
   const suggestedName = item.title && `Open ${item.title}`;
+  const suggestedScheme = (isIos && suggestCatalogScheme(item)) || '';
   const [schemeInput, setSchemeInput] = useState({
     appName: item.title,
-    scheme: '',
+    scheme: suggestedScheme,
   });
   const [automationName, setAutomationName] = useState(suggestedName);
   const alternativeTitle = isIos ? 'Use an automation' : 'Installed apps';
@@ -57,7 +59,7 @@ export function RepairSheet({
     ) : (
       <InstalledAppList
         preset={item}
-        onSelect={({ target }) => onRepair({ kind: 'app', target })}
+        onSelect={draft => draft.target !== null && onRepair(draft)}
       />
     );
   }
@@ -67,7 +69,8 @@ export function RepairSheet({
       title={route === 'scheme' ? 'Guess scheme' : alternativeTitle}
       isFullHeight={route === 'alternative' && !isIos}
       hasUnsavedInput={
-        schemeInput.scheme.trim() !== '' || automationName !== suggestedName
+        !['', suggestedScheme].includes(schemeInput.scheme.trim()) ||
+        automationName !== suggestedName
       }
       onClose={onClose}
     >

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+import { createSampleState } from '../dev/testing/sampleState';
+import { test } from './preview';
+
+test.beforeEach(async ({ preview }) => {
+  await preview.startApp(createSampleState());
+  await preview.openLayout('Home');
+  await preview.getTile('Mail').click();
+  await preview.pressControl('Symbol color');
+  await preview.pressControl('Red', 'radio');
+});
+
+/** Holds the panel's center and moves past its bottom edge, where every color is black. */
+async function dragToBlack(preview, page) {
+  const panel = preview.app.getByTestId('color-panel');
+  await panel.hover();
+  const { x, y, width, height } = await panel.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height + 20, { steps: 8 });
+}
+
+test('the preview follows a drag on the color panel before the finger lifts', async ({
+  preview,
+  page,
+}) => {
+  await dragToBlack(preview, page);
+  const icon = preview.app
+    .getByTestId('sheet-preview')
+    .getByTestId('tile-icon');
+  await expect(icon.getByText(/./)).toHaveCSS('color', 'rgb(0, 0, 0)');
+});
+
+test('the end of a drag on the color panel applies its color', async ({
+  preview,
+  page,
+}) => {
+  await dragToBlack(preview, page);
+  await page.mouse.up();
+  await expect(preview.getControl('radio', 'Black')).toBeChecked();
+});

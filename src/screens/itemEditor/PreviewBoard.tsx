@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DotBoard } from '../../components/tiles/DotBoard';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import type { Item } from '../../domain/items/item';
+import type { LayoutRecord } from '../../domain/layouts/layout';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useHasSidePanel } from '../../hooks/useSidePanel';
+import { useIsShortScreen } from '../../hooks/useViewport';
+import type { Size } from '../../types/geometry';
+import { EditedItemPreview } from './EditedItemPreview';
+
+const BOARD_HEIGHT = 146;
+const SHORT_BOARD_HEIGHT = 112;
+const PANEL_BOARD_MARGIN = 8;
+
+interface PreviewBoardProps {
+  record: LayoutRecord;
+  item: Item;
+  /** Shown in the board's lower corner. */
+  action: ReactNode;
+}
+
+/** The board above the item editor's fields, or beside its side panel. */
+export function PreviewBoard({
+  record,
+  item,
+  action,
+}: PreviewBoardProps): ReactElement {
+  const hasSidePanel = useHasSidePanel();
+  const marginBottom = useSafeAreaInsets().bottom + PANEL_BOARD_MARGIN;
+  const width = useColumnWidth();
+  const height = useIsShortScreen() ? SHORT_BOARD_HEIGHT : BOARD_HEIGHT;
+  const renderContent = (bounds: Size): ReactElement => (
+    <>
+      <EditedItemPreview record={record} item={item} bounds={bounds} />
+      <View style={styles.action}>{action}</View>
+    </>
+  );
+  return hasSidePanel ? (
+    <DotBoard
+      style={[sharedStyles.center, styles.panelBoard, { marginBottom }]}
+    >
+      {renderContent}
+    </DotBoard>
+  ) : (
+    <DotBoard
+      size={{ width, height }}
+      style={[sharedStyles.center, styles.board]}
+    >
+      {renderContent}
+    </DotBoard>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { alignSelf: 'center', marginBottom: 14 },
+  panelBoard: { flex: 1, marginHorizontal: PANEL_BOARD_MARGIN },
+  action: { position: 'absolute', right: 10, bottom: 10 },
+});

@@ -1,0 +1,112 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { Button } from '../../components/ui/Button';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { SearchList } from '../../components/ui/SearchList';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import {
+  listLogoSymbols,
+  searchSymbols,
+  SYMBOL_CATEGORIES,
+} from '../../domain/search/symbolSearch';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { SymbolCell } from './SymbolCell';
+
+const MIN_CELL_SIDE = 48;
+const CELL_GAP = 6;
+const INITIAL_ROW_COUNT = 5;
+/** In heights of the list. A keystroke updates every mounted cell. */
+const WINDOW_SIZE = 2;
+
+interface SymbolListProps {
+  /** What the list shows while the search field is blank. A search covers both. */
+  source: 'symbols' | 'logos';
+  selectedSymbol: string;
+  onSelect(symbol: string): void;
+}
+
+export function SymbolList({
+  source,
+  selectedSymbol,
+  onSelect,
+}: SymbolListProps): ReactElement {
+  const selectSymbol = useLatestCallback(onSelect);
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState(SYMBOL_CATEGORIES[0]);
+  const isSearching = query.trim() !== '';
+  const symbols = useMemo(() => {
+    if (isSearching) {
+      return searchSymbols(query);
+    }
+    return source === 'logos' ? listLogoSymbols() : category?.symbols;
+  }, [category, isSearching, query, source]);
+  const rowWidth = useColumnWidth() + CELL_GAP;
+  const columnCount = Math.floor(rowWidth / (MIN_CELL_SIDE + CELL_GAP));
+  const rowHeight = rowWidth / columnCount;
+
+  return (
+    <SearchList
+      label="Search symbols and logos"
+      query={query}
+      onQueryChange={setQuery}
+      data={symbols}
+      numColumns={columnCount}
+      columnWrapperStyle={styles.row}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rowHeight,
+        offset: index * rowHeight,
+      })}
+      // With the index as the key, new results update the mounted cells and mount none.
+      keyExtractor={(_, index) => String(index)}
+      ListEmptyComponent={
+        <EmptyMessage
+          icon="magnify"
+          title="Nothing found"
+          message="Try a brand’s name or a simple English word, such as car or star. Or use letters, under Text."
+        />
+      }
+      renderItem={({ item: symbol }) => (
+        <SymbolCell
+          symbol={symbol}
+          side={rowHeight - CELL_GAP}
+          isSelected={symbol === selectedSymbol}
+          onSelect={selectSymbol}
+        />
+      )}
+    >
+      {source === 'symbols' && !isSearching && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.categories}
+          contentContainerStyle={styles.categoriesContent}
+        >
+          {SYMBOL_CATEGORIES.map(option => (
+            <Button
+              key={option.name}
+              label={option.name}
+              variant={option === category ? 'tonal' : 'plain'}
+              isSmall
+              onPress={() => setCategory(option)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </SearchList>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: { flexGrow: 0, flexShrink: 0 },
+  categoriesContent: { paddingHorizontal: SCREEN_MARGIN },
+  row: {
+    gap: CELL_GAP,
+    paddingBottom: CELL_GAP,
+    paddingLeft: SCREEN_MARGIN,
+  },
+});
