@@ -20,6 +20,8 @@ function scheduleMinuteTick(): void {
   }, MINUTE_MS - (Date.now() % MINUTE_MS));
 }
 
+// React Navigation would replace the page's title with each route's name.
+Object.defineProperty(document, 'title', { set() {} });
 scheduleMinuteTick();
 emulateBoardTouches();
 createRoot(document.getElementById('root')!).render(

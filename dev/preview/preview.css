@@ -83,6 +83,11 @@ body {
 [data-testid='editor-board'] * {
   touch-action: pan-y !important;
 }
+/* On a phone, a screen beneath the top one keeps its size and its scroll offset. */
+.app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 /* On a phone, page coordinates start at the app's corner. */
 .app [data-testid='tap-guard-overlay'] {
   position: fixed;
@@ -91,6 +96,8 @@ body {
   scrollbar-width: none;
 }
 .app input {
+  /* A native field has no intrinsic minimum width. */
+  min-width: 0;
   outline: none;
 }
 .app-closed {

@@ -120,7 +120,6 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 46,
     paddingLeft: 0,
     paddingRight: 12,
