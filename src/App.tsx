@@ -6,7 +6,7 @@ import { ThemeProvider } from './components/screen/ThemeProvider';
 import { Viewport } from './components/screen/Viewport';
 import { useStoreLoader } from './hooks/useStoreLoader';
 import { StoresContext } from './hooks/useStores';
-import { AppNavigator } from './navigation/AppNavigator';
+import { NavigatorBoundary } from './navigation/NavigatorBoundary';
 import { StartupScreen } from './screens/startup/StartupScreen';
 import type { Services } from './types/services';
 
@@ -25,7 +25,7 @@ export function App({ services }: AppProps): ReactElement {
             <ThemeProvider>
               {stores ? (
                 <StoresContext value={stores}>
-                  <AppNavigator />
+                  <NavigatorBoundary />
                 </StoresContext>
               ) : (
                 <StartupScreen hasFailed={hasFailed} onRetry={retryLoad} />

@@ -9,31 +9,33 @@ interface LeaveGuard {
   isConfirming: boolean;
   confirmLeave(): void;
   cancelLeave(): void;
-  /** Goes back without a question, after the changes were saved. */
+  /** Goes back without a confirmation, after the changes were saved. */
   leaveScreen(): void;
 }
 
-/** Holds back every way of leaving the screen while it has unsaved changes. */
+/** Intercepts every navigation action that would remove the screen while `hasUnsavedChanges`. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (isLeavingRef.current) {
       navigation.dispatch(action);
     } else {
-      setHeldAction(action);
+      setPendingAction(action);
     }
   });
 
   return {
-    isConfirming: heldAction !== null,
-    cancelLeave: () => setHeldAction(null),
+    isConfirming: pendingAction !== null,
+    cancelLeave: () => setPendingAction(null),
     confirmLeave() {
-      setHeldAction(null);
-      if (heldAction) {
-        navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction) {
+        navigation.dispatch(pendingAction);
       }
     },
     leaveScreen() {

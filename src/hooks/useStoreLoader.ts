@@ -16,7 +16,10 @@ export function useStoreLoader(services: Services): StoreLoader {
 
   const startLoad = useCallback(() => {
     setFailed(false);
-    loadStores(services).then(setStores, () => setFailed(true));
+    loadStores(services).then(setStores, cause => {
+      services.logger.logError('loadStores', cause);
+      setFailed(true);
+    });
   }, [services]);
 
   useEffect(startLoad, [startLoad]);

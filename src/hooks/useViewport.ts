@@ -9,7 +9,7 @@ export function useViewport(): Size {
   return useRequiredContext(ViewportContext, 'ViewportContext');
 }
 
-/** Returns whether height is so scarce, as above a keyboard, that only essentials should show. */
+/** Returns whether the viewport is so low, as above a keyboard, that optional content is hidden. */
 export function useIsCompactHeight(): boolean {
   return useViewport().height < 560;
 }

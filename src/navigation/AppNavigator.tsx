@@ -19,8 +19,14 @@ import { resolveLinkRoute } from './linkRoutes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-export function AppNavigator(): ReactElement {
-  const { appLifecycle, deviceInfo } = useServices();
+interface AppNavigatorProps {
+  opensInitialUrl: boolean;
+}
+
+export function AppNavigator({
+  opensInitialUrl,
+}: AppNavigatorProps): ReactElement {
+  const { appLifecycle, deviceInfo, logger } = useServices();
   const stores = useStores();
   const { background } = useColors();
   const isDark = useAppearance() === 'dark';
@@ -55,9 +61,13 @@ export function AppNavigator(): ReactElement {
         }
       }),
     ];
-    appLifecycle.getInitialUrl().then(openLink);
+    if (opensInitialUrl) {
+      appLifecycle
+        .getInitialUrl()
+        .then(openLink, cause => logger.logError('getInitialUrl', cause));
+    }
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [appLifecycle, isReady, navigationRef, stores]);
+  }, [appLifecycle, isReady, logger, navigationRef, opensInitialUrl, stores]);
 
   return (
     <NavigationContainer
@@ -71,17 +81,23 @@ export function AppNavigator(): ReactElement {
           headerShown: false,
           fullScreenGestureEnabled: false,
           orientation: deviceInfo.isTablet ? undefined : 'portrait_up',
-          title: 'Pegboard',
         }}
       >
         <Stack.Screen name="Layouts" component={LayoutsScreen} />
-        <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />
-        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="WidgetsHelp" component={WidgetsHelpScreen} />
+        {/* Metro inlines requires, so each of these modules loads when its screen first opens. */}
+        <Stack.Screen
+          name="LayoutEditor"
+          getComponent={() => LayoutEditorScreen}
+        />
+        <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen
+          name="WidgetsHelp"
+          getComponent={() => WidgetsHelpScreen}
+        />
         <Stack.Screen
           name="Paywall"
-          component={PaywallScreen}
+          getComponent={() => PaywallScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>

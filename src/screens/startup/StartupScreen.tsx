@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
-import { EmptyMessage } from '../../components/ui/EmptyMessage';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { useColors } from '../../hooks/useTheme';
+import { ErrorScreen } from './ErrorScreen';
 
 interface StartupScreenProps {
   hasFailed: boolean;
@@ -16,30 +15,24 @@ export function StartupScreen({
   hasFailed,
   onRetry,
 }: StartupScreenProps): ReactElement {
+  const colors = useColors();
+  if (hasFailed) {
+    return (
+      <ErrorScreen
+        icon="database-alert-outline"
+        title="Couldn’t load your layouts"
+        message="Nothing was changed or deleted. If this keeps happening, restart your device."
+        retryLabel="Retry"
+        onRetry={onRetry}
+      />
+    );
+  }
   return (
-    <View
-      style={[
-        sharedStyles.fill,
-        sharedStyles.center,
-        sharedStyles.column,
-        sharedStyles.stack,
-      ]}
-    >
+    <View style={[sharedStyles.fill, sharedStyles.center, sharedStyles.stack]}>
       <AppText variant="display" allowFontScaling={false}>
         Pegboard
       </AppText>
-      {hasFailed ? (
-        <>
-          <EmptyMessage
-            icon="database-alert-outline"
-            title="Couldn’t load your layouts"
-            message="Nothing was changed or deleted. If this keeps happening, restart your device."
-          />
-          <Button label="Retry" icon="refresh" onPress={onRetry} />
-        </>
-      ) : (
-        <ActivityIndicator aria-label="Loading" />
-      )}
+      <ActivityIndicator aria-label="Loading" color={colors.primary} />
     </View>
   );
 }
