@@ -98,6 +98,13 @@ export class Preview {
     await this.pressControl(/^Duplicate/);
   }
 
+  async deleteLayout(name) {
+    await this.pressControl(`Actions for ${name}`);
+    await this.pressControl('Delete');
+    await this.getText('will be deleted').waitFor();
+    await this.pressControl('Delete');
+  }
+
   async openAddTab(tabName) {
     await this.pressControl('Add item');
     await this.pressControl(tabName, 'tab');

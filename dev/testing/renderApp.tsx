@@ -87,6 +87,11 @@ export function openLayout(name) {
   return pressControl(new RegExp(`^${name}, \\d+ item`));
 }
 
+export async function chooseLayoutAction(layoutName, actionName) {
+  await pressControl(`Actions for ${layoutName}`);
+  await pressControl(actionName);
+}
+
 export function getTile(name) {
   return getControl(new RegExp(`^${name}, item \\d+`));
 }
@@ -111,6 +116,10 @@ export function getStoredRecords(device) {
   return layoutIds.map(layoutId =>
     JSON.parse(storageEntries[`layout:${layoutId}`]),
   );
+}
+
+export function getStoredNames(device) {
+  return getStoredRecords(device).map(record => record.layout.name);
 }
 
 export function getStoredItems(device, layoutName) {

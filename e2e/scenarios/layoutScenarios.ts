@@ -1,4 +1,5 @@
-import { createFullRecords, createLayoutEntries } from '../../dev/sampleData';
+import { createLibraryState } from '../../dev/testing/sampleState';
+import { createFullRecords, createLayoutEntries, createSampleRecords } from '../../dev/sampleData';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { createStateWithWidget, type Scenario } from './scenario';
 
@@ -39,6 +40,40 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
       await preview.fillField('Name', 'home');
       await preview.pressControl('Save');
       await captureState('name-taken');
+    },
+  },
+  {
+    name: 'copies',
+    getDeviceState: createStateWithWidget,
+    async runSteps(preview, captureState) {
+      await preview.openLayout('Home');
+      await preview.pressControl('Large', 'tab');
+      await preview.pressControl('Layout actions');
+      await preview.pressControl('Rename');
+      await preview.fillField('Name', 'Weekday morning commute');
+      await preview.pressControl('Save');
+      await preview.pressControl('Back');
+      await preview.duplicateLayout('Weekday morning commute');
+      await preview.openLayout('Weekday morning commute');
+      await preview.pressControl('Layout actions');
+      await preview.pressControl(/^Duplicate/);
+      await captureState('editor');
+      await preview.pressControl('Medium', 'tab');
+      await preview.pressControl('Back');
+      await captureState('cards');
+      await preview.pressControl('Actions for Weekday morning commute copy 2');
+      await captureState('actions');
+    },
+  },
+  {
+    name: 'last-layout',
+    getDeviceState: platform =>
+      createLibraryState(createSampleRecords(TEST_TIMESTAMP, platform).slice(0, 1)),
+    async runSteps(preview, captureState) {
+      await preview.deleteLayout('Home');
+      await captureState('deleted');
+      await preview.pressControl('Undo');
+      await captureState('restored');
     },
   },
   {

@@ -1,32 +1,19 @@
+import { useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { LayoutRecord } from '../../domain/layouts/layout';
+import type { Layout, LayoutRecord } from '../../domain/layouts/layout';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
+import { useEditorSize } from '../../hooks/useEditorSize';
 import { useOpenLayout } from '../../hooks/useOpenLayout';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useWidgetCount } from '../../hooks/useWidgetCount';
-import { formatCount } from '../../utils/text';
 import { LayoutPreview } from '../tiles/LayoutPreview';
 import { BottomSheet } from '../ui/BottomSheet';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { ScrollColumn } from '../ui/ScrollColumn';
+import { DeleteLayoutDialog } from './DeleteLayoutDialog';
 import { LayoutNameSheet } from './LayoutNameSheet';
-
-function getDeleteMessage(itemCount: number, widgetCount: number): string {
-  const subject =
-    itemCount === 0
-      ? 'This layout'
-      : `This layout and its ${formatCount(itemCount, 'item')}`;
-  const warning = `${formatCount(widgetCount, 'widget')} on your Home Screen ${
-    widgetCount === 1 ? 'uses' : 'use'
-  } this layout and will show “Choose a layout”.\n\n`;
-  return `${
-    widgetCount > 0 ? warning : ''
-  }${subject} will be deleted. This can’t be undone.`;
-}
 
 interface LayoutActionsProps {
   record: LayoutRecord;
@@ -45,7 +32,8 @@ export function LayoutActions({
   const { haptics } = useServices();
   const openLayout = useOpenLayout();
   const { id, name } = record.layout;
-  const widgetCount = useWidgetCount(id);
+  const size = useEditorSize(id);
+  const isInEditor = useRoute().name === 'LayoutEditor';
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
 
   function startStep(nextStep: 'rename' | 'delete'): void {
@@ -54,22 +42,23 @@ export function LayoutActions({
     }
   }
 
-  function duplicateLayout(): void {
-    onClose();
-    const copy = layouts.duplicateLayout(id);
-    if (notices.reportResult(copy)) {
-      haptics.playSuccess();
-      notices.showNotice(`Created “${copy.value.name}”`, {
+  function announceCopy(copy: Layout): void {
+    haptics.playSuccess();
+    if (isInEditor) {
+      notices.showNotice(`Created and opened “${copy.name}”`);
+    } else {
+      notices.showNotice(`Created “${copy.name}”`, {
         label: 'Open',
-        onPress: () => openLayout(copy.value.id),
+        onPress: () => openLayout(copy.id),
       });
     }
   }
 
-  function deleteLayout(): void {
+  function duplicateLayout(): void {
     onClose();
-    if (notices.reportResult(layouts.deleteLayout(id))) {
-      notices.showNotice(`Deleted “${name}”`);
+    const copyResult = layouts.duplicateLayout(id);
+    if (notices.reportSaved(copyResult, announceCopy) && isInEditor) {
+      openLayout(copyResult.value.id);
     }
   }
 
@@ -85,22 +74,15 @@ export function LayoutActions({
     );
   }
   if (step === 'delete') {
-    return (
-      <ConfirmDialog
-        title={`Delete “${name}”?`}
-        message={getDeleteMessage(record.items.length, widgetCount)}
-        confirmLabel="Delete"
-        onConfirm={deleteLayout}
-        onCancel={onClose}
-      />
-    );
+    return <DeleteLayoutDialog record={record} onClose={onClose} />;
   }
   return (
     <BottomSheet title={name} onClose={onClose}>
       <ScrollColumn>
         <LayoutPreview
           layout={resolveWidgetLayout(record)}
-          style={styles.preview}
+          size={size}
+          style={size === 'large' ? styles.tallPreview : styles.preview}
         />
         <RowGroup>
           <Row
@@ -130,4 +112,5 @@ export function LayoutActions({
 
 const styles = StyleSheet.create({
   preview: { height: 162 },
+  tallPreview: { height: 220 },
 });

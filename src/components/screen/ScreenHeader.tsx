@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CONTROL_FONT_SCALE } from '../ui/AppText';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { CONTROL_FONT_SCALE } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+import { NameText } from '../ui/NameText';
 import { sharedStyles } from '../ui/sharedStyles';
 
 interface ScreenHeaderProps {
@@ -24,7 +26,7 @@ export function ScreenHeader({
           onPress={navigation.goBack}
         />
       </View>
-      <AppText
+      <NameText
         role="heading"
         variant="header"
         isCentered
@@ -33,7 +35,7 @@ export function ScreenHeader({
         style={sharedStyles.fill}
       >
         {title}
-      </AppText>
+      </NameText>
       <View style={[styles.side, styles.trailing]}>{action}</View>
     </View>
   );
@@ -47,6 +49,6 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 12,
   },
-  side: { minWidth: 64 },
+  side: { minWidth: MIN_TOUCH_SIZE + 8 },
   trailing: { alignItems: 'flex-end' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
-import type { WidgetSize } from '../../types/geometry';
+import type { Size, WidgetSize } from '../../types/geometry';
 import { sharedStyles } from '../ui/sharedStyles';
 import { DotBoard } from './DotBoard';
 import { WidgetGrid } from './WidgetGrid';
@@ -17,7 +17,8 @@ interface LayoutPreviewProps {
   layout: WidgetLayout;
   size?: WidgetSize;
   showsFreeCells?: boolean;
-  /** Must give the board its size. */
+  boardSize?: Size;
+  /** Must give the board its size, unless `boardSize` does. */
   style: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +27,7 @@ export function LayoutPreview({
   layout,
   size = 'medium',
   showsFreeCells = layout.tiles.length === 0,
+  boardSize,
   style,
 }: LayoutPreviewProps): ReactElement {
   const { width, height } = DIMENSIONS_BY_SIZE[size];
@@ -35,7 +37,7 @@ export function LayoutPreview({
     iconSize: layout.iconSize * (layout.showLabels ? UNLABELED_ICON_RATIO : 1),
   };
   return (
-    <DotBoard style={style}>
+    <DotBoard size={boardSize} style={style}>
       {board => (
         <View
           aria-hidden

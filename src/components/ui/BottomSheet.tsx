@@ -18,8 +18,9 @@ import { useColors } from '../../hooks/useTheme';
 import { useIsCompactHeight, ViewportContext } from '../../hooks/useViewport';
 import type { Size } from '../../types/geometry';
 import { DotBoard } from '../tiles/DotBoard';
-import { AppText, CONTROL_FONT_SCALE } from './AppText';
+import { CONTROL_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
+import { NameText } from './NameText';
 import { sharedStyles } from './sharedStyles';
 import { useGuardedPress } from './useGuardedPress';
 import { useSheetFrame } from './useSheetFrame';
@@ -170,7 +171,7 @@ export function BottomSheet({
                 ]}
               />
               {isTitleVisible && (
-                <AppText
+                <NameText
                   role="heading"
                   variant="title"
                   isCentered
@@ -178,7 +179,7 @@ export function BottomSheet({
                   maxFontSizeMultiplier={CONTROL_FONT_SCALE}
                 >
                   {title}
-                </AppText>
+                </NameText>
               )}
             </View>
           </GestureDetector>

@@ -37,7 +37,7 @@ const PlacementButton = memo(({ layoutId }: PlacementButtonProps) => {
   const hasAnyWidget = useStore(useStores().widgets, state =>
     Boolean(state.widgetLayoutIds?.length),
   );
-  const hasOwnWidget = useWidgetCount(layoutId) > 0;
+  const hasOwnWidget = Boolean(useWidgetCount(layoutId));
   if (pinWidget ? hasOwnWidget : hasAnyWidget) {
     return null;
   }

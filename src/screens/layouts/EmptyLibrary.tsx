@@ -1,28 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from '../../components/screen/Footer';
-import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { ILLUSTRATION_LAYOUT } from '../../domain/widgets/illustrationLayout';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
-import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
+import { useViewport } from '../../hooks/useViewport';
+import { FirstRunPicture } from './FirstRunPicture';
+import { ListBanners } from './ListBanners';
 
-const PARTLY_FILLED_LAYOUT = {
-  ...ILLUSTRATION_LAYOUT,
-  tiles: ILLUSTRATION_LAYOUT.tiles.slice(0, 3),
-};
+/** The height of the two buttons and their spacing, which a notice must not cover. */
+export const EMPTY_LIBRARY_FOOTER_HEIGHT = 122;
+/** The height of everything but the picture, on a phone at the default font scale. */
+const OCCUPIED_HEIGHT = 470;
+const PICTURE_HEIGHT_RANGE = { min: 110, max: 420 };
 
 interface EmptyLibraryProps {
-  banners: ReactNode;
   onCreate(): void;
   onRestore(): void;
 }
 
 export function EmptyLibrary({
-  banners,
   onCreate,
   onRestore,
 }: EmptyLibraryProps): ReactElement {
@@ -30,18 +31,29 @@ export function EmptyLibrary({
     useServices().deviceInfo.platform === 'ios' ? 'automations' : 'live tiles';
   const hasUnreadableData = useHasUnreadableData();
   const { height } = useViewport();
-  const previewHeight = useIsShortScreen() ? 100 : Math.min(300, height * 0.27);
+  const insets = useSafeAreaInsets();
+  const pictureSize = {
+    width: useColumnWidth(),
+    height: Math.min(
+      PICTURE_HEIGHT_RANGE.max,
+      Math.max(
+        PICTURE_HEIGHT_RANGE.min,
+        height - insets.top - insets.bottom - OCCUPIED_HEIGHT,
+      ),
+    ),
+  };
   return (
     <>
       <ScrollView contentContainerStyle={[sharedStyles.column, styles.content]}>
-        {banners}
+        <ListBanners />
         <View style={styles.message}>
-          <LayoutPreview
-            layout={PARTLY_FILLED_LAYOUT}
-            showsFreeCells
-            style={[styles.preview, { height: previewHeight }]}
-          />
-          <AppText role="heading" variant="title" isCentered>
+          <FirstRunPicture size={pictureSize} />
+          <AppText
+            role="heading"
+            variant="title"
+            isCentered
+            style={styles.title}
+          >
             {hasUnreadableData ? 'No layouts to show' : 'No layouts yet'}
           </AppText>
           <AppText color="onSurfaceVariant" isCentered>
@@ -65,6 +77,6 @@ export function EmptyLibrary({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  message: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingBottom: 16 },
-  preview: { marginBottom: 16 },
+  message: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingBottom: 52 },
+  title: { marginTop: 12 },
 });

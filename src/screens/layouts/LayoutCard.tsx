@@ -1,104 +1,122 @@
-import { memo, useEffect } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
 import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { AppText } from '../../components/ui/AppText';
+import { HighlightPressable } from '../../components/ui/HighlightPressable';
 import { IconButton } from '../../components/ui/IconButton';
-import { sharedStyles } from '../../components/ui/sharedStyles';
+import { NameText } from '../../components/ui/NameText';
 import {
   LONG_PRESS_DURATION_MS,
+  MIN_TOUCH_SIZE,
   RADII,
-  SPRING_CONFIG,
 } from '../../constants/theme';
 import type { LayoutRecord } from '../../domain/layouts/layout';
+import { splitCopySuffix } from '../../domain/layouts/layoutName';
+import { countItems } from '../../domain/layouts/layoutRecord';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
+import { useEditorSize } from '../../hooks/useEditorSize';
 import { useColors } from '../../hooks/useTheme';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
 import { formatCount } from '../../utils/text';
+import {
+  CARD_BORDER_WIDTH,
+  CARD_GAP,
+  CARD_PADDING,
+  getCardHeight,
+  getPreviewSize,
+  STACKED_CAPTION_HEIGHT,
+  type CardColumns,
+} from './cardGeometry';
+import { NewCardHighlight } from './NewCardHighlight';
 
-export const CARD_HEIGHT = 104;
-/** The card's height is fixed, so that the list can scroll to a card that is not mounted. */
-const CARD_FONT_SCALE = 1.2;
+/** Three lines of the name and one of the summary fit in the lowest card at this scale. */
+const CARD_FONT_SCALE = 1.15;
+/** A name of this length leaves room for a second line of the summary. */
+const SHORT_NAME_LENGTH = 16;
+
+function getSummary(itemCount: number, widgetCount: number | null): string {
+  const itemSummary = formatCount(itemCount, 'item');
+  return widgetCount
+    ? `${itemSummary} · ${formatCount(widgetCount, 'widget')}`
+    : itemSummary;
+}
 
 interface LayoutCardProps {
   record: LayoutRecord;
-  width: number;
+  columns: CardColumns;
   isHighlighted: boolean;
   onOpen(layoutId: string): void;
   onOpenMenu(layoutId: string): void;
 }
 
 export const LayoutCard = memo(
-  ({ record, width, isHighlighted, onOpen, onOpenMenu }: LayoutCardProps) => {
+  ({ record, columns, isHighlighted, onOpen, onOpenMenu }: LayoutCardProps) => {
     const colors = useColors();
     const { id, name } = record.layout;
-    const widgetCount = useWidgetCount(id);
-    const itemSummary = formatCount(record.items.length, 'item');
-    const summary =
-      widgetCount > 0
-        ? `${itemSummary} · ${formatCount(widgetCount, 'widget')}`
-        : itemSummary;
+    const { cardWidth, isStacked } = columns;
+    const size = useEditorSize(id);
+    const summary = getSummary(countItems(record.items), useWidgetCount(id));
+    const isCopy = splitCopySuffix(name).suffix !== '';
+    // A copy's suffix can take the third line.
+    const nameLineCount = isCopy ? 2 : 3;
+    const highlightNote = isCopy ? ', new copy' : ', new';
 
-    // A new copy slides out from under its source.
-    const entrance = useSharedValue(isHighlighted ? 0 : 1);
-    useEffect(() => entrance.set(withSpring(1, SPRING_CONFIG)), [entrance]);
-    const entranceStyle = useAnimatedStyle(() => ({
-      opacity: entrance.get(),
-      transform: [{ translateY: (entrance.get() - 1) * (CARD_HEIGHT / 2) }],
-    }));
-    const highlightStyle = useAnimatedStyle(() => ({
-      opacity: withTiming(isHighlighted ? 1 : 0),
-    }));
+    // Only a card that has been highlighted mounts the animation's hooks.
+    const [wasHighlighted, setWasHighlighted] = useState(isHighlighted);
+    if (isHighlighted && !wasHighlighted) {
+      setWasHighlighted(true);
+    }
 
-    return (
-      <Animated.View
+    const card = (
+      <View
         style={[
           styles.card,
-          { width, backgroundColor: colors.surface },
-          entranceStyle,
+          {
+            width: cardWidth,
+            height: getCardHeight(columns, size),
+            backgroundColor: colors.surface,
+          },
         ]}
       >
-        <TouchableRipple
-          role="button"
-          aria-label={`${name}, ${summary}${isHighlighted ? ', new copy' : ''}`}
-          borderless
+        <HighlightPressable
+          aria-label={`${name}, ${summary}${
+            isHighlighted ? highlightNote : ''
+          }`}
           delayLongPress={LONG_PRESS_DURATION_MS}
           onPress={() => onOpen(id)}
           onLongPress={() => onOpenMenu(id)}
-          style={[styles.button, { borderColor: colors.outline }]}
+          style={[
+            styles.button,
+            !isStacked && styles.sideBySide,
+            { borderColor: colors.outline },
+          ]}
         >
-          <View style={[sharedStyles.row, styles.content]}>
-            <LayoutPreview
-              layout={resolveWidgetLayout(record)}
-              style={styles.preview}
-            />
-            <View style={sharedStyles.fill}>
-              <AppText
-                variant="header"
-                numberOfLines={2}
-                maxFontSizeMultiplier={CARD_FONT_SCALE}
-              >
-                {name}
-              </AppText>
-              <AppText
-                variant="secondary"
-                color="onSurfaceVariant"
-                numberOfLines={2}
-                maxFontSizeMultiplier={CARD_FONT_SCALE}
-              >
-                {/* A count never wraps away from its noun. */}
-                {summary.replace(/(\d) /g, '$1\u00A0')}
-              </AppText>
-            </View>
+          <LayoutPreview
+            layout={resolveWidgetLayout(record)}
+            size={size}
+            boardSize={getPreviewSize(columns, size)}
+            style={styles.preview}
+          />
+          <View style={[styles.caption, isStacked && styles.stackedCaption]}>
+            <NameText
+              variant={isStacked ? 'header' : 'button'}
+              numberOfLines={isStacked ? 1 : nameLineCount}
+              maxFontSizeMultiplier={CARD_FONT_SCALE}
+            >
+              {name}
+            </NameText>
+            <AppText
+              variant="secondary"
+              color="onSurfaceVariant"
+              numberOfLines={name.length > SHORT_NAME_LENGTH ? 1 : 2}
+              maxFontSizeMultiplier={CARD_FONT_SCALE}
+            >
+              {/* A count never wraps away from its noun. */}
+              {summary.replace(/(\d) /g, '$1\u00A0')}
+            </AppText>
           </View>
-        </TouchableRipple>
-        <View style={styles.menu}>
+        </HighlightPressable>
+        <View style={[styles.menu, isStacked && styles.stackedMenu]}>
           <IconButton
             icon="dots-horizontal"
             label={`Actions for ${name}`}
@@ -106,37 +124,44 @@ export const LayoutCard = memo(
             onPress={() => onOpenMenu(id)}
           />
         </View>
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.highlight,
-            { borderColor: colors.primary },
-            highlightStyle,
-          ]}
-        />
-      </Animated.View>
+      </View>
+    );
+
+    return (
+      <View style={styles.cell}>
+        {wasHighlighted ? (
+          <NewCardHighlight isHighlighted={isHighlighted}>
+            {card}
+          </NewCardHighlight>
+        ) : (
+          card
+        )}
+      </View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  card: {
+  cell: { paddingBottom: CARD_GAP },
+  card: { justifyContent: 'center', borderRadius: RADII.card },
+  button: {
+    flex: 1,
+    padding: CARD_PADDING,
+    borderRadius: RADII.card,
+    borderWidth: CARD_BORDER_WIDTH,
+  },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  preview: { borderRadius: RADII.card - CARD_PADDING },
+  caption: {
+    flex: 1,
     justifyContent: 'center',
-    height: CARD_HEIGHT,
-    borderRadius: RADII.card,
+    paddingLeft: 12,
+    paddingRight: MIN_TOUCH_SIZE - 2 * CARD_PADDING,
   },
-  button: { flex: 1, borderRadius: RADII.card, borderWidth: 1 },
-  content: { flex: 1, padding: 8, paddingRight: 42 },
-  preview: {
-    width: '48%',
-    maxWidth: 170,
-    height: CARD_HEIGHT - 18,
-    borderRadius: RADII.card - 8,
-  },
-  menu: { position: 'absolute', right: 2 },
-  highlight: {
-    borderRadius: RADII.card,
-    borderWidth: 1.5,
-    pointerEvents: 'none',
+  stackedCaption: { paddingTop: CARD_PADDING, paddingRight: MIN_TOUCH_SIZE },
+  menu: { position: 'absolute', right: 0 },
+  stackedMenu: {
+    right: CARD_PADDING,
+    bottom: (STACKED_CAPTION_HEIGHT + CARD_PADDING - MIN_TOUCH_SIZE) / 2,
   },
 });

@@ -1,113 +1,125 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { TOOLBAR_CLEARANCE } from '../../components/screen/FloatingToolbar';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useStores } from '../../hooks/useStores';
 import { useViewport } from '../../hooks/useViewport';
-import { CARD_HEIGHT, LayoutCard } from './LayoutCard';
+import { CARD_GAP, getCardColumns, getCardHeight } from './cardGeometry';
+import { LayoutCard } from './LayoutCard';
+import { ListBanners } from './ListBanners';
+import { LIST_HEADER_HEIGHT } from './ListHeader';
 
-const CARD_GAP = 10;
-const ROW_HEIGHT = CARD_HEIGHT + CARD_GAP;
-const MIN_CARD_WIDTH = 340;
 const HIGHLIGHT_DURATION_MS = 4000;
 /** Lets the list lay out the new card before it scrolls. */
 const SCROLL_DELAY_MS = 80;
 const NOTICE_CLEARANCE = 56;
 
+function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 interface LayoutListProps {
-  records: readonly LayoutRecord[];
-  banners: ReactNode;
   onOpen(layoutId: string): void;
   onOpenMenu(layoutId: string): void;
 }
 
-export function LayoutList({
-  records,
-  banners,
-  onOpen,
-  onOpenMenu,
-}: LayoutListProps): ReactElement {
-  const { layouts } = useStores();
-  const highlightedId = useStore(layouts, state => state.highlightedLayoutId);
-  const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
-  const listRef = useRef<FlatList<LayoutRecord>>(null);
-  const [bannersSize, handleBannersLayout] = useMeasuredSize();
+export const LayoutList = memo(
+  ({ onOpen, onOpenMenu }: LayoutListProps): ReactElement => {
+    const { layouts, editorSizes } = useStores();
+    const { records, highlightedLayoutId } = useStore(layouts);
+    const isFocused = useIsFocused();
+    const insets = useSafeAreaInsets();
+    const viewport = useViewport();
+    const listRef = useRef<FlatList<LayoutRecord>>(null);
+    const [bannersSize, handleBannersLayout] = useMeasuredSize();
 
-  const rowWidth =
-    useViewport().width - insets.left - insets.right - 2 * SCREEN_MARGIN;
-  const columnCount = Math.max(1, Math.floor(rowWidth / MIN_CARD_WIDTH));
-  const cardWidth = (rowWidth - (columnCount - 1) * CARD_GAP) / columnCount;
-  const highlightedRow = Math.floor(
-    records.findIndex(record => record.layout.id === highlightedId) /
-      columnCount,
-  );
-
-  useEffect(() => {
-    if (highlightedRow < 0 || !isFocused) {
-      return;
-    }
-    const timers = [
-      setTimeout(
-        () =>
-          listRef.current?.scrollToIndex({
-            index: highlightedRow,
-            viewPosition: 0.4,
-          }),
-        SCROLL_DELAY_MS,
+    const listWidth =
+      viewport.width - insets.left - insets.right - 2 * SCREEN_MARGIN;
+    const columns = useMemo(() => getCardColumns(listWidth), [listWidth]);
+    const { columnCount } = columns;
+    // The cards of a row with several columns are equally high.
+    const rowHeights = useStore(
+      editorSizes,
+      useShallow(() =>
+        records
+          .filter((_, index) => index % columnCount === 0)
+          .map(({ layout }) => editorSizes.getSize(layout.id))
+          .map(size => getCardHeight(columns, size) + CARD_GAP),
       ),
-      setTimeout(layouts.clearHighlight, HIGHLIGHT_DURATION_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, [highlightedId, highlightedRow, isFocused, layouts]);
+    );
+    const highlightedRowIndex = Math.floor(
+      records.findIndex(record => record.layout.id === highlightedLayoutId) /
+        columnCount,
+    );
 
-  return (
-    <FlatList
-      key={columnCount}
-      ref={listRef}
-      data={records}
-      extraData={highlightedId}
-      numColumns={columnCount}
-      keyExtractor={record => record.layout.id}
-      getItemLayout={(_, index) => ({
-        index,
-        length: ROW_HEIGHT,
-        offset: bannersSize.height + index * ROW_HEIGHT,
-      })}
-      initialNumToRender={8}
-      windowSize={3}
-      ListHeaderComponent={
-        <View onLayout={handleBannersLayout}>{banners}</View>
+    useEffect(() => {
+      if (highlightedRowIndex < 0 || !isFocused) {
+        return;
       }
-      columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + TOOLBAR_CLEARANCE + NOTICE_CLEARANCE },
-      ]}
-      renderItem={({ item: record }) => (
-        <View style={styles.row}>
+      const timers = [
+        setTimeout(
+          () =>
+            listRef.current?.scrollToIndex({
+              index: highlightedRowIndex,
+              viewPosition: 0.4,
+            }),
+          SCROLL_DELAY_MS,
+        ),
+        setTimeout(layouts.clearHighlight, HIGHLIGHT_DURATION_MS),
+      ];
+      return () => timers.forEach(clearTimeout);
+    }, [highlightedLayoutId, highlightedRowIndex, isFocused, layouts]);
+
+    return (
+      <FlatList
+        key={columnCount}
+        ref={listRef}
+        data={records}
+        numColumns={columnCount}
+        keyExtractor={record => record.layout.id}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeights[index] ?? 0,
+          offset: bannersSize.height + sumValues(rowHeights.slice(0, index)),
+        })}
+        initialNumToRender={Math.ceil(
+          (viewport.height - insets.top - LIST_HEADER_HEIGHT) /
+            Math.min(viewport.height, ...rowHeights),
+        )}
+        windowSize={3}
+        ListHeaderComponent={
+          <View onLayout={handleBannersLayout}>
+            <ListBanners />
+          </View>
+        }
+        columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingBottom: insets.bottom + TOOLBAR_CLEARANCE + NOTICE_CLEARANCE,
+          },
+        ]}
+        renderItem={({ item: record }) => (
           <LayoutCard
             record={record}
-            width={cardWidth}
-            isHighlighted={record.layout.id === highlightedId}
+            columns={columns}
+            isHighlighted={record.layout.id === highlightedLayoutId}
             onOpen={onOpen}
             onOpenMenu={onOpenMenu}
           />
-        </View>
-      )}
-    />
-  );
-}
+        )}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: SCREEN_MARGIN,
-  },
+  content: { paddingHorizontal: SCREEN_MARGIN },
   columns: { gap: CARD_GAP },
-  row: { height: ROW_HEIGHT },
 });

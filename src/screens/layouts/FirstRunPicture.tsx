@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DotBoard } from '../../components/tiles/DotBoard';
+import { WidgetGrid } from '../../components/tiles/WidgetGrid';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
+import {
+  ILLUSTRATION_LAYOUT,
+  SMALL_ILLUSTRATION_LAYOUTS,
+} from '../../domain/widgets/illustrationLayout';
+import type { Size } from '../../types/geometry';
+
+const BOARD_PADDING = 16;
+const { medium, small } = DIMENSIONS_BY_SIZE;
+/** The Home Screen's spacing, at which two small widgets are as wide as a medium one. */
+const WIDGET_SPACING = medium.width - 2 * small.width;
+const MIN_TWO_ROW_HEIGHT = 240;
+
+interface FirstRunPictureProps {
+  size: Size;
+}
+
+/** A medium widget and, where there is room, two small ones in other styles. */
+export function FirstRunPicture({ size }: FirstRunPictureProps): ReactElement {
+  const hasTwoRows = size.height >= MIN_TWO_ROW_HEIGHT;
+  const height =
+    medium.height + (hasTwoRows ? WIDGET_SPACING + small.height : 0);
+  const scale = Math.min(
+    (size.width - 2 * BOARD_PADDING) / medium.width,
+    (size.height - 2 * BOARD_PADDING) / height,
+  );
+  const gap = WIDGET_SPACING * scale;
+  return (
+    <DotBoard size={size}>
+      <View
+        aria-hidden
+        style={[sharedStyles.fill, sharedStyles.center, { gap }]}
+      >
+        <WidgetGrid layout={ILLUSTRATION_LAYOUT} size="medium" scale={scale} />
+        {hasTwoRows && (
+          <View style={[styles.row, { gap }]}>
+            {SMALL_ILLUSTRATION_LAYOUTS.map((layout, index) => (
+              <WidgetGrid
+                key={index}
+                layout={layout}
+                size="small"
+                scale={scale}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </DotBoard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});
