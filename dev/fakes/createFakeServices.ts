@@ -15,7 +15,33 @@ const EMPTY_VIEWS: ServiceViews = {
   DatePicker: () => null,
 };
 
-function createFakeWidgetHost(device: FakeDevice, canPin: boolean): WidgetHost {
+/** A widget's ID is its index on the Home Screen. */
+function createFakeConfigurator(
+  device: FakeDevice,
+): WidgetHost['configurator'] {
+  return {
+    listWidgets: async () =>
+      device
+        .getState()
+        .widgets.map((widget, widgetId) => ({ ...widget, widgetId })),
+    async setWidgetLayout(widgetId, layoutId) {
+      const { widgets } = device.getState();
+      if (widgetId >= widgets.length) {
+        throw new Error(`no widget has widgetId=${widgetId}`);
+      }
+      device.setState({
+        widgets: widgets.map((widget, index) =>
+          index === widgetId ? { ...widget, layoutId } : widget,
+        ),
+      });
+    },
+  };
+}
+
+function createFakeWidgetHost(
+  device: FakeDevice,
+  isAndroid: boolean,
+): WidgetHost {
   async function pinWidget(layoutId: string): Promise<void> {
     device.setState(state => ({
       widgets: [...state.widgets, { size: 'medium', layoutId }],
@@ -32,7 +58,8 @@ function createFakeWidgetHost(device: FakeDevice, canPin: boolean): WidgetHost {
     },
     getWidgetLayoutIds: async () =>
       device.getState().widgets.map(widget => widget.layoutId),
-    pinWidget: canPin ? pinWidget : null,
+    pinWidget: isAndroid ? pinWidget : null,
+    configurator: isAndroid ? createFakeConfigurator(device) : null,
   };
 }
 

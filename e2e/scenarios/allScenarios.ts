@@ -1,3 +1,4 @@
+import { HELP_SCENARIOS } from './helpScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
 import { ITEM_EDITOR_SCENARIOS } from './itemEditorScenarios';
 import { ITEM_SCENARIOS } from './itemScenarios';
@@ -10,4 +11,5 @@ export const SCENARIOS = [
   ...ITEM_SCENARIOS,
   ...ITEM_EDITOR_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...HELP_SCENARIOS,
 ];

@@ -19,6 +19,9 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await captureState('loading');
       await reopenPaywall('unreachable');
       await captureState('unreachable');
+      await preview.selectPreviewOption('Store', 'succeeds');
+      await preview.pressControl('Restore purchase');
+      await captureState('restore-without-price');
       await reopenPaywall('slowPurchase');
       await captureState('ready');
       await preview.pressControl(/^Buy for/);
@@ -72,14 +75,5 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await captureState(isIos ? 'credits' : 'document');
     },
   },
-  {
-    name: 'help',
-    getDeviceState: createStateWithWidget,
-    async runSteps(preview, captureState) {
-      await preview.pressControl('Widgets help');
-      await captureState('steps');
-      await preview.getText('A widget says').scrollIntoViewIfNeeded();
-      await captureState('questions');
-    },
-  },
+
 ];

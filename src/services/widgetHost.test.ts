@@ -69,3 +69,17 @@ test('pinning passes the layout ID to the launcher', async () => {
   }).host.pinWidget('home');
   expect(pinWidget).toHaveBeenCalledWith('home');
 });
+
+test('iOS has no configurator', () => {
+  expect(createHost().host.configurator).toBeNull();
+});
+
+test("the configurator passes a widget's new layout to the launcher", async () => {
+  const setWidgetLayout = jest.fn();
+  const { host } = createHost({
+    isPinningSupported: () => false,
+    setWidgetLayout,
+  });
+  await host.configurator.setWidgetLayout(7, 'home');
+  expect(setWidgetLayout).toHaveBeenCalledWith(7, 'home');
+});

@@ -1,5 +1,5 @@
 import { APP_GROUP_ID } from '../constants/appIdentity';
-import type { WidgetHost } from '../types/services';
+import type { PlacedWidget, WidgetHost } from '../types/services';
 import type { Spec as AndroidLauncher } from './specs/NativeLauncherAndroid';
 import type { Spec as NativeWidgetHost } from './specs/NativeWidgetHost';
 
@@ -38,5 +38,11 @@ export function createWidgetHost(
     pinWidget: androidLauncher?.isPinningSupported()
       ? layoutId => androidLauncher.pinWidget(layoutId)
       : null,
+    configurator: androidLauncher && {
+      listWidgets: () =>
+        androidLauncher.listWidgets() as Promise<PlacedWidget[]>,
+      setWidgetLayout: (widgetId, layoutId) =>
+        androidLauncher.setWidgetLayout(widgetId, layoutId),
+    },
   };
 }

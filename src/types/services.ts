@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Point } from './geometry';
+import type { Point, WidgetSize } from './geometry';
 
 export type Unsubscribe = () => void;
 export type PlatformName = 'ios' | 'android';
@@ -14,6 +14,20 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
+export interface PlacedWidget {
+  widgetId: number;
+  /** Empty for an unconfigured widget. */
+  layoutId: string;
+  size: WidgetSize;
+}
+
+interface WidgetConfigurator {
+  /** Returns the placed widgets, oldest first. */
+  listWidgets(): Promise<PlacedWidget[]>;
+  /** Rejects when the widget has been removed. */
+  setWidgetLayout(widgetId: number, layoutId: string): Promise<void>;
+}
+
 export interface WidgetHost {
   /** Replaces the snapshot with the ASCII-only `snapshotJson` and reloads the widgets. A rejection keeps the previous one. */
   publishSnapshot(snapshotJson: string): Promise<void>;
@@ -21,6 +35,8 @@ export interface WidgetHost {
   getWidgetLayoutIds(): Promise<string[]>;
   /** Asks the launcher to place a widget. Null where the launcher does not support pinning. */
   pinWidget: ((layoutId: string) => Promise<void>) | null;
+  /** Null on iOS, where only the system configures a widget. */
+  configurator: WidgetConfigurator | null;
 }
 
 export interface InstalledApp {

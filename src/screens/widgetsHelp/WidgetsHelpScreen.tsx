@@ -1,19 +1,16 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { NewLayoutSheet } from '../../components/forms/NewLayoutSheet';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { LayoutPreview } from '../../components/tiles/LayoutPreview';
-import { WidgetGrid } from '../../components/tiles/WidgetGrid';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
+import { Callout } from '../../components/ui/Callout';
 import { NumberedStep } from '../../components/ui/NumberedStep';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { SectionLabel } from '../../components/ui/SectionLabel';
-import { sharedStyles } from '../../components/ui/sharedStyles';
-import { findRecord, getLayoutNames } from '../../domain/layouts/library';
+import { findRecord } from '../../domain/layouts/library';
 import {
   getIllustrationLayout,
   ILLUSTRATION_LAYOUT,
@@ -22,51 +19,67 @@ import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { usePinWidget } from '../../hooks/usePinWidget';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useColors } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../types/navigation';
+import type { PlacedWidget } from '../../types/services';
 import { HELP_BY_PLATFORM } from './helpContent';
-import { MenuIllustration } from './MenuIllustration';
+import { PlacedWidgets } from './PlacedWidgets';
+import { SetupSteps } from './SetupSteps';
+import { usePlacedWidgets } from './usePlacedWidgets';
+import { WidgetLayoutSheet } from './WidgetLayoutSheet';
 
 export function WidgetsHelpScreen({
   route,
 }: ScreenProps<'WidgetsHelp'>): ReactElement {
-  const colors = useColors();
-  const { steps, menuEntries, questions } =
-    HELP_BY_PLATFORM[useServices().deviceInfo.platform];
-  const records = useStore(useStores().layouts, state => state.records);
+  const { questions } = HELP_BY_PLATFORM[useServices().deviceInfo.platform];
+  const { layouts, entitlement } = useStores();
+  const records = useStore(layouts, state => state.records);
   const pinWidget = usePinWidget();
+  const { placedWidgets, hasListFailed, setWidgetLayout } = usePlacedWidgets();
+  const [isCreating, setCreating] = useState(false);
+  const [selectedWidget, setSelectedWidget] = useState<PlacedWidget | null>(
+    null,
+  );
+  const hasLayouts = records.length > 0;
   const requestedRecord =
     route.params && findRecord(records, route.params.layoutId);
   const layout = requestedRecord
     ? resolveWidgetLayout(requestedRecord)
     : getIllustrationLayout(records);
-  const otherNames = getLayoutNames(records).filter(
-    name => name !== layout.name,
-  );
-  const layoutEntries = [
-    { icon: 'radiobox-marked' as const, label: layout.name },
-    ...otherNames
-      .slice(0, 2)
-      .map(label => ({ icon: 'radiobox-blank' as const, label })),
-  ];
-  const touchPoint = (
-    <View
-      style={[
-        sharedStyles.center,
-        styles.touchPoint,
-        {
-          backgroundColor: colors.primaryContainer,
-          borderColor: colors.primary,
-        },
-      ]}
-    >
-      <Icon name="gesture-tap-hold" size={36} color="primary" />
-    </View>
+
+  const overlay = (
+    <>
+      {isCreating && <NewLayoutSheet onClose={() => setCreating(false)} />}
+      {selectedWidget && (
+        <WidgetLayoutSheet
+          widget={selectedWidget}
+          onSelect={selectedLayout => {
+            setSelectedWidget(null);
+            setWidgetLayout(selectedWidget, selectedLayout);
+          }}
+          onClose={() => setSelectedWidget(null)}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen header={<ScreenHeader title="Widgets help" />}>
+    <Screen header={<ScreenHeader title="Widgets help" />} overlay={overlay}>
       <ScrollColumn>
+        {hasListFailed && (
+          <Callout
+            tone="warning"
+            message="Couldn’t list your widgets. Close Pegboard and open it again."
+          />
+        )}
+        {hasLayouts && placedWidgets.length > 0 && (
+          <>
+            <PlacedWidgets
+              widgets={placedWidgets}
+              onSelect={setSelectedWidget}
+            />
+            <SectionLabel>Add another widget</SectionLabel>
+          </>
+        )}
         {pinWidget && layout !== ILLUSTRATION_LAYOUT && (
           <Button
             label={`Add “${layout.name}” to Home Screen`}
@@ -74,22 +87,20 @@ export function WidgetsHelpScreen({
             onPress={() => pinWidget(layout.id)}
           />
         )}
-        <NumberedStep number={1}>{steps.openMenu}</NumberedStep>
-        <MenuIllustration subject={touchPoint} entries={menuEntries} />
-        <NumberedStep number={2}>{steps.pickWidget}</NumberedStep>
-        <LayoutPreview layout={layout} style={styles.preview} />
-        <NumberedStep number={3}>{steps.chooseLayout}</NumberedStep>
-        <MenuIllustration
-          subject={
-            <WidgetGrid
-              layout={{ ...layout, showLabels: false }}
-              size="large"
-              scale={0.32}
-              showsFreeCells
+        {!hasLayouts && (
+          <>
+            <NumberedStep number={1}>
+              Create a layout and add the apps and websites that your widget
+              will show.
+            </NumberedStep>
+            <Button
+              label="Create a layout"
+              icon="plus"
+              onPress={() => setCreating(entitlement.requireEditAccess())}
             />
-          }
-          entries={layoutEntries}
-        />
+          </>
+        )}
+        <SetupSteps layout={layout} firstStepNumber={hasLayouts ? 1 : 2} />
         <SectionLabel>Good to know</SectionLabel>
         <RowGroup>
           {questions.map(({ icon, title, answer }) => (
@@ -100,14 +111,3 @@ export function WidgetsHelpScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  touchPoint: {
-    width: 76,
-    height: 76,
-    borderRadius: 38,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-  },
-  preview: { height: 150 },
-});

@@ -41,7 +41,8 @@ export const HELP_BY_PLATFORM: Record<PlatformName, HelpContent> = {
       {
         icon: 'view-grid-plus-outline',
         title: CHOOSE_LAYOUT_TITLE,
-        answer: 'Its layout was deleted, or none is chosen yet. Repeat step 3.',
+        answer:
+          'Its layout was deleted, or none is chosen yet. Touch and hold the widget, tap Edit Widget and choose one.',
       },
     ],
   },
@@ -52,7 +53,7 @@ export const HELP_BY_PLATFORM: Record<PlatformName, HelpContent> = {
       pickWidget:
         'Find Pegboard and drag its widget onto the screen. Resize it to show more or fewer rows.',
       chooseLayout:
-        'Choose a layout from the list. To change it later, touch and hold the widget and tap its edit button.',
+        'Choose a layout from the list. To change it later, come back here and tap the widget under Your widgets.',
     },
     menuEntries: [
       { icon: 'widgets-outline', label: 'Widgets' },

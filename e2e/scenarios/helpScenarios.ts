@@ -1,0 +1,37 @@
+import { createStateWithWidget, type Scenario } from './scenario';
+
+export const HELP_SCENARIOS: Scenario[] = [
+  {
+    name: 'help',
+    getDeviceState(platform) {
+      const state = createStateWithWidget(platform);
+      const unconfiguredWidget = { size: 'small', layoutId: '' };
+      return { ...state, widgets: [...state.widgets, unconfiguredWidget] };
+    },
+    async runSteps(preview, captureState, isIos) {
+      await preview.pressControl('Widgets help');
+      await captureState('steps');
+      if (!isIos) {
+        await preview.pressControl(/^Home, Widget 1/);
+        await captureState('widget-layout');
+        await preview.pressControl(/^Work,/, 'radio');
+        await captureState('widget-changed');
+      }
+      await preview.getText('A widget says').scrollIntoViewIfNeeded();
+      await captureState('questions');
+    },
+  },
+  {
+    name: 'about',
+    async runSteps(preview, captureState) {
+      await preview.pressControl('Settings');
+      await preview.getText(/^Pegboard \d/).scrollIntoViewIfNeeded();
+      await captureState('rows');
+      await preview.pressControl(/^Privacy policy/);
+      await captureState('privacy');
+      await preview.closeSheet();
+      await preview.pressControl(/^Widgets help/);
+      await captureState('help-without-layouts');
+    },
+  },
+];
