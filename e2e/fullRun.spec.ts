@@ -19,7 +19,7 @@ test('a layout of eight apps takes 12 taps and its name from first launch', asyn
   for (let index = 0; index < 8; index++) {
     await preview.app.getByRole('checkbox').nth(index).click();
   }
-  await preview.pressControl('Done · 8 added');
+  await preview.pressControl('Done · 8 of 8');
   await expect(preview.getTiles()).toHaveCount(8);
   expect(await page.evaluate(() => window.tapCount)).toBe(12);
 });

@@ -45,3 +45,30 @@ test('the name sheet keeps its title above the keyboard', async ({
   await focusField(preview, 'Name');
   await expect(preview.getControl('heading', 'Rename layout')).toBeInViewport();
 });
+
+test('the confirmation of one clock does not cover the search for another', async ({
+  preview,
+}) => {
+  await preview.openAddTab('Live tile');
+  await preview.pressControl('World clock', 'tab');
+  await preview.fillField('Search cities', 'Oslo');
+  await preview.pressControl('Oslo, Norway');
+  await preview.pressControl('Add world clock');
+  await preview.getText('Added “Oslo”').waitFor();
+  await (await focusField(preview, 'Search cities')).fill('Lima');
+  await expect(preview.getControl('button', 'Lima, Peru')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+for (const name of ['Garmin', 'Ring', 'Zara', 'Ford']) {
+  test(`a search for ${name} shows Add it anyway above the keyboard`, async ({
+    preview,
+  }) => {
+    await preview.pressControl('Add item');
+    await (await focusField(preview, 'Search apps')).fill(name);
+    await expect(preview.getControl('button', 'Add it anyway')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../src/constants/time';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import { emulateBoardTouches } from './boardTouches';
 import { DEVICE_STORAGE_KEY } from './deviceStorageKey';
+import { emulateDragDismissal } from './keyboardDismissal';
 import { Preview } from './Preview';
 
 const device = createFakeDevice({
@@ -24,6 +25,7 @@ function scheduleMinuteTick(): void {
 Object.defineProperty(document, 'title', { set() {} });
 scheduleMinuteTick();
 emulateBoardTouches();
+emulateDragDismissal();
 createRoot(document.getElementById('root')!).render(
   <Preview device={device} />,
 );

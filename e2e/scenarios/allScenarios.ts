@@ -1,14 +1,14 @@
-import { HELP_SCENARIOS } from './helpScenarios';
+import { ADD_ITEM_SCENARIOS } from './addItemScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
+import { HELP_SCENARIOS } from './helpScenarios';
 import { ITEM_EDITOR_SCENARIOS } from './itemEditorScenarios';
-import { ITEM_SCENARIOS } from './itemScenarios';
 import { LAYOUT_SCENARIOS } from './layoutScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
 
 export const SCENARIOS = [
   ...LAYOUT_SCENARIOS,
   ...EDITOR_SCENARIOS,
-  ...ITEM_SCENARIOS,
+  ...ADD_ITEM_SCENARIOS,
   ...ITEM_EDITOR_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...HELP_SCENARIOS,

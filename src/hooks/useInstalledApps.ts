@@ -1,15 +1,34 @@
 import { useEffect, useState } from 'react';
-import type { InstalledApp } from '../types/services';
+import type { InstalledApp, TargetOpener } from '../types/services';
 import { useServices } from './useServices';
 
-const NO_APPS: readonly InstalledApp[] = [];
+export const NO_INSTALLED_APPS: readonly InstalledApp[] = [];
 
-/** Returns null while loading. When the system does not answer, no app is known to be installed. */
+/** The latest answer, so that a list that opens again has its rows and its search index at once. */
+const appsByOpener = new WeakMap<TargetOpener, readonly InstalledApp[]>();
+
+/** Returns null until the first answer. When the system fails to answer, no app is known to be installed. */
 export function useInstalledApps(): readonly InstalledApp[] | null {
-  const { targetOpener } = useServices();
-  const [apps, setApps] = useState<readonly InstalledApp[] | null>(null);
+  const { targetOpener, logger } = useServices();
+  const [apps, setApps] = useState(appsByOpener.get(targetOpener) ?? null);
+
   useEffect(() => {
-    targetOpener.listInstalledApps().then(setApps, () => setApps(NO_APPS));
-  }, [targetOpener]);
+    targetOpener
+      .listInstalledApps()
+      .catch(cause => {
+        logger.logError('listInstalledApps', cause);
+        return NO_INSTALLED_APPS;
+      })
+      .then(loadedApps => {
+        const knownApps = appsByOpener.get(targetOpener);
+        const latestApps =
+          knownApps && JSON.stringify(knownApps) === JSON.stringify(loadedApps)
+            ? knownApps
+            : loadedApps;
+        appsByOpener.set(targetOpener, latestApps);
+        setApps(latestApps);
+      });
+  }, [logger, targetOpener]);
+
   return apps;
 }

@@ -49,6 +49,7 @@ export function CityList({ onSelect }: CityListProps): ReactElement {
   return (
     <SearchList
       label="Search cities"
+      search={searchCities}
       query={query}
       onQueryChange={setQuery}
       data={cities}

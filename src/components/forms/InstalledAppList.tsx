@@ -1,65 +1,65 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import type { ItemDraft } from '../../domain/items/item';
 import { createAppDraft } from '../../domain/items/itemDrafts';
-import { filterByWords, toSearchText } from '../../domain/search/textFilter';
-import { resolveTile } from '../../domain/widgets/tileContent';
-import { useInstalledApps } from '../../hooks/useInstalledApps';
+import { getAppSearch } from '../../domain/search/appSearch';
+import {
+  NO_INSTALLED_APPS,
+  useInstalledApps,
+} from '../../hooks/useInstalledApps';
 import type { IconColors } from '../../types/icon';
-import { Tile } from '../tiles/Tile';
 import { EmptyMessage } from '../ui/EmptyMessage';
 import { ListRow } from '../ui/ListRow';
 import { SearchList } from '../ui/SearchList';
+import { AppResultIcon } from './AppResultIcon';
 
 interface InstalledAppListProps {
-  initialQuery?: string;
   preset: IconColors;
-  /** When given, each row is a checkbox. */
-  getIsAdded?(draft: ItemDraft): boolean;
   onSelect(draft: ItemDraft): void;
 }
 
 /** Android only: iOS does not tell an app which others are installed. */
 export function InstalledAppList({
-  initialQuery = '',
   preset,
-  getIsAdded,
   onSelect,
 }: InstalledAppListProps): ReactElement {
-  const apps = useInstalledApps();
-  const [query, setQuery] = useState(initialQuery);
-  const drafts = useMemo(
-    () => (apps ?? []).map(app => createAppDraft(app.name, app.target, preset)),
-    [apps, preset],
-  );
-  const emptyMessage = (
-    <EmptyMessage
-      icon="magnify"
-      title="No installed app found"
-      message="Try another name, or use Guess scheme."
-    />
+  const installedApps = useInstalledApps();
+  const [query, setQuery] = useState('');
+  const search = getAppSearch('android', installedApps ?? NO_INSTALLED_APPS);
+  const apps = useMemo(
+    () =>
+      search(query).flatMap(app =>
+        app.isInstalled && app.target !== null ? app : [],
+      ),
+    [query, search],
   );
   return (
     <SearchList
       label="Search installed apps"
+      search={search}
       query={query}
       onQueryChange={setQuery}
-      data={filterByWords(drafts, query, draft => toSearchText(draft.title))}
-      keyExtractor={draft => draft.target ?? ''}
+      data={apps}
+      keyExtractor={app => app.target}
       ListEmptyComponent={
-        apps === null ? (
+        installedApps === null ? (
           <ActivityIndicator aria-label="Loading" />
         ) : (
-          emptyMessage
+          <EmptyMessage
+            icon="magnify"
+            title="No installed app found"
+            message="Try another name, or use Guess scheme."
+          />
         )
       }
-      renderItem={({ item: draft }) => (
+      renderItem={({ item: app }) => (
         <ListRow
-          title={draft.title}
+          title={app.name}
           subtitle="Installed"
-          leading={<Tile tile={resolveTile(draft)} side={44} />}
-          isAdded={getIsAdded?.(draft)}
-          onPress={() => onSelect(draft)}
+          leading={<AppResultIcon app={app} preset={preset} />}
+          onPress={() =>
+            onSelect(createAppDraft(app.title, app.target, preset))
+          }
         />
       )}
     />

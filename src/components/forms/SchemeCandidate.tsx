@@ -5,7 +5,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { AppText, CONTROL_FONT_SCALE } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
-const RESULT_BY_STATUS = {
+const NOTE_BY_STATUS = {
   untested: { text: 'Not tested yet', color: 'onSurfaceVariant' },
   opened: { text: 'Opened an app', color: 'primary' },
   failed: { text: 'Didn’t open', color: 'error' },
@@ -21,10 +21,9 @@ export function SchemeCandidate({
   onUse,
 }: SchemeCandidateProps): ReactElement {
   const openTarget = useOpenTarget();
-  const [status, setStatus] =
-    useState<keyof typeof RESULT_BY_STATUS>('untested');
-  const result = RESULT_BY_STATUS[status];
-  useAnnouncement(status === 'untested' ? undefined : result.text);
+  const [status, setStatus] = useState<keyof typeof NOTE_BY_STATUS>('untested');
+  const note = NOTE_BY_STATUS[status];
+  useAnnouncement(status === 'untested' ? undefined : note.text);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -33,10 +32,10 @@ export function SchemeCandidate({
         </AppText>
         <AppText
           variant="secondary"
-          color={result.color}
+          color={note.color}
           maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         >
-          {result.text}
+          {note.text}
         </AppText>
       </View>
       <Button

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { LaunchTarget } from '../../domain/items/item';
 import {
   guessSchemes,
   normalizeAppUrl,
@@ -9,8 +10,9 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { RowGroup } from '../ui/RowGroup';
 import { ScrollColumn } from '../ui/ScrollColumn';
-import { TextField, URL_INPUT_PROPS } from '../ui/TextField';
+import { TextField } from '../ui/TextField';
 import { SchemeCandidate } from './SchemeCandidate';
+import { TargetField } from './TargetField';
 
 interface SchemeInput {
   appName: string;
@@ -22,6 +24,7 @@ interface SchemeFormProps {
   onInputChange(input: SchemeInput): void;
   guessesAtOnce?: boolean;
   onUse(scheme: string): void;
+  onKindChange?(link: LaunchTarget): void;
   onUseAlternative(): void;
 }
 
@@ -31,6 +34,7 @@ export function SchemeForm({
   onInputChange,
   guessesAtOnce = false,
   onUse,
+  onKindChange,
   onUseAlternative,
 }: SchemeFormProps): ReactElement {
   const alternativeLabel = useAlternativeLabel();
@@ -38,7 +42,7 @@ export function SchemeForm({
   const [isGuessing, setGuessing] = useState(guessesAtOnce);
   const hasName = input.appName.trim() !== '';
   const candidates = guessSchemes(input.appName);
-  const typedScheme = normalizeAppUrl(input.scheme);
+  const schemeResult = normalizeAppUrl(input.scheme);
   const hasSchemeInput = input.scheme.trim() !== '';
 
   return (
@@ -72,20 +76,20 @@ export function SchemeForm({
           message="No scheme can be guessed from this name, because a scheme starts with a letter from A to Z. Try the app’s English name, or one of the ways below."
         />
       )}
-      <TextField
-        {...URL_INPUT_PROPS}
+      <TargetField
+        kind="app"
         label="Or type its scheme"
-        placeholder="appname://"
+        onKindChange={onKindChange}
         value={input.scheme}
-        error={hasSchemeInput ? validation.getError(typedScheme) : undefined}
+        error={hasSchemeInput ? validation.getError(schemeResult) : undefined}
         onChangeText={scheme => onInputChange({ ...input, scheme })}
         onSubmitEditing={validation.showErrors}
       />
-      {typedScheme.ok ? (
+      {schemeResult.ok ? (
         <RowGroup>
           <SchemeCandidate
-            key={typedScheme.value}
-            scheme={typedScheme.value}
+            key={schemeResult.value}
+            scheme={schemeResult.value}
             onUse={onUse}
           />
         </RowGroup>

@@ -69,8 +69,8 @@ interface TargetFieldProps extends Partial<TextFieldProps> {
   /** The target as typed. */
   value: string;
   onChangeText(value: string): void;
-  /** Called when the user accepts a pasted link as the other kind that it is. */
-  onKindChange(link: LaunchTarget): void;
+  /** When given, a pasted link of another kind is offered as that kind. */
+  onKindChange?(link: LaunchTarget): void;
 }
 
 /** The field for a kind's target, followed by what the app makes of a pasted link. */
@@ -89,7 +89,7 @@ export function TargetField({
   return (
     <>
       <TextField {...TARGET_FIELD_BY_KIND[kind]} {...fieldProps} />
-      {offer && (
+      {offer && onKindChange && (
         <Callout
           tone="info"
           message={offer.message}

@@ -7,6 +7,8 @@ import { HighlightPressable } from './HighlightPressable';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
+export const ROW_ICON_SIDE = 44;
+
 interface ListRowProps {
   title: string;
   subtitle: string;
@@ -37,45 +39,43 @@ export function ListRow({
       aria-checked={isAdded}
       disabled={isDisabled}
       onPress={onPress}
+      style={styles.row}
     >
-      <View style={[sharedStyles.row, styles.row]}>
-        {leading}
-        <View style={sharedStyles.fill}>
-          <AppText numberOfLines={1}>{title}</AppText>
-          <AppText
-            variant="secondary"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-          >
-            {subtitle}
-          </AppText>
-        </View>
-        {trailing}
-        {isCheckbox && (
-          <View
-            style={[
-              sharedStyles.center,
-              styles.mark,
-              {
-                backgroundColor: isAdded
-                  ? colors.primary
-                  : colors.surfaceVariant,
-              },
-            ]}
-          >
-            <Icon
-              name={isAdded ? 'check' : 'plus'}
-              size={20}
-              color={isAdded ? 'onPrimary' : 'onSurface'}
-            />
-          </View>
-        )}
+      {leading}
+      <View style={sharedStyles.fill}>
+        <AppText numberOfLines={1}>{title}</AppText>
+        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+          {subtitle}
+        </AppText>
       </View>
+      {trailing}
+      {isCheckbox && (
+        <View
+          style={[
+            sharedStyles.center,
+            styles.mark,
+            {
+              backgroundColor: isAdded ? colors.primary : colors.surfaceVariant,
+            },
+          ]}
+        >
+          <Icon
+            name={isAdded ? 'check' : 'plus'}
+            size={20}
+            color={isAdded ? 'onPrimary' : 'onSurface'}
+          />
+        </View>
+      )}
     </HighlightPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  row: {
+    ...sharedStyles.row,
+    minHeight: 60,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
   mark: { width: 32, height: 32, borderRadius: 16 },
 });

@@ -1,32 +1,22 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  View,
-  type FlatListProps,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Search } from '../../domain/search/searchIndex';
+import { useSearchIndexing } from '../../hooks/useSearchIndexing';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { sharedStyles } from './sharedStyles';
 import { TextField, VERBATIM_INPUT_PROPS } from './TextField';
 
-type ListProps<Entry> = Pick<
-  FlatListProps<Entry>,
-  | 'data'
-  | 'renderItem'
-  | 'keyExtractor'
-  | 'numColumns'
-  | 'columnWrapperStyle'
-  | 'initialNumToRender'
-  | 'windowSize'
-  | 'getItemLayout'
-  | 'ListEmptyComponent'
->;
+/** The rows that a phone shows at first. A taller list adds the others in its next frame. */
+const INITIAL_ROW_COUNT = 5;
+/** In heights of the list. */
+const WINDOW_SIZE = 3;
 
-interface SearchListProps<Entry> extends ListProps<Entry> {
+interface SearchListProps<Entry> extends FlatListProps<Entry> {
   label: string;
+  /** Its index is built once the list has opened. */
+  search?: Search<unknown>;
   query: string;
   onQueryChange(query: string): void;
   /** Shown between the search field and the results. */
@@ -36,6 +26,7 @@ interface SearchListProps<Entry> extends ListProps<Entry> {
 /** A search field above a list that mounts only the rows near the screen. */
 export function SearchList<Entry>({
   label,
+  search,
   query,
   onQueryChange,
   children,
@@ -43,6 +34,8 @@ export function SearchList<Entry>({
 }: SearchListProps<Entry>): ReactElement {
   const listRef = useRef<FlatList<Entry>>(null);
   const paddingBottom = useSafeAreaInsets().bottom;
+
+  useSearchIndexing(search);
 
   function changeQuery(text: string): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -75,13 +68,13 @@ export function SearchList<Entry>({
       </View>
       {children}
       <FlatList
-        initialNumToRender={12}
-        windowSize={5}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         {...listProps}
         key={listProps.numColumns}
         ref={listRef}
         keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardDismissMode="on-drag"
         style={sharedStyles.fill}
         contentContainerStyle={{ paddingBottom }}
       />

@@ -32,10 +32,13 @@ export function getCatalogTarget(
     : buildAndroidAppUrl(app.androidPackage);
 }
 
+const APP_BY_TARGET = new Map(
+  CATALOG_APPS.flatMap(app => [
+    [getCatalogTarget(app, 'ios'), app] as const,
+    [getCatalogTarget(app, 'android'), app] as const,
+  ]),
+);
+
 export function findCatalogAppByTarget(target: string): CatalogApp | undefined {
-  return CATALOG_APPS.find(
-    app =>
-      getCatalogTarget(app, 'ios') === target ||
-      getCatalogTarget(app, 'android') === target,
-  );
+  return APP_BY_TARGET.get(target);
 }

@@ -1,8 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
 import { sanitizeText, truncateText } from '../../utils/text';
-import { findBrandByUrl } from '../icons/brands';
-import { findCatalogAppByTarget } from './catalog';
 import type { LaunchKind } from './item';
+import { findTargetBrand } from './targetBrand';
 import { getScheme } from './targets/appUrl';
 import { getDisplayHost } from './targets/webUrl';
 
@@ -13,9 +12,9 @@ export function deriveTitle(name: string): string {
 function getTargetName(kind: LaunchKind, target: string): string {
   switch (kind) {
     case 'app':
-      return findCatalogAppByTarget(target)?.title ?? getScheme(target);
+      return getScheme(target);
     case 'web':
-      return findBrandByUrl(target)?.title ?? getDisplayHost(target);
+      return getDisplayHost(target);
     case 'automation':
     case 'call':
     case 'message':
@@ -27,5 +26,7 @@ function getTargetName(kind: LaunchKind, target: string): string {
 
 /** Returns the title of an item for which the user typed none. `target` is normalized. */
 export function getDefaultTitle(kind: LaunchKind, target: string): string {
-  return deriveTitle(getTargetName(kind, target));
+  return deriveTitle(
+    findTargetBrand(kind, target)?.title ?? getTargetName(kind, target),
+  );
 }

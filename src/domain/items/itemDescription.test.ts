@@ -2,10 +2,11 @@ import { DEFAULT_PRESET } from '../../constants/presets';
 import { findCity } from './cities';
 import { getItemDetail, getItemName } from './itemDescription';
 import {
-  createAutomationDraft,
+  createAppDraft,
   createClockDraft,
   createCountdownDraft,
   createDateDraft,
+  createLaunchDraft,
   createWebDraft,
 } from './itemDrafts';
 
@@ -15,12 +16,31 @@ test('an item without a title is named after its kind', () => {
 
 test.each([
   [
-    'https://example.org/',
-    createWebDraft('', 'https://example.org/', DEFAULT_PRESET),
+    'Website · example.org/café',
+    createWebDraft(
+      '',
+      'https://www.example.org/caf%C3%A9/?id=1',
+      DEFAULT_PRESET,
+    ),
+  ],
+  ['App · TikTok', createAppDraft('Clips', 'snssdk1233://', DEFAULT_PRESET)],
+  ['App', createAppDraft('TikTok', 'snssdk1233://', DEFAULT_PRESET)],
+  ['App', createAppDraft('Bank', 'xb42://', DEFAULT_PRESET)],
+  [
+    'Call · 5550100',
+    createLaunchDraft(
+      { kind: 'call', target: '5550100' },
+      'Home',
+      DEFAULT_PRESET,
+    ),
   ],
   [
     'Automation · Lights off',
-    createAutomationDraft('Lights off', DEFAULT_PRESET),
+    createLaunchDraft(
+      { kind: 'automation', target: 'Lights off' },
+      'Dark',
+      DEFAULT_PRESET,
+    ),
   ],
   [
     'Countdown · Feb 4, 2027',

@@ -2,7 +2,8 @@ import { findCity } from './cities';
 import { formatDate } from './dateFormat';
 import type { ItemDraft } from './item';
 import { RULES_BY_KIND } from './itemKinds';
-import { isAndroidAppUrl } from './targets/appUrl';
+import { findTargetBrand } from './targetBrand';
+import { getDisplayUrl } from './targets/webUrl';
 
 /** Returns the title, or the kind's label for an item without one. */
 export function getItemName(item: Pick<ItemDraft, 'kind' | 'title'>): string {
@@ -14,29 +15,36 @@ export function getCityLabel(cityId: string): string {
   return city ? `${city.name}, ${city.country}` : 'Unknown city';
 }
 
-/** Returns what the item opens or shows, in one line. */
-export function getItemDetail(item: ItemDraft): string {
+/** Returns what the item opens or shows, or undefined where its kind says it all. */
+function getContentLabel(item: ItemDraft): string | undefined {
   switch (item.kind) {
     case 'app':
-      // A package name says little to the user.
-      return isAndroidAppUrl(item.target)
-        ? RULES_BY_KIND.app.name
-        : item.target;
+      // A scheme or a package name says little to the user.
+      return findTargetBrand(item.kind, item.target)?.title;
     case 'web':
-      return item.target;
+      return getDisplayUrl(item.target);
     case 'automation':
     case 'call':
     case 'message':
     case 'email':
     case 'directions':
-      return `${RULES_BY_KIND[item.kind].name} · ${item.target}`;
-    case 'dateTile':
-      return 'Live tile';
+      return item.target;
     case 'clockTile':
-      return `World clock · ${getCityLabel(item.cityId)}`;
+      return getCityLabel(item.cityId);
     case 'countdownTile':
-      return `Countdown · ${formatDate(item.countdownDate)}`;
+      return formatDate(item.countdownDate);
+    case 'dateTile':
     case 'spacer':
-      return RULES_BY_KIND.spacer.name;
+      return undefined;
   }
+}
+
+/** Returns one line that adds to the item's name: "Website · example.org/menu". */
+export function getItemDetail(item: ItemDraft): string {
+  const kindName =
+    item.kind === 'dateTile' ? 'Live tile' : RULES_BY_KIND[item.kind].name;
+  const label = getContentLabel(item);
+  return label === undefined || label === item.title
+    ? kindName
+    : `${kindName} · ${label}`;
 }

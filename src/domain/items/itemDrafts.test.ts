@@ -72,3 +72,9 @@ test('a website of a known brand keeps a typed title', () => {
     createWebDraft('Recipes', 'https://youtu.be/abc', DEFAULT_PRESET).title,
   ).toBe('Recipes');
 });
+
+test('a link into a catalog app takes that app’s title and logo', () => {
+  expect(createAppDraft('', 'spotify://album/1', DEFAULT_PRESET)).toMatchObject(
+    { title: 'Spotify', symbol: 'logo:spotify' },
+  );
+});

@@ -7,19 +7,24 @@ import {
   replaceItems,
 } from '../layouts/layoutRecord';
 import { createReusedDraft } from './itemDrafts';
-import { filterItems, listReusableItems } from './reusableItems';
+import {
+  createItemSearch,
+  groupByLayout,
+  listReusableItems,
+} from './reusableItems';
 
-const [home] = createSampleRecords(TEST_TIMESTAMP);
+const records = createSampleRecords(TEST_TIMESTAMP);
+const [home] = records;
+const listItems = layoutRecords =>
+  listReusableItems(layoutRecords).map(({ item }) => item);
 
 function listWithExtraItem(draft) {
-  return listReusableItems([
-    replaceItems(home, [...home.items, createItem(draft)]),
-  ]);
+  return listItems([replaceItems(home, [...home.items, createItem(draft)])]);
 }
 
 test('a duplicated layout adds nothing to the list', () => {
   const copy = copyLayoutRecord(home, 'Home copy', home.layout.createdAt);
-  expect(listReusableItems([home, copy])).toEqual(home.items);
+  expect(listItems([home, copy])).toEqual(home.items);
 });
 
 test('a reused item is not listed beside its source', () => {
@@ -40,12 +45,22 @@ test.each([
 
 test.each([
   [' SPOT ', ['Spotify']],
+  ['spotfy', ['Spotify']],
   ['tōkyō', ['Tokyo']],
   ['japan clock', ['Tokyo']],
   ['wikipedia.org', ['Wikipedia']],
   ['no such item', []],
 ])('the query %p finds %j', (query, titles) => {
-  expect(filterItems(home.items, query).map(item => item.title)).toEqual(
-    titles,
-  );
+  expect(
+    createItemSearch(listReusableItems([home]))(query).map(
+      ({ item }) => item.title,
+    ),
+  ).toEqual(titles);
+});
+
+test('grouping makes a layout’s entries adjacent and keeps the best match first', () => {
+  const entries = listReusableItems(records);
+  const [first, second] = entries;
+  const last = entries.at(-1);
+  expect(groupByLayout([second, last, first])).toEqual([second, first, last]);
 });

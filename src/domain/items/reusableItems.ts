@@ -1,27 +1,53 @@
-import { memoizeByIdentity } from '../../utils/memoize';
 import { getItemContentKey } from '../layouts/contentKey';
-import type { LayoutRecord } from '../layouts/layout';
+import type { Layout, LayoutRecord } from '../layouts/layout';
 import { isGap } from '../layouts/layoutRecord';
-import { filterByWords, toSearchText } from '../search/textFilter';
+import { createSearch, type Search } from '../search/searchIndex';
 import type { Item } from './item';
 import { getItemDetail, getItemName } from './itemDescription';
 
-const getItemSearchText = memoizeByIdentity((item: Item) =>
-  toSearchText(`${getItemName(item)} ${getItemDetail(item)}`),
-);
-
-/** Lists the items of every layout, keeping only the first of those that are identical. */
-export function listReusableItems(records: readonly LayoutRecord[]): Item[] {
-  const itemsByKey = new Map<string, Item>();
-  for (const item of records.flatMap(record => record.items)) {
-    const key = getItemContentKey(item);
-    if (!isGap(item) && !itemsByKey.has(key)) {
-      itemsByKey.set(key, item);
-    }
-  }
-  return [...itemsByKey.values()];
+export interface ReusableItem {
+  item: Item;
+  /** The first layout that has the item. */
+  layout: Layout;
 }
 
-export function filterItems(items: readonly Item[], query: string): Item[] {
-  return filterByWords(items, query, getItemSearchText);
+/** Lists the items of every layout, keeping only the first of those that are identical. */
+export function listReusableItems(
+  records: readonly LayoutRecord[],
+): ReusableItem[] {
+  const entryByKey = new Map<string, ReusableItem>();
+  for (const { layout, items } of records) {
+    for (const item of items) {
+      const key = getItemContentKey(item);
+      if (!isGap(item) && !entryByKey.has(key)) {
+        entryByKey.set(key, { item, layout });
+      }
+    }
+  }
+  return [...entryByKey.values()];
+}
+
+export function createItemSearch(
+  entries: readonly ReusableItem[],
+): Search<ReusableItem> {
+  return createSearch(() =>
+    entries.map(entry => ({
+      value: entry,
+      names: [getItemName(entry.item)],
+      keywords: [getItemDetail(entry.item), entry.layout.name],
+    })),
+  );
+}
+
+/** Returns `entries` with those of each layout adjacent. The layouts follow the order of their first entries. */
+export function groupByLayout(
+  entries: readonly ReusableItem[],
+): ReusableItem[] {
+  const groupByLayoutId = new Map<string, ReusableItem[]>();
+  for (const entry of entries) {
+    const group = groupByLayoutId.get(entry.layout.id) ?? [];
+    group.push(entry);
+    groupByLayoutId.set(entry.layout.id, group);
+  }
+  return [...groupByLayoutId.values()].flat();
 }

@@ -14,5 +14,4 @@ export function createCityDocuments(): SearchDocument<City>[] {
 }
 
 /** Matches cities, countries, US states and time zones. A blank query returns well-known cities first. */
-export const searchCities: (query: string) => City[] =
-  createSearch(createCityDocuments);
+export const searchCities = createSearch(createCityDocuments);

@@ -28,6 +28,27 @@ describe('loading', () => {
   });
 });
 
+describe('indexing in batches', () => {
+  const createNumberSearch = () =>
+    createNameSearch(
+      ...Array.from({ length: 300 }, (_, index) => [`n${index}`]),
+    );
+
+  test('the last batch reports a complete index', () => {
+    const search = createNumberSearch();
+    expect([search.indexNextBatch(), search.indexNextBatch()]).toEqual([
+      false,
+      true,
+    ]);
+  });
+
+  test('a query between two batches finds documents of both', () => {
+    const search = createNumberSearch();
+    search.indexNextBatch();
+    expect(search('n')).toHaveLength(300);
+  });
+});
+
 describe('matching', () => {
   test.each(['', '  '])('the blank query %p returns every value', query => {
     expect(createNameSearch(['B'], ['A'])(query)).toEqual(['B', 'A']);
@@ -76,6 +97,28 @@ describe('matching', () => {
 
   test('two typos in one word match nothing', () => {
     expect(createNameSearch(['Spotify'])('zpotefy')).toEqual([]);
+  });
+
+  test.each([
+    ['ring', 'Burger King'],
+    ['ring', 'Hinge'],
+    ['zara', 'GarageBand'],
+    ['zara', 'Zalando'],
+  ])('the short word %p is not a typo for %p', (query, name) => {
+    expect(createNameSearch([name])(query)).toEqual([]);
+  });
+
+  test('a typo in the start of a keyword matches nothing', () => {
+    expect(createNameSearch(['Discord', 'gaming'])('garmin')).toEqual([]);
+  });
+
+  test.each([
+    ['spot', true],
+    ['spotfy', false],
+    ['otif', false],
+    ['', false],
+  ])('hasPrefixMatch(%p) is %p', (query, expected) => {
+    expect(createNameSearch(['Spotify']).hasPrefixMatch(query)).toBe(expected);
   });
 
   test('a correctly spelled query lists no similar word', () => {

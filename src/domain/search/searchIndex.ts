@@ -1,5 +1,5 @@
-import uFuzzy from '@leeoniya/ufuzzy';
-import { toSearchText } from './textFilter';
+import { splitWords } from './searchText';
+import { filterPrefixesWithTypo, filterWordsWithTypo } from './typoMatching';
 
 export interface SearchDocument<Value> {
   value: Value;
@@ -8,198 +8,194 @@ export interface SearchDocument<Value> {
   keywords: readonly string[];
 }
 
+export interface Search<Value> {
+  /** Returns the matches, best first. A blank `query` returns every value and builds no index. */
+  (query: string): Value[];
+  /** Returns false when `query` finds nothing, or only typos and the inside of words. */
+  hasPrefixMatch(query: string): boolean;
+  /** Indexes as many documents as fit in a frame, and returns whether the index is complete. */
+  indexNextBatch(): boolean;
+}
+
 /** Document indexes, in ascending order, for each key. */
-type Postings = Map<string, number[]>;
+class Postings {
+  readonly keys: string[] = [];
+  private readonly indexesByKey = new Map<string, number[]>();
+
+  add(key: string, documentIndex: number): void {
+    const indexes = this.indexesByKey.get(key);
+    if (indexes === undefined) {
+      this.indexesByKey.set(key, [documentIndex]);
+      this.keys.push(key);
+    } else {
+      indexes.push(documentIndex);
+    }
+  }
+
+  get(keys: string[]): number[] {
+    return keys.flatMap(key => this.indexesByKey.get(key) ?? []);
+  }
+
+  getByPrefix(prefix: string): number[] {
+    return this.get(this.keys.filter(key => key.startsWith(prefix)));
+  }
+}
 
 /** Names and keywords are stored without spaces, so that "newyork" and "you tube" match. */
 interface SearchIndex {
-  names: string[];
-  namePostings: Postings;
-  keywordPostings: Postings;
-  words: string[];
-  wordPostings: Postings;
+  names: Postings;
+  keywords: Postings;
+  nameWords: Postings;
+  /** The words of names and of keywords. */
+  words: Postings;
 }
 
 const MAX_QUERY_LENGTH = 64;
 const MIN_INFIX_LENGTH = 3;
-const MIN_SUBSTITUTION_LENGTH = 4;
-const APOSTROPHES = /['`‘’ʻʼ]/g;
-const WORDS = /[\p{L}\p{N}]+/gu;
-const ASCII_WORD = /^[a-z\d]+$/;
+const BATCH_DOCUMENT_COUNT = 200;
 
-/** Returns the lower-case words of `text`, without accents and punctuation, except a suffix "+". */
-function splitWords(text: string): string[] {
-  const plainText = toSearchText(text);
-  return (
-    plainText.replace(APOSTROPHES, '').replace(/\b\+/g, ' plus').match(WORDS) ??
-    []
-  );
-}
-
-function addPosting(postings: Postings, key: string, index: number): void {
-  const indexes = postings.get(key);
-  if (indexes === undefined) {
-    postings.set(key, [index]);
-  } else {
-    indexes.push(index);
+function addDocument(
+  index: SearchIndex,
+  { names, keywords }: SearchDocument<unknown>,
+  documentIndex: number,
+): void {
+  for (const words of names.map(splitWords)) {
+    index.names.add(words.join(''), documentIndex);
+    for (const word of words) {
+      index.nameWords.add(word, documentIndex);
+      index.words.add(word, documentIndex);
+    }
+  }
+  for (const words of keywords.map(splitWords)) {
+    index.keywords.add(words.join(''), documentIndex);
+    words.forEach(word => index.words.add(word, documentIndex));
   }
 }
 
-function buildIndex(documents: SearchDocument<unknown>[]): SearchIndex {
-  const namePostings: Postings = new Map();
-  const keywordPostings: Postings = new Map();
-  const wordPostings: Postings = new Map();
-  const addText = (postings: Postings, text: string, index: number): void => {
-    const words = splitWords(text);
-    addPosting(postings, words.join(''), index);
-    words.forEach(word => addPosting(wordPostings, word, index));
-  };
-  documents.forEach(({ names, keywords }, index) => {
-    names.forEach(name => addText(namePostings, name, index));
-    keywords.forEach(keyword => addText(keywordPostings, keyword, index));
-  });
-  return {
-    names: [...namePostings.keys()],
-    namePostings,
-    keywordPostings,
-    words: [...wordPostings.keys()],
-    wordPostings,
-  };
-}
-
-function createTypoMatcher(isWholeWord: boolean): uFuzzy {
-  return new uFuzzy({
-    intraMode: 1,
-    interLft: 2,
-    interRgt: isWholeWord ? 2 : 0,
-    // Deleting or substituting one of three letters would match most of the index.
-    intraRules: ({ length }) => ({
-      intraSlice: [0, Infinity],
-      intraIns: 1,
-      intraTrn: 1,
-      intraDel: length >= MIN_SUBSTITUTION_LENGTH ? 1 : 0,
-      intraSub: length >= MIN_SUBSTITUTION_LENGTH ? 1 : 0,
-    }),
-    // uFuzzy throws on one reserved lower-case term, and matches case-insensitively.
-    toLower: term => term.toUpperCase(),
-    // uFuzzy only filters here. Its default comparison would construct an Intl.Collator.
-    compare: () => 0,
-  });
-}
-
-const WORD_TYPO_MATCHER = createTypoMatcher(true);
-const PREFIX_TYPO_MATCHER = createTypoMatcher(false);
-
-function findWordsWithTypo(
-  words: string[],
-  term: string,
-  matcher: uFuzzy,
-): string[] {
-  const indexes = ASCII_WORD.test(term) ? matcher.filter(words, term) : null;
-  return (indexes ?? []).flatMap(index => words[index] ?? []);
-}
-
-function getDocumentIndexes(postings: Postings, keys: string[]): number[] {
-  return keys.flatMap(key => postings.get(key) ?? []);
-}
-
-/** Returns the indexes of the documents that contain one of the words of every term. */
+/** Returns the indexes of the documents that `findMatches` returns for every term. */
 function matchAllTerms(
-  { wordPostings }: SearchIndex,
-  wordsByTerm: string[][],
+  terms: string[],
+  findMatches: (term: string) => number[],
 ): number[] {
-  return wordsByTerm
-    .map(words => getDocumentIndexes(wordPostings, words))
-    .reduce((matches, termMatches) => {
-      const termMatchSet = new Set(termMatches);
-      return matches.filter(index => termMatchSet.has(index));
-    });
+  return terms.map(findMatches).reduce((matches, termMatches) => {
+    const termMatchSet = new Set(termMatches);
+    return matches.filter(index => termMatchSet.has(index));
+  });
 }
 
-/** Returns the matches with one typo per term: in whole words, then in word prefixes. */
-function findTypoGroups(index: SearchIndex, terms: string[]): number[][] {
-  const candidates = terms.map(term => {
-    const prefixedWords = findWordsWithTypo(
-      index.words,
-      term,
-      PREFIX_TYPO_MATCHER,
-    );
-    const wholeWords = findWordsWithTypo(
-      prefixedWords,
-      term,
-      WORD_TYPO_MATCHER,
-    );
-    return { prefixedWords, wholeWords };
-  });
+/** Returns, best first: an equal name; a name's prefix or an equal keyword; a word's prefix for every term. */
+function findPrefixGroups(
+  { names, keywords, words }: SearchIndex,
+  terms: string[],
+): number[][] {
+  const phrase = terms.join('');
   return [
-    matchAllTerms(
-      index,
-      candidates.map(({ wholeWords }) => wholeWords),
-    ),
-    matchAllTerms(
-      index,
-      candidates.map(({ prefixedWords }) => prefixedWords),
-    ),
+    names.get([phrase]),
+    names.getByPrefix(phrase).concat(keywords.get([phrase])),
+    matchAllTerms(terms, term => words.getByPrefix(term)),
   ];
+}
+
+function findInfixGroup({ words }: SearchIndex, phrase: string): number[] {
+  return phrase.length < MIN_INFIX_LENGTH
+    ? []
+    : words.get(words.keys.filter(word => word.includes(phrase)));
 }
 
 /**
- * Returns groups of document indexes, best first: an equal name; a name's prefix or an equal
- * keyword; a word's prefix for every term; the inside of a word; one typo per term.
+ * Returns the matches with one typo per term: in whole words, then in the prefixes of name words.
+ * A keyword's prefix is too distant: "garmin" would find the apps for "gaming".
  */
-function findMatchGroups(index: SearchIndex, terms: string[]): number[][] {
-  const { names, namePostings, keywordPostings, words, wordPostings } = index;
-  const phrase = terms.join('');
-  const prefixedNames = names.filter(name => name.startsWith(phrase));
-  const prefixGroups = [
-    namePostings.get(phrase) ?? [],
-    getDocumentIndexes(namePostings, prefixedNames).concat(
-      keywordPostings.get(phrase) ?? [],
+function findTypoGroups(
+  { words, nameWords }: SearchIndex,
+  terms: string[],
+): number[][] {
+  return [
+    matchAllTerms(terms, term =>
+      words.get(filterWordsWithTypo(words.keys, term)),
     ),
-    matchAllTerms(
-      index,
-      terms.map(term => words.filter(word => word.startsWith(term))),
+    matchAllTerms(terms, term =>
+      nameWords.get(filterPrefixesWithTypo(nameWords.keys, term)),
     ),
   ];
-  const infixWords =
-    phrase.length < MIN_INFIX_LENGTH
-      ? []
-      : words.filter(word => word.includes(phrase));
-  const infixGroup = getDocumentIndexes(wordPostings, infixWords);
-  // Typos are a fallback, so that "mail" does not also list "nail".
-  return prefixGroups.some(group => group.length > 0)
-    ? [...prefixGroups, infixGroup]
-    : [infixGroup, ...findTypoGroups(index, terms)];
 }
 
-function rankMatches(groups: number[][]): number[] {
+function hasMatch(groups: number[][]): boolean {
+  return groups.some(group => group.length > 0);
+}
+
+/** Returns the indexes of the matching documents, best first. */
+function rankMatches(index: SearchIndex, terms: string[]): number[] {
+  const prefixGroups = findPrefixGroups(index, terms);
+  const infixGroup = findInfixGroup(index, terms.join(''));
+  // Typos are a fallback, so that "mail" does not also list "nail".
+  const groups = hasMatch(prefixGroups)
+    ? [...prefixGroups, infixGroup]
+    : [infixGroup, ...findTypoGroups(index, terms)];
   // A typed array sorts numerically without a comparison callback.
   const sortedGroups = groups.map(group => [...Uint32Array.from(group).sort()]);
   return [...new Set(sortedGroups.flat())];
 }
 
-/**
- * Returns a search function. `loadDocuments` returns the most popular document first, and is
- * called on the first query. A blank query returns every value and builds no index.
- */
+function splitTerms(query: string): string[] {
+  return splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
+}
+
+/** `loadDocuments` returns the most popular document first, and is called on first use. */
 export function createSearch<Value>(
   loadDocuments: () => SearchDocument<Value>[],
-): (query: string) => Value[] {
-  let documents: SearchDocument<Value>[] | undefined;
-  let index: SearchIndex | undefined;
-  return query => {
-    documents ??= loadDocuments();
-    const trimmedQuery = query.trim();
-    if (trimmedQuery === '') {
+): Search<Value> {
+  const index: SearchIndex = {
+    names: new Postings(),
+    keywords: new Postings(),
+    nameWords: new Postings(),
+    words: new Postings(),
+  };
+  let loadedDocuments: SearchDocument<Value>[] | undefined;
+  let indexedCount = 0;
+
+  function getDocuments(): SearchDocument<Value>[] {
+    return (loadedDocuments ??= loadDocuments());
+  }
+
+  function indexDocuments(maxCount: number): boolean {
+    const documents = getDocuments();
+    for (const document of documents.slice(
+      indexedCount,
+      indexedCount + maxCount,
+    )) {
+      addDocument(index, document, indexedCount++);
+    }
+    return indexedCount === documents.length;
+  }
+
+  function getCompleteIndex(): SearchIndex {
+    indexDocuments(Infinity);
+    return index;
+  }
+
+  function search(query: string): Value[] {
+    const documents = getDocuments();
+    if (query.trim() === '') {
       return documents.map(({ value }) => value);
     }
-    const terms = splitWords(trimmedQuery.slice(0, MAX_QUERY_LENGTH));
-    if (terms.length === 0) {
-      return [];
-    }
-    index ??= buildIndex(documents);
-    return rankMatches(findMatchGroups(index, terms)).flatMap(
-      documentIndex => documents?.[documentIndex]?.value ?? [],
+    const terms = splitTerms(query);
+    return terms.length === 0
+      ? []
+      : rankMatches(getCompleteIndex(), terms).flatMap(
+          documentIndex => documents[documentIndex]?.value ?? [],
+        );
+  }
+
+  function hasPrefixMatch(query: string): boolean {
+    const terms = splitTerms(query);
+    return (
+      terms.length > 0 && hasMatch(findPrefixGroups(getCompleteIndex(), terms))
     );
-  };
+  }
+
+  return Object.assign(search, {
+    hasPrefixMatch,
+    indexNextBatch: () => indexDocuments(BATCH_DOCUMENT_COUNT),
+  });
 }

@@ -1,163 +1,144 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Footer } from '../../components/screen/Footer';
-import { Button } from '../../components/ui/Button';
-import { Callout } from '../../components/ui/Callout';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { WidgetPreview } from '../../components/tiles/WidgetPreview';
 import { FormSheet } from '../../components/ui/FormSheet';
-import {
-  SegmentedControl,
-  type Segment,
-} from '../../components/ui/SegmentedControl';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { getLayoutPreset } from '../../domain/icons/presets';
 import type { LayoutRecord } from '../../domain/layouts/layout';
-import { useServices } from '../../hooks/useServices';
+import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { useIsCompactHeight } from '../../hooks/useViewport';
-import { EMPTY_FORM, hasTypedText, type AddItemForm } from './addItemForm';
-import { AppTab, type AppSource } from './AppTab';
-import { AutomationTab, type AutomatedApp } from './AutomationTab';
+import type { Size, WidgetSize } from '../../types/geometry';
+import { AddItemFooter } from './AddItemFooter';
+import { EMPTY_FORM, hasUnsavedInput, type AddItemForm } from './addItemForm';
+import {
+  getTab,
+  hasEditedAutomationName,
+  PAGE_BY_TAB,
+  type Page,
+} from './addItemPage';
+import { AddItemTabs } from './AddItemTabs';
+import { AppAutomationPage } from './AppAutomationPage';
+import { AppList } from './AppList';
 import { LiveTileTab } from './LiveTileTab';
 import { ReuseTab } from './ReuseTab';
-import { useItemAdder } from './useItemAdder';
-import { WebsiteTab } from './WebsiteTab';
-
-type Tab = 'app' | 'website' | 'automation' | 'liveTile' | 'reuse';
-
-const TABS: Segment<Tab>[] = [
-  { value: 'app', label: 'App', icon: 'apps' },
-  { value: 'website', label: 'Website', icon: 'web' },
-  { value: 'automation', label: 'Automation', icon: 'lightning-bolt-outline' },
-  { value: 'liveTile', label: 'Live tile', icon: 'clock-outline' },
-  { value: 'reuse', label: 'Reuse', icon: 'history' },
-];
+import { SchemePage } from './SchemePage';
+import { TargetPage } from './TargetPage';
+import { useItemInsertion, type Feedback } from './useItemInsertion';
 
 interface AddItemSheetProps {
   record: LayoutRecord;
+  size: WidgetSize;
+  /** The gap or free cell that was tapped. Without it, items are added last. */
+  startIndex?: number;
   onClose(): void;
 }
 
 export function AddItemSheet({
   record,
+  size,
+  startIndex,
   onClose,
 }: AddItemSheetProps): ReactElement {
-  const isIos = useServices().deviceInfo.platform === 'ios';
   const isCompact = useIsCompactHeight();
-  const adder = useItemAdder(record);
-  const [tab, setTab] = useState<Tab>('app');
-  const [appSource, setAppSource] = useState<AppSource>('catalog');
-  const [automatedApp, setAutomatedApp] = useState<AutomatedApp | null>(null);
+  const [page, setPage] = useState(PAGE_BY_TAB.app);
   const [form, setForm] = useState(EMPTY_FORM);
+  const [feedback, setFeedback] = useState<Feedback | null>(null);
+  const insertion = useItemInsertion(record, startIndex, setFeedback);
 
-  function updateForm(changes: Partial<AddItemForm>): void {
+  // A message would cover the little that an opened keyboard leaves visible.
+  useEffect(() => {
+    if (isCompact) {
+      setFeedback(null);
+    }
+  }, [isCompact]);
+
+  const changeForm = useLatestCallback((changes: Partial<AddItemForm>) => {
     setForm(current => ({ ...current, ...changes }));
+    setFeedback(null);
+  });
+  const changePage = useLatestCallback((nextPage: Page) => {
+    setPage(nextPage);
+    setFeedback(null);
+  });
+  const openSchemePage = useLatestCallback(() => {
+    changeForm({ appName: form.appName || form.appQuery.trim() });
+    changePage({ type: 'scheme' });
+  });
+
+  function renderPreview(bounds: Size): ReactElement {
+    return (
+      <WidgetPreview
+        layout={resolveWidgetLayout(record)}
+        size={size}
+        bounds={bounds}
+      />
+    );
   }
 
-  function selectTab(nextTab: Tab): void {
-    setTab(nextTab);
-    setAppSource('catalog');
-    adder.clearFeedback();
+  function renderPage(): ReactElement {
+    const pageProps = {
+      record,
+      insertion,
+      form,
+      onFormChange: changeForm,
+      onPageChange: changePage,
+    };
+    switch (page.type) {
+      case 'apps':
+        return (
+          <AppList
+            query={form.appQuery}
+            preset={getLayoutPreset(record.layout)}
+            insertion={insertion}
+            onFormChange={changeForm}
+            onPageChange={changePage}
+            onNotListed={openSchemePage}
+          />
+        );
+      case 'scheme':
+        return <SchemePage {...pageProps} />;
+      case 'target':
+        return (
+          <TargetPage
+            key={page.kind}
+            kind={page.kind}
+            app={page.app}
+            {...pageProps}
+          />
+        );
+      case 'appAutomation':
+        return <AppAutomationPage page={page} {...pageProps} />;
+      case 'liveTile':
+        return <LiveTileTab {...pageProps} />;
+      case 'reuse':
+        return <ReuseTab insertion={insertion} />;
+    }
   }
-
-  function startAutomation(app: AutomatedApp): void {
-    setAutomatedApp(app);
-    updateForm({
-      automationName: app.name && `Open ${app.name}`,
-      appName: '',
-      scheme: '',
-    });
-    selectTab('automation');
-  }
-
-  function openUnlistedApps(): void {
-    updateForm({ appName: form.appName || form.appQuery.trim() });
-    setAppSource(isIos ? 'scheme' : 'installed');
-    adder.clearFeedback();
-  }
-
-  // A form has its own main button, which Done must not outshine.
-  const isListShown =
-    tab === 'reuse' || (tab === 'app' && appSource !== 'scheme');
-  const tabProps = { adder, form, onFormChange: updateForm };
-  const secondaryActionBySource = {
-    catalog: { label: 'Not listed', onPress: openUnlistedApps },
-    installed: { label: 'Guess scheme', onPress: () => setAppSource('scheme') },
-    scheme: { label: 'All apps', onPress: () => setAppSource('catalog') },
-  };
 
   return (
     <FormSheet
       title="Add item"
       isFullHeight
-      hasUnsavedInput={hasTypedText(form)}
+      hasUnsavedInput={hasUnsavedInput(form) || hasEditedAutomationName(page)}
+      preview={renderPreview}
       onClose={onClose}
     >
       {requestClose => (
         <>
-          <View style={[sharedStyles.column, styles.tabs]}>
-            <SegmentedControl
-              label="Kind of item"
-              segments={TABS.filter(
-                ({ value }) => isIos || value !== 'automation',
-              )}
-              value={tab}
-              onChange={selectTab}
-            />
-          </View>
-          <View style={sharedStyles.fill}>
-            {tab === 'app' && (
-              <AppTab
-                {...tabProps}
-                items={record.items}
-                source={appSource}
-                onSourceChange={setAppSource}
-                onNotListed={openUnlistedApps}
-                onUseAutomation={startAutomation}
-              />
-            )}
-            {tab === 'website' && <WebsiteTab {...tabProps} />}
-            {tab === 'automation' && (
-              <AutomationTab
-                {...tabProps}
-                app={automatedApp}
-                onAdded={() => setAutomatedApp(null)}
-              />
-            )}
-            {tab === 'liveTile' && <LiveTileTab {...tabProps} />}
-            {tab === 'reuse' && <ReuseTab adder={adder} />}
-          </View>
-          {(adder.feedback || !isCompact) && (
-            <Footer>
-              {adder.feedback && <Callout {...adder.feedback} />}
-              {!isCompact && (
-                <View style={sharedStyles.row}>
-                  {tab === 'app' && (
-                    <Button
-                      {...secondaryActionBySource[appSource]}
-                      variant="dashed"
-                      style={styles.secondaryAction}
-                    />
-                  )}
-                  <Button
-                    label={
-                      adder.addedCount > 0
-                        ? `Done · ${adder.addedCount} added`
-                        : 'Done'
-                    }
-                    variant={isListShown ? 'primary' : 'neutral'}
-                    onPress={requestClose}
-                    style={styles.done}
-                  />
-                </View>
-              )}
-            </Footer>
-          )}
+          <AddItemTabs tab={getTab(page)} onPageChange={changePage} />
+          <View style={sharedStyles.fill}>{renderPage()}</View>
+          <AddItemFooter
+            record={record}
+            size={size}
+            page={page}
+            feedback={feedback}
+            onPageChange={changePage}
+            onNotListed={openSchemePage}
+            onDone={requestClose}
+          />
         </>
       )}
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingBottom: 12 },
-  secondaryAction: { flexShrink: 1, paddingHorizontal: 16 },
-  done: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
-});

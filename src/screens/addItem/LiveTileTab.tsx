@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CityList } from '../../components/forms/CityList';
 import { ItemPreview } from '../../components/tiles/ItemPreview';
@@ -10,15 +10,18 @@ import {
   type Segment,
 } from '../../components/ui/SegmentedControl';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { getLayoutPreset } from '../../domain/icons/presets';
+import type { ItemDraft } from '../../domain/items/item';
 import {
   createClockDraft,
   createDateDraft,
 } from '../../domain/items/itemDrafts';
+import { createItem } from '../../domain/layouts/layoutRecord';
+import { matchUniformStyle } from '../../domain/layouts/uniformStyle';
 import type { City } from '../../types/catalog';
-import type { AddItemTabProps } from './addItemForm';
+import type { LiveTileKind } from './addItemForm';
+import type { PageProps } from './addItemPage';
 import { CountdownForm } from './CountdownForm';
-
-type LiveTileKind = 'dateTile' | 'clockTile' | 'countdownTile';
 
 const KINDS: Segment<LiveTileKind>[] = [
   { value: 'dateTile', label: 'Date and week' },
@@ -26,22 +29,28 @@ const KINDS: Segment<LiveTileKind>[] = [
   { value: 'countdownTile', label: 'Countdown' },
 ];
 
-export function LiveTileTab(props: AddItemTabProps): ReactElement {
-  const { adder } = props;
-  const [kind, setKind] = useState<LiveTileKind>('dateTile');
-  const [city, setCity] = useState<City | null>(null);
+export function LiveTileTab(props: PageProps): ReactElement {
+  const { record, insertion, form, onFormChange } = props;
+  const preset = getLayoutPreset(record.layout);
 
-  function selectKind(nextKind: LiveTileKind): void {
-    setKind(nextKind);
-    adder.clearFeedback();
+  function renderPreview(draft: ItemDraft): ReactElement {
+    return (
+      <ItemPreview
+        item={matchUniformStyle(record, createItem(draft))}
+        cornerRadius={record.layout.cornerRadius}
+      />
+    );
   }
 
   function renderDate(): ReactElement {
-    const draft = createDateDraft(adder.preset);
+    const draft = createDateDraft(preset);
     return (
       <ScrollColumn>
-        <ItemPreview item={draft} cornerRadius={adder.cornerRadius} />
-        <Button label="Add date tile" onPress={() => adder.addItem(draft)} />
+        {renderPreview(draft)}
+        <Button
+          label="Add date tile"
+          onPress={() => insertion.submitItem(draft)}
+        />
         <AppText variant="note" color="onSurfaceVariant">
           Today’s date and its week number. Weeks start on Monday.
         </AppText>
@@ -49,19 +58,20 @@ export function LiveTileTab(props: AddItemTabProps): ReactElement {
     );
   }
 
-  function renderClock(chosenCity: City): ReactElement {
-    const draft = createClockDraft(chosenCity, adder.preset);
+  function renderClock(city: City): ReactElement {
+    const draft = createClockDraft(city, preset);
+    const clearCity = (): void => onFormChange({ city: null });
     return (
       <ScrollColumn>
-        <ItemPreview item={draft} cornerRadius={adder.cornerRadius} />
+        {renderPreview(draft)}
         <Button
           label="Add world clock"
-          onPress={() => adder.addItem(draft) && setCity(null)}
+          onPress={() => insertion.submitItem(draft) && clearCity()}
         />
         <Button
           label="Choose another city"
           variant="dashed"
-          onPress={() => setCity(null)}
+          onPress={clearCity}
         />
       </ScrollColumn>
     );
@@ -73,14 +83,18 @@ export function LiveTileTab(props: AddItemTabProps): ReactElement {
         <SegmentedControl
           label="Kind of live tile"
           segments={KINDS}
-          value={kind}
-          onChange={selectKind}
+          value={form.liveTileKind}
+          onChange={liveTileKind => onFormChange({ liveTileKind })}
         />
       </View>
-      {kind === 'dateTile' && renderDate()}
-      {kind === 'clockTile' &&
-        (city ? renderClock(city) : <CityList onSelect={setCity} />)}
-      {kind === 'countdownTile' && <CountdownForm {...props} />}
+      {form.liveTileKind === 'dateTile' && renderDate()}
+      {form.liveTileKind === 'clockTile' &&
+        (form.city ? (
+          renderClock(form.city)
+        ) : (
+          <CityList onSelect={city => onFormChange({ city })} />
+        ))}
+      {form.liveTileKind === 'countdownTile' && <CountdownForm {...props} />}
     </View>
   );
 }

@@ -1,31 +1,75 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Tile } from '../../components/tiles/Tile';
+import { AppText } from '../../components/ui/AppText';
 import { EmptyMessage } from '../../components/ui/EmptyMessage';
-import { ListRow } from '../../components/ui/ListRow';
+import { ListRow, ROW_ICON_SIDE } from '../../components/ui/ListRow';
 import { SearchList } from '../../components/ui/SearchList';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import type { Item } from '../../domain/items/item';
 import { getItemDetail, getItemName } from '../../domain/items/itemDescription';
 import { createReusedDraft } from '../../domain/items/itemDrafts';
 import {
-  filterItems,
+  createItemSearch,
+  groupByLayout,
   listReusableItems,
 } from '../../domain/items/reusableItems';
-import { getItemContentKey } from '../../domain/layouts/contentKey';
 import { resolveTile } from '../../domain/widgets/tileContent';
 import { useStores } from '../../hooks/useStores';
-import type { ItemAdder } from './useItemAdder';
+import { useLayoutItem, type ItemInsertion } from './useItemInsertion';
 
-interface ReuseTabProps {
-  adder: ItemAdder;
+interface ReuseRowProps {
+  item: Item;
+  insertion: ItemInsertion;
 }
 
-export function ReuseTab({ adder }: ReuseTabProps): ReactElement {
-  const { layouts } = useStores();
-  // Listed once, so that rows stay where they are while copies are added.
-  const [items] = useState(() => listReusableItems(layouts.getState().records));
-  const [query, setQuery] = useState('');
-  const results = useMemo(() => filterItems(items, query), [items, query]);
+const ReuseRow = memo(({ item, insertion }: ReuseRowProps) => {
+  const copy = useLayoutItem(
+    insertion.layoutId,
+    candidate =>
+      candidate.sourceItemId === item.id && insertion.isNewItem(candidate),
+  );
+  return (
+    <ListRow
+      title={getItemName(item)}
+      subtitle={getItemDetail(item)}
+      leading={<Tile tile={resolveTile(item)} side={ROW_ICON_SIDE} />}
+      isAdded={copy !== undefined}
+      onPress={() =>
+        copy
+          ? insertion.removeItem(copy.id)
+          : insertion.addItem(createReusedDraft(item))
+      }
+    />
+  );
+});
 
-  if (items.length === 0) {
+interface ReuseTabProps {
+  insertion: ItemInsertion;
+}
+
+export const ReuseTab = memo(({ insertion }: ReuseTabProps) => {
+  const { layouts } = useStores();
+  // Listed once and without this sheet's additions, so that a row stays while its copy is added.
+  const [entries] = useState(() =>
+    listReusableItems(
+      layouts.getState().records.map(({ layout, items }) => ({
+        layout,
+        items:
+          layout.id === insertion.layoutId
+            ? items.filter(item => !insertion.isNewItem(item))
+            : items,
+      })),
+    ),
+  );
+  const [query, setQuery] = useState('');
+  const search = useMemo(() => createItemSearch(entries), [entries]);
+  const results = useMemo(
+    () => (query === '' ? entries : groupByLayout(search(query))),
+    [entries, query, search],
+  );
+
+  if (entries.length === 0) {
     return (
       <EmptyMessage
         icon="history"
@@ -37,28 +81,41 @@ export function ReuseTab({ adder }: ReuseTabProps): ReactElement {
   return (
     <SearchList
       label="Search your items"
+      search={search}
       query={query}
       onQueryChange={setQuery}
       data={results}
-      keyExtractor={item => item.id}
+      keyExtractor={({ item }) => item.id}
       ListEmptyComponent={
         <EmptyMessage
           icon="magnify"
           title="No item found"
-          message="Try its title or its address."
+          message="Try its title, its address or its layout."
         />
       }
-      renderItem={({ item }) => (
-        <ListRow
-          title={getItemName(item)}
-          subtitle={getItemDetail(item)}
-          leading={<Tile tile={resolveTile(item)} side={44} />}
-          isAdded={adder.isToggledOn(getItemContentKey(item))}
-          onPress={() =>
-            adder.toggleItem(getItemContentKey(item), createReusedDraft(item))
-          }
-        />
+      renderItem={({ item: { item, layout }, index }) => (
+        <>
+          {results[index - 1]?.layout !== layout && (
+            <AppText
+              role="heading"
+              variant="label"
+              color="onSurfaceVariant"
+              style={styles.heading}
+            >
+              {layout.name}
+            </AppText>
+          )}
+          <ReuseRow item={item} insertion={insertion} />
+        </>
       )}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    paddingBottom: 2,
+  },
+});

@@ -1,33 +1,53 @@
-import type { ItemAdder } from './useItemAdder';
+import type { LaunchKind } from '../../domain/items/item';
+import type { City } from '../../types/catalog';
 
-/** The text of every tab's fields. The sheet holds it, so that switching tabs loses nothing. */
-export const EMPTY_FORM = {
+export interface TargetInput {
+  target: string;
+  title: string;
+}
+
+export type LiveTileKind = 'dateTile' | 'clockTile' | 'countdownTile';
+
+/** The input of every page. The sheet holds it, so that switching tabs loses nothing. */
+export interface AddItemForm {
+  appQuery: string;
+  appName: string;
+  scheme: string;
+  inputByKind: Partial<Record<LaunchKind, TargetInput>>;
+  liveTileKind: LiveTileKind;
+  city: City | null;
+  countdownTitle: string;
+  /** Null until the user picks a date. */
+  countdownDate: string | null;
+}
+
+export const EMPTY_INPUT: TargetInput = { target: '', title: '' };
+
+export const EMPTY_FORM: AddItemForm = {
   appQuery: '',
   appName: '',
   scheme: '',
-  webUrl: '',
-  webTitle: '',
-  automationName: '',
+  inputByKind: {},
+  liveTileKind: 'dateTile',
+  city: null,
   countdownTitle: '',
+  countdownDate: null,
 };
 
-export type AddItemForm = typeof EMPTY_FORM;
-
-export interface AddItemTabProps {
-  adder: ItemAdder;
-  form: AddItemForm;
-  onFormChange(changes: Partial<AddItemForm>): void;
-}
-
-/** A search, and the app name that it prefills, are not worth a question before closing. */
-export function hasTypedText({
-  scheme,
-  webUrl,
-  webTitle,
-  automationName,
-  countdownTitle,
-}: AddItemForm): boolean {
-  return [scheme, webUrl, webTitle, automationName, countdownTitle].some(
-    text => text.trim() !== '',
+/** A search query, and the app name that it prefills, do not count as input. */
+export function hasUnsavedInput(form: AddItemForm): boolean {
+  const texts = [
+    form.appName === form.appQuery.trim() ? '' : form.appName,
+    form.scheme,
+    form.countdownTitle,
+    ...Object.values(form.inputByKind).flatMap(({ target, title }) => [
+      target,
+      title,
+    ]),
+  ];
+  return (
+    texts.some(text => text.trim() !== '') ||
+    form.city !== null ||
+    form.countdownDate !== null
   );
 }

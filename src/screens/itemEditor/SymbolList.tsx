@@ -48,6 +48,7 @@ export function SymbolList({
   return (
     <SearchList
       label="Search symbols and logos"
+      search={searchSymbols}
       query={query}
       onQueryChange={setQuery}
       data={symbols}

@@ -78,7 +78,14 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
   function renderSheet(): ReactElement | undefined {
     switch (sheet?.type) {
       case 'addItem':
-        return <AddItemSheet record={record} onClose={closeSheet} />;
+        return (
+          <AddItemSheet
+            record={record}
+            size={size}
+            startIndex={sheet.startIndex}
+            onClose={closeSheet}
+          />
+        );
       case 'style':
         return (
           <LayoutStyleSheet record={record} size={size} onClose={closeSheet} />

@@ -1,6 +1,6 @@
 import { FORBIDDEN_SCHEMES } from '../../../constants/limits';
 import { createFailure } from '../../../utils/result';
-import { toSearchText } from '../../search/textFilter';
+import { toSearchText } from '../../search/searchText';
 import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
 import { encodeUrl } from './urlEncoding';
 
@@ -33,6 +33,11 @@ export function buildAndroidAppUrl(
   return `android-app://${packageName}${
     activityName ? `/${activityName}` : ''
   }`;
+}
+
+/** Returns the URL of the package for an Android activity's URL, and any other `url` unchanged. */
+export function removeActivityName(url: string): string {
+  return url.replace(/^(android-app:\/\/[^/]+)\/.*/, '$1');
 }
 
 export function isAndroidAppUrl(url: string): boolean {

@@ -5,7 +5,7 @@ import type { Result } from '../../../types/result';
 import { createFailure, createSuccess } from '../../../utils/result';
 import { sanitizeText } from '../../../utils/text';
 import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
-import { encodeUrl } from './urlEncoding';
+import { decodeUrlComponent, encodeUrl } from './urlEncoding';
 
 /** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
 const EXPLICIT_SCHEME = /^[a-z][a-z0-9+.-]*:(?!\d+(?:[/?#]|$))/i;
@@ -16,6 +16,9 @@ const NON_WEB_SCHEME =
 const HOSTNAME = /^(?:[\w-]+(?:\.[\w-]+)*\.?|\[.+\])$/;
 /** A name such as "Amazon.com" or "notes.md", which beside a full link is not a second link. */
 const BARE_DOMAIN = /^(?!www\.)[^/:]+$/i;
+/** Captures the host and the path. A list shows many URLs, and the URL parser is slow. */
+const STORED_URL_PARTS =
+  /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?(\[.*?\]|[^/:?#]*)[^/?#]*([^?#]*).*$/;
 const INVALID_WEB_URL = createFailure(
   'Enter a web address, such as example.org.',
 );
@@ -134,11 +137,17 @@ export function findPastedLink(input: string): PastedLink | null {
 
 /** Returns the host of a stored web URL, without "www.". */
 export function getDisplayHost(webUrl: string): string {
-  const host = (URL.parse(webUrl)?.hostname ?? webUrl).replace(/^www\./, '');
+  const host = webUrl.replace(STORED_URL_PARTS, '$1');
   try {
     return toUnicode(host);
   } catch {
     // The URL parser accepts labels such as "xn--0" that are not valid Punycode.
     return host;
   }
+}
+
+/** Returns the host and the decoded path of a stored web URL. */
+export function getDisplayUrl(webUrl: string): string {
+  const path = webUrl.replace(STORED_URL_PARTS, '$2').replace(/\/$/, '');
+  return getDisplayHost(webUrl) + decodeUrlComponent(path);
 }

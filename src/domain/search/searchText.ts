@@ -1,4 +1,6 @@
 const NON_ASCII_CHARACTER = /[^ -~]/;
+const APOSTROPHES = /['`‘’ʻʼ]/g;
+const WORDS = /[\p{L}\p{N}]+/gu;
 
 /** Latin letters that have no Unicode decomposition. */
 const ASCII_BY_LETTER: Record<string, string> = {
@@ -26,14 +28,11 @@ export function toSearchText(text: string): string {
     : lowerCaseText;
 }
 
-/** Keeps the entries whose search text contains every word of `query`. */
-export function filterByWords<T>(
-  entries: readonly T[],
-  query: string,
-  getSearchText: (entry: T) => string,
-): T[] {
-  const words = toSearchText(query).split(/\s+/).filter(Boolean);
-  return entries.filter(entry =>
-    words.every(word => getSearchText(entry).includes(word)),
+/** Returns the lower-case words of `text`, without accents and punctuation, except a suffix "+". */
+export function splitWords(text: string): string[] {
+  const plainText = toSearchText(text);
+  return (
+    plainText.replace(APOSTROPHES, '').replace(/\b\+/g, ' plus').match(WORDS) ??
+    []
   );
 }
