@@ -9,7 +9,6 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADII } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppearance, useColors } from '../../hooks/useTheme';
-import { getFailureReason } from '../../utils/result';
 import { checkInputLength } from '../../utils/text';
 import { AppText } from './AppText';
 import { FocusedFieldContext } from './ScrollColumn';
@@ -33,6 +32,11 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
+interface Refusal {
+  reason: string;
+  keptValue: string | undefined;
+}
+
 export function TextField({
   label,
   isLabelHidden,
@@ -47,17 +51,22 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setFocused] = useState(false);
-  const [lengthError, setLengthError] = useState<string>();
-  const error = lengthError ?? valueError;
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const error =
+    refusal && refusal.keptValue === inputProps.value
+      ? refusal.reason
+      : valueError;
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   useAnnouncement(error);
 
   /** Overlong text never reaches `onChangeText`, and the field keeps its value. */
   function changeText(text: string): void {
     const lengthResult = checkInputLength(text);
-    setLengthError(getFailureReason(lengthResult));
     if (lengthResult.ok) {
+      setRefusal(null);
       onChangeText?.(text);
+    } else {
+      setRefusal({ reason: lengthResult.reason, keptValue: inputProps.value });
     }
   }
 

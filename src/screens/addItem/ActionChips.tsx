@@ -9,8 +9,8 @@ import { RULES_BY_KIND } from '../../domain/items/itemKinds';
 import { useColors } from '../../hooks/useTheme';
 import { useViewport } from '../../hooks/useViewport';
 
-/** Below this width, four chips fit in one row only without their icons. */
-const MIN_WIDTH_WITH_ICONS = 380;
+/** On a narrower screen, the chips fit in one row only without their icons. */
+const MIN_WIDTH_PER_CHIP_WITH_ICON = 93;
 
 interface ActionChipsProps {
   kinds: readonly ActionKind[];
@@ -21,7 +21,8 @@ interface ActionChipsProps {
 export const ActionChips = memo(
   ({ kinds, selectedKind, onSelect }: ActionChipsProps) => {
     const colors = useColors();
-    const hasIcons = useViewport().width >= MIN_WIDTH_WITH_ICONS;
+    const hasIcons =
+      useViewport().width >= kinds.length * MIN_WIDTH_PER_CHIP_WITH_ICON;
     return (
       <View style={styles.chips}>
         {kinds.map(kind => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AutomationForm } from '../../components/forms/AutomationForm';
+import { AutomationForm } from '../../components/forms/targets/AutomationForm';
 import { copyIconColors, getLayoutPreset } from '../../domain/icons/presets';
 import { createLaunchDraft } from '../../domain/items/itemDrafts';
 import { PAGE_BY_TAB, type Page, type PageProps } from './addItemPage';

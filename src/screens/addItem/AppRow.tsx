@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { AppResultIcon } from '../../components/forms/AppResultIcon';
+import { AppResultIcon } from '../../components/forms/targets/AppResultIcon';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { getSubstituteKind } from '../../domain/items/actions';

@@ -45,7 +45,7 @@ export function CountdownForm({
         record={record}
         draft={draft}
         label="Title"
-        placeholder="Vacation, birthday, launch…"
+        placeholder="Trip, birthday…"
         value={form.countdownTitle}
         onChangeText={countdownTitle => onFormChange({ countdownTitle })}
       />

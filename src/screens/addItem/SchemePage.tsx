@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SchemeForm } from '../../components/forms/SchemeForm';
+import { SchemeForm } from '../../components/forms/targets/SchemeForm';
 import { getLayoutPreset } from '../../domain/icons/presets';
 import type { LaunchTarget } from '../../domain/items/item';
 import { createAppDraft } from '../../domain/items/itemDrafts';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { TargetForm } from '../../components/forms/TargetForm';
+import { TargetForm } from '../../components/forms/targets/TargetForm';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { getLayoutPreset } from '../../domain/icons/presets';
+import type { SymbolName } from '../../domain/icons/symbols';
 import { ACTION_KINDS, isActionKind } from '../../domain/items/actions';
 import { getDefaultTitle } from '../../domain/items/defaultTitle';
 import type {
@@ -33,6 +34,13 @@ const NOTE_BY_KIND: Record<LaunchKind, string> = {
   message: 'A tap starts a new message to this number.',
   email: 'A tap starts a new email to this address.',
   directions: 'A tap shows the way there in your maps app.',
+};
+
+/** For the kinds whose icon depends on the target. */
+const PLACEHOLDER_SYMBOL_BY_KIND: Partial<Record<LaunchKind, SymbolName>> = {
+  app: 'apps',
+  web: 'web',
+  automation: 'lightning-bolt',
 };
 
 interface TargetPageProps extends PageProps {
@@ -73,14 +81,19 @@ export function TargetPage({
   }
 
   function createDraft(target: string | null): ItemDraft {
-    // Until the target is valid, the preview shows the kind's name and icon.
-    return target === null
-      ? createLaunchDraft(
-          { kind, target: '' },
-          input.title.trim() || kindName,
-          preset,
-        )
-      : createLaunchDraft({ kind, target }, input.title, preset);
+    if (target !== null) {
+      return createLaunchDraft({ kind, target }, input.title, preset);
+    }
+    // Until the target is valid, the preview stands for the kind.
+    const draft = createLaunchDraft(
+      { kind, target: '' },
+      input.title.trim() || kindName,
+      preset,
+    );
+    return {
+      ...draft,
+      symbol: PLACEHOLDER_SYMBOL_BY_KIND[kind] ?? draft.symbol,
+    };
   }
 
   function addItem(target: string): void {
@@ -116,9 +129,7 @@ export function TargetPage({
           draft={createDraft(target)}
           label="Title (optional)"
           placeholder={
-            target === null
-              ? 'The label under the icon'
-              : getDefaultTitle(kind, target)
+            target === null ? 'Under the icon' : getDefaultTitle(kind, target)
           }
           value={input.title}
           onChangeText={title => changeInput({ title })}

@@ -16,12 +16,9 @@ import { getFailureReason } from '../../utils/result';
 const BOARD_SIZE = { width: 88, height: 88 };
 const ICON_SIDE = 52;
 
-interface DraftPreviewProps {
+interface TitleFieldProps extends TextFieldProps {
   record: LayoutRecord;
   draft: ItemDraft;
-}
-
-interface TitleFieldProps extends TextFieldProps, DraftPreviewProps {
   value: string;
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DateRow } from '../../components/forms/DateRow';
-import { TargetField } from '../../components/forms/TargetField';
+import { TargetField } from '../../components/forms/targets/TargetField';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { TextField } from '../../components/ui/TextField';

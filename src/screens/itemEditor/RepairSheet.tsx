@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { AutomationForm } from '../../components/forms/AutomationForm';
-import { InstalledAppList } from '../../components/forms/InstalledAppList';
-import { SchemeForm } from '../../components/forms/SchemeForm';
+import { AutomationForm } from '../../components/forms/targets/AutomationForm';
+import { InstalledAppList } from '../../components/forms/targets/InstalledAppList';
+import { SchemeForm } from '../../components/forms/targets/SchemeForm';
 import { FormSheet } from '../../components/ui/FormSheet';
 import type { Item, LaunchTarget } from '../../domain/items/item';
 import { suggestCatalogScheme } from '../../domain/items/itemRepair';

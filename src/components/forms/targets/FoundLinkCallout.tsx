@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { findPastedLink } from '../../domain/items/targets/webUrl';
-import { Callout } from '../ui/Callout';
+import { findPastedLink } from '../../../domain/items/targets/webUrl';
+import { Callout } from '../../ui/Callout';
 
 interface FoundLinkCalloutProps {
   input: string;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOpenTarget } from '../../hooks/useOpenTarget';
-import { AppText, CONTROL_FONT_SCALE } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useOpenTarget } from '../../../hooks/useOpenTarget';
+import { AppText, CONTROL_FONT_SCALE } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 
 const NOTE_BY_STATUS = {
   untested: { text: 'Not tested yet', color: 'onSurfaceVariant' },

@@ -1,15 +1,15 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
-import type { LaunchKind, LaunchTarget } from '../../domain/items/item';
-import { getLaunchUrl, normalizeTarget } from '../../domain/items/itemKinds';
-import { getOpenFailureAdvice } from '../../domain/items/targets/openFailure';
-import { useFormValidation } from '../../hooks/useFormValidation';
-import { useOpenTarget } from '../../hooks/useOpenTarget';
-import { useServices } from '../../hooks/useServices';
-import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
-import { ScrollColumn } from '../ui/ScrollColumn';
-import { sharedStyles } from '../ui/sharedStyles';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { LaunchKind, LaunchTarget } from '../../../domain/items/item';
+import { getLaunchUrl, normalizeTarget } from '../../../domain/items/itemKinds';
+import { getOpenFailureAdvice } from '../../../domain/items/targets/openFailure';
+import { useFormValidation } from '../../../hooks/useFormValidation';
+import { useOpenTarget } from '../../../hooks/useOpenTarget';
+import { useServices } from '../../../hooks/useServices';
+import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
+import { ScrollColumn } from '../../ui/ScrollColumn';
+import { sharedStyles } from '../../ui/sharedStyles';
 import { TargetField } from './TargetField';
 
 interface TargetFormProps {
@@ -87,14 +87,20 @@ export function TargetForm({
           icon="play"
           variant="neutral"
           onPress={() => runIfValid(testTarget)}
+          style={styles.test}
         />
         <Button
           label={submitLabel}
           onPress={submitForm}
-          style={sharedStyles.fill}
+          style={styles.submit}
         />
       </View>
       {children}
     </ScrollColumn>
   );
 }
+
+const styles = StyleSheet.create({
+  test: { paddingLeft: 14, paddingRight: 18 },
+  submit: { flex: 1, paddingHorizontal: 12 },
+});

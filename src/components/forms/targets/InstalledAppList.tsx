@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { ItemDraft } from '../../domain/items/item';
-import { createAppDraft } from '../../domain/items/itemDrafts';
-import { getAppSearch } from '../../domain/search/appSearch';
+import type { ItemDraft } from '../../../domain/items/item';
+import { createAppDraft } from '../../../domain/items/itemDrafts';
+import { getAppSearch } from '../../../domain/search/appSearch';
 import {
   NO_INSTALLED_APPS,
   useInstalledApps,
-} from '../../hooks/useInstalledApps';
-import type { IconColors } from '../../types/icon';
-import { EmptyMessage } from '../ui/EmptyMessage';
-import { ListRow } from '../ui/ListRow';
-import { SearchList } from '../ui/SearchList';
+} from '../../../hooks/useInstalledApps';
+import type { IconColors } from '../../../types/icon';
+import { EmptyMessage } from '../../ui/EmptyMessage';
+import { ListRow } from '../../ui/ListRow';
+import { SearchList } from '../../ui/SearchList';
 import { AppResultIcon } from './AppResultIcon';
 
 interface InstalledAppListProps {

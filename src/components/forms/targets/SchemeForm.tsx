@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import type { LaunchTarget } from '../../domain/items/item';
+import type { LaunchTarget } from '../../../domain/items/item';
 import {
   guessSchemes,
   normalizeAppUrl,
-} from '../../domain/items/targets/appUrl';
-import { useAlternativeLabel } from '../../hooks/useAlternativeLabel';
-import { useFormValidation } from '../../hooks/useFormValidation';
-import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
-import { RowGroup } from '../ui/RowGroup';
-import { ScrollColumn } from '../ui/ScrollColumn';
-import { TextField } from '../ui/TextField';
+} from '../../../domain/items/targets/appUrl';
+import { useAlternativeLabel } from '../../../hooks/useAlternativeLabel';
+import { useFormValidation } from '../../../hooks/useFormValidation';
+import { Button } from '../../ui/Button';
+import { Callout } from '../../ui/Callout';
+import { RowGroup } from '../../ui/RowGroup';
+import { ScrollColumn } from '../../ui/ScrollColumn';
+import { TextField } from '../../ui/TextField';
 import { SchemeCandidate } from './SchemeCandidate';
 import { TargetField } from './TargetField';
 

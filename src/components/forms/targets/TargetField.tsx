@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import type { LaunchKind, LaunchTarget } from '../../domain/items/item';
-import { findMisplacedLink } from '../../domain/items/targets/misplacedLink';
-import { useServices } from '../../hooks/useServices';
-import { Callout } from '../ui/Callout';
+import type { LaunchKind, LaunchTarget } from '../../../domain/items/item';
+import { findMisplacedLink } from '../../../domain/items/targets/misplacedLink';
+import { useServices } from '../../../hooks/useServices';
+import { Callout } from '../../ui/Callout';
 import {
   TextField,
   URL_INPUT_PROPS,
   VERBATIM_INPUT_PROPS,
   type TextFieldProps,
-} from '../ui/TextField';
+} from '../../ui/TextField';
 import { FoundLinkCallout } from './FoundLinkCallout';
 
 /** The phone pad has +, * and #, and the dialer's pause and wait. */

@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { resolveSymbolTile } from '../../domain/icons/symbolTile';
-import { createAppDraft } from '../../domain/items/itemDrafts';
-import { isAndroidAppUrl } from '../../domain/items/targets/appUrl';
-import type { AppResult } from '../../domain/search/appSearch';
-import { resolveTile } from '../../domain/widgets/tileContent';
-import type { IconColors } from '../../types/icon';
-import { Tile } from '../tiles/Tile';
-import { ROW_ICON_SIDE } from '../ui/ListRow';
+import { resolveSymbolTile } from '../../../domain/icons/symbolTile';
+import { createAppDraft } from '../../../domain/items/itemDrafts';
+import { isAndroidAppUrl } from '../../../domain/items/targets/appUrl';
+import type { AppResult } from '../../../domain/search/appSearch';
+import { resolveTile } from '../../../domain/widgets/tileContent';
+import type { IconColors } from '../../../types/icon';
+import { Tile } from '../../tiles/Tile';
+import { ROW_ICON_SIDE } from '../../ui/ListRow';
 
 interface AppResultIconProps {
   app: AppResult;
