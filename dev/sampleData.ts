@@ -1,5 +1,5 @@
 import { DAY_MS } from '../src/constants/time';
-import { createBackupSnapshot } from '../src/domain/backup/backupSnapshot';
+import { createBackupSnapshot } from '../src/domain/backup/backupSchema';
 import { resolvePreset } from '../src/domain/icons/presets';
 import { getCatalogTarget } from '../src/domain/items/catalog';
 import type { ItemDraft } from '../src/domain/items/item';
@@ -205,5 +205,21 @@ export function createBackupJson(
 ): string {
   return JSON.stringify(
     createBackupSnapshot(records, new Date(timestamp).toISOString()),
+  );
+}
+
+/** Returns the storage entries of `records` in Recently deleted, the first at `timestamp` and each further one `intervalMs` earlier. */
+export function createDeletedEntries(
+  records: readonly LayoutRecord[],
+  timestamp: number,
+  intervalMs = 0,
+): Record<string, string> {
+  return Object.fromEntries(
+    records.map((record, index) => [
+      `deletedLayout:${records.length - index}:${
+        timestamp - index * intervalMs
+      }`,
+      JSON.stringify({ version: 2, ...record, index, cause: 'delete' }),
+    ]),
   );
 }

@@ -3,7 +3,7 @@ import { DEVICE_MODELS } from './deviceState';
 import { createFakeBackupStore } from './fakeBackupStore';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeClock } from './fakeClock';
-import type { FakeDevice } from './fakeDevice';
+import { waitForever, type FakeDevice } from './fakeDevice';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeTargetOpener } from './fakeTargetOpener';
 
@@ -54,8 +54,14 @@ function createFakeWidgetHost(
           'publish rejected because storageMode is failingSnapshot',
         );
       }
+      if (device.getState().storageMode === 'slowSnapshot') {
+        await waitForever();
+      }
       device.setState({ widgetSnapshotJson });
     },
+    hasPublishedLayouts: async () =>
+      JSON.parse(device.getState().widgetSnapshotJson ?? 'null')?.layouts
+        .length > 0,
     getWidgetLayoutIds: async () =>
       device.getState().widgets.map(widget => widget.layoutId),
     pinWidget: isAndroid ? pinWidget : null,

@@ -78,6 +78,7 @@ export interface DeviceState {
     | 'failingReads'
     | 'slowWrites'
     | 'failingWrites'
+    | 'slowSnapshot'
     | 'failingSnapshot';
   widgetSnapshotJson: string | null;
   widgets: PlacedWidget[];
@@ -94,7 +95,11 @@ export interface DeviceState {
     | 'slow'
     | 'driveUnavailable'
     | 'accessLost'
-    | 'tooLarge';
+    | 'tooLarge'
+    | 'full'
+    | 'readBackMismatch'
+    /** A write stores the start of the file and never ends, as when the process is killed. */
+    | 'interruptedWrite';
   /** Android: the picked backup document. */
   documentName: string | null;
 

@@ -14,7 +14,7 @@ export function createFakeBackupStore(device: FakeDevice): BackupStore {
   const isAndroid =
     DEVICE_MODELS[device.getState().model].platform === 'android';
 
-  async function connect(): Promise<void> {
+  async function checkConnection(): Promise<void> {
     const { cloudMode, documentName, isAirplaneMode } = device.getState();
     if (isAndroid && documentName === null) {
       throw createError('document_not_chosen');
@@ -50,11 +50,11 @@ export function createFakeBackupStore(device: FakeDevice): BackupStore {
   return {
     documentPicker: isAndroid ? documentPicker : null,
     async exists() {
-      await connect();
+      await checkConnection();
       return device.getState().cloudFile !== null;
     },
     async read() {
-      await connect();
+      await checkConnection();
       const { cloudFile, cloudMode } = device.getState();
       if (cloudFile === null || cloudMode === 'tooLarge') {
         throw createError(cloudFile === null ? 'io_failure' : 'too_large');
@@ -62,7 +62,20 @@ export function createFakeBackupStore(device: FakeDevice): BackupStore {
       return cloudFile;
     },
     async write(cloudFile) {
-      await connect();
+      await checkConnection();
+      const { cloudMode } = device.getState();
+      if (cloudMode === 'full') {
+        throw createError('storage_full');
+      }
+      const partialFile = cloudFile.slice(0, cloudFile.length / 2);
+      if (cloudMode === 'readBackMismatch') {
+        device.setState({ cloudFile: partialFile });
+        throw createError('verification_failed');
+      }
+      if (cloudMode === 'interruptedWrite') {
+        device.setState({ cloudFile: partialFile });
+        await waitForever();
+      }
       device.setState({ cloudFile });
     },
   };

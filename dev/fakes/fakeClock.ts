@@ -47,6 +47,7 @@ export function advanceClock(
 export function createFakeClock(device: FakeDevice): Clock {
   return {
     getTimestamp: () => getDeviceTimestamp(device),
+    getLocalTimeZone: () => device.getState().timeZone,
     getLocalUtcOffsetMinutes: timestamp =>
       getUtcOffsetMinutes(device.getState().timeZone, timestamp) ?? 0,
     getZoneUtcOffsetMinutes: getUtcOffsetMinutes,

@@ -44,3 +44,14 @@ export function createFakeDevice(state: Partial<DeviceState> = {}): FakeDevice {
 export function waitForever(): Promise<never> {
   return new Promise(() => {});
 }
+
+/** Gives the devices one cloud drive. */
+export function shareCloudFile(devices: readonly FakeDevice[]): void {
+  devices.forEach(source =>
+    source.subscribe(({ cloudFile }, previousState) => {
+      if (cloudFile !== previousState.cloudFile) {
+        devices.forEach(device => device.setState({ cloudFile }));
+      }
+    }),
+  );
+}

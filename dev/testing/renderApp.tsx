@@ -63,6 +63,12 @@ export async function renderApp(
   return device;
 }
 
+/** Ends the process, then starts the app on a device with the same state and `changes`. */
+export function restartApp(device, changes = {}) {
+  screen.unmount();
+  return renderApp({ ...device.getState(), ...changes });
+}
+
 /** Returns the last match, which belongs to the topmost screen, sheet or dialog. */
 export function getControl(name, role = 'button') {
   return screen.getAllByRole(role, { name }).at(-1);

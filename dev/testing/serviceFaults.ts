@@ -16,21 +16,41 @@ export function failWritesAfter(
   storage.removeMany = keys => countCall().then(() => removeMany(keys));
 }
 
+function createGate(): { gate: Promise<void>; openGate(): void } {
+  let openGate = (): void => {};
+  const gate = new Promise<void>(resolve => {
+    openGate = resolve;
+  });
+  return { gate, openGate };
+}
+
 /** Runs the next call of a service method at once, and withholds its result until the returned function is called. */
 export function delayNextResult<Name extends string>(
   service: Record<Name, (...parameters: any[]) => Promise<any>>,
   methodName: Name,
 ): () => void {
   const method = service[methodName];
-  let releaseResult = (): void => {};
-  const release = new Promise<void>(resolve => {
-    releaseResult = resolve;
-  });
+  const { gate, openGate } = createGate();
   service[methodName] = async (...parameters) => {
     service[methodName] = method;
     const result = await method(...parameters);
-    await release;
+    await gate;
     return result;
   };
-  return releaseResult;
+  return openGate;
+}
+
+/** Holds the next call of a service method before it has any effect, until the returned function is called. */
+export function delayNextCall<Name extends string>(
+  service: Record<Name, (...parameters: any[]) => Promise<any>>,
+  methodName: Name,
+): () => void {
+  const method = service[methodName];
+  const { gate, openGate } = createGate();
+  service[methodName] = async (...parameters) => {
+    service[methodName] = method;
+    await gate;
+    return method(...parameters);
+  };
+  return openGate;
 }

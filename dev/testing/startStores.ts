@@ -1,4 +1,5 @@
-import type { LayoutRecord } from '../../src/domain/layouts/layout';
+import type { MergeOutcome } from '../../src/domain/backup/merge';
+import type { Layout, LayoutRecord } from '../../src/domain/layouts/layout';
 import type { WidgetSnapshot } from '../../src/domain/widgets/snapshotFormat';
 import { loadStores, type Stores } from '../../src/stores/loadStores';
 import { startSynchronization } from '../../src/stores/startSynchronization';
@@ -6,7 +7,11 @@ import type { Result } from '../../src/types/result';
 import type { Services } from '../../src/types/services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { DeviceState } from '../fakes/deviceState';
-import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
+import {
+  createFakeDevice,
+  waitForever,
+  type FakeDevice,
+} from '../fakes/fakeDevice';
 import { createLayoutEntries, createTrialEntry } from '../sampleData';
 import { TEST_TIMESTAMP } from './testTime';
 
@@ -19,7 +24,7 @@ export interface RunningApp extends Stores {
 }
 
 /** Returns a device on the first day of the trial, whose storage holds `records`. */
-function createDeviceWithRecords(
+export function createDeviceWithRecords(
   records: readonly LayoutRecord[],
   state: Partial<DeviceState> = {},
 ): FakeDevice {
@@ -54,10 +59,24 @@ export function startWithRecords(
   return startStores(createDeviceWithRecords(records, state));
 }
 
+/** Ends the run at once: no later call of it reaches storage, the cloud or the widgets. */
+export function endProcess({
+  services,
+  stopSynchronization,
+}: RunningApp): void {
+  stopSynchronization();
+  Object.assign(services.storage, {
+    setMany: waitForever,
+    removeMany: waitForever,
+  });
+  services.backupStore.write = waitForever;
+  services.widgetHost.publishSnapshot = waitForever;
+}
+
 /** Lets the queued writes finish, then starts a new run on the same device. */
 export async function restartStores(app: RunningApp): Promise<RunningApp> {
   await runPendingTasks();
-  app.stopSynchronization();
+  endProcess(app);
   return startStores(app.device);
 }
 
@@ -76,6 +95,56 @@ export function getNames(app: Stores): string[] {
 
 export function getPublishedSnapshot(app: RunningApp): WidgetSnapshot {
   return JSON.parse(app.device.getState().widgetSnapshotJson ?? 'null');
+}
+
+export function getPublishedNames(device: FakeDevice): string[] | undefined {
+  return getLayoutNamesIn(device.getState().widgetSnapshotJson);
+}
+
+export function getCloudNames(device: FakeDevice): string[] | undefined {
+  return getLayoutNamesIn(device.getState().cloudFile);
+}
+
+function getLayoutNamesIn(json: string | null): string[] | undefined {
+  return JSON.parse(json ?? 'null')?.layouts.map(
+    (layout: Layout) => layout.name,
+  );
+}
+
+/** Reads every entry of Recently deleted, latest first. */
+export async function loadDeletedRecords({
+  recentlyDeleted,
+}: Stores): Promise<LayoutRecord[]> {
+  await recentlyDeleted.loadContents(
+    recentlyDeleted.getState().entries.map(entry => entry.id),
+  );
+  return recentlyDeleted
+    .getState()
+    .entries.flatMap(({ content }) =>
+      content ? { layout: content.layout, items: content.items } : [],
+    );
+}
+
+export async function replaceWithCloudFile({ restore }: Stores): Promise<void> {
+  getValue(restore.replaceWithBackup(getValue(await restore.readBackup())));
+}
+
+export async function mergeCloudFile({
+  restore,
+}: Stores): Promise<MergeOutcome> {
+  return getValue(restore.mergeBackup(getValue(await restore.readBackup())));
+}
+
+/** Converts a storage fixture, which maps each key to its parsed value. */
+export function serializeEntries(
+  fixture: Record<string, object>,
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(fixture).map(([key, record]) => [
+      key,
+      JSON.stringify(record),
+    ]),
+  );
 }
 
 export function getValue<T>(result: Result<T>): T {

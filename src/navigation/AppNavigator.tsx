@@ -12,6 +12,7 @@ import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { LayoutsScreen } from '../screens/layouts/LayoutsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WidgetsHelpScreen } from '../screens/widgetsHelp/WidgetsHelpScreen';
 import type { RouteParams } from '../types/navigation';
@@ -91,6 +92,10 @@ export function AppNavigator({
         />
         <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          getComponent={() => RecentlyDeletedScreen}
+        />
         <Stack.Screen
           name="WidgetsHelp"
           getComponent={() => WidgetsHelpScreen}

@@ -6,6 +6,7 @@ import type { Spec as NativeClock } from './specs/NativeClock';
 export function createClock(nativeClock: NativeClock): Clock {
   return {
     getTimestamp: Date.now,
+    getLocalTimeZone: () => nativeClock.getLocalTimeZone(),
     getLocalUtcOffsetMinutes: timestamp =>
       nativeClock.getLocalUtcOffsetMinutes(timestamp),
     getZoneUtcOffsetMinutes: (timeZone, timestamp) =>

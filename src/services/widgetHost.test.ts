@@ -11,6 +11,8 @@ function createHost(androidLauncher = null) {
   const fileSystem = {
     DocumentDirectoryPath: '/files',
     pathForGroup: async groupId => `/groups/${groupId}`,
+    exists: async path => path in contentByPath,
+    read: async (path, byteCount) => contentByPath[path].slice(0, byteCount),
     async writeFile(path, content, encoding) {
       await Promise.resolve();
       contentByPath[path] = Buffer.from(content, encoding).toString();
@@ -20,7 +22,7 @@ function createHost(androidLauncher = null) {
     commitSnapshot: async () => committedFiles.push({ ...contentByPath }),
   };
   const host = createWidgetHost(fileSystem, nativeHost, androidLauncher);
-  return { host, fileSystem, nativeHost, committedFiles };
+  return { host, fileSystem, nativeHost, committedFiles, contentByPath };
 }
 
 test.each([
@@ -34,6 +36,22 @@ test.each([
     expect(committedFiles).toEqual([
       { [`${directory}/widget-snapshot.tmp`]: snapshotJson },
     ]);
+  },
+);
+
+test('no layout is published before the first snapshot', async () => {
+  expect(await createHost().host.hasPublishedLayouts()).toBe(false);
+});
+
+test.each([
+  ['has layouts', snapshotJson, true],
+  ['is empty', serializeAsciiJson({ ...snapshotFixture, layouts: [] }), false],
+])(
+  'a snapshot that %s is recognized',
+  async (_description, content, expected) => {
+    const { host, contentByPath } = createHost();
+    contentByPath[`/groups/${APP_GROUP_ID}/widget-snapshot.json`] = content;
+    expect(await host.hasPublishedLayouts()).toBe(expected);
   },
 );
 

@@ -12,7 +12,7 @@ import {
 } from '../../dev/testing/startStores';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { DAY_MS, TRIAL_DAY_COUNT } from '../constants/time';
-import { createBackupSnapshot } from '../domain/backup/backupSnapshot';
+import { createBackupSnapshot } from '../domain/backup/backupSchema';
 import { createReusedDraft } from '../domain/items/itemDrafts';
 
 jest.useFakeTimers();
@@ -34,13 +34,17 @@ test('the trial starts at the first launch, and a restart does not extend it', a
   );
 });
 
-test('edit access ends exactly 30 days after the start, without a restart', async () => {
-  const app = await startWithRecords([home]);
-  advanceClock(app.device, TRIAL_MS - 1);
-  expect(app.entitlement.requireEditAccess()).toBe(true);
-  advanceClock(app.device, 1);
-  expect(app.entitlement.requireEditAccess()).toBe(false);
-});
+test.each([
+  [TRIAL_MS - 1, true],
+  [TRIAL_MS, false],
+])(
+  'edit access %i ms after the start is %p, without a restart',
+  async (ageMs, expected) => {
+    const app = await startWithRecords([home]);
+    advanceClock(app.device, ageMs);
+    expect(app.entitlement.requireEditAccess()).toBe(expected);
+  },
+);
 
 describe('after the trial', () => {
   let app;

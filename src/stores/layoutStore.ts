@@ -1,7 +1,7 @@
-import stringifySorted from 'fast-json-stable-stringify';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { itemSchema } from '../domain/items/item';
+import { areRecordsEqual } from '../domain/layouts/contentKey';
 import { prepareRestoredRecord } from '../domain/layouts/deletedLayout';
 import {
   layoutSchema,
@@ -46,17 +46,6 @@ function isValidEdit(edited: LayoutRecord, previous: LayoutRecord): boolean {
     v.is(layoutSchema, edited.layout) &&
     edited.items.every(
       item => previousItems.has(item) || v.is(itemSchema, item),
-    )
-  );
-}
-
-function isUnchanged(edited: LayoutRecord, previous: LayoutRecord): boolean {
-  return (
-    stringifySorted(edited.layout) === stringifySorted(previous.layout) &&
-    edited.items.every(
-      (item, index) =>
-        item === previous.items[index] ||
-        stringifySorted(item) === stringifySorted(previous.items[index]),
     )
   );
 }
@@ -164,7 +153,7 @@ export function createLayoutStore(
       if (!isValidEdit(editResult.value, record)) {
         return INVALID_EDIT;
       }
-      return isUnchanged(editResult.value, record)
+      return areRecordsEqual(editResult.value, record)
         ? createSuccess(records)
         : replaceRecord(editResult.value, record);
     });

@@ -72,7 +72,12 @@ export async function loadStores(services: Services): Promise<Stores> {
     purchase: createPurchaseStore(services, entitlement),
     items: createItemStore(layouts),
     widgets: createWidgetStore(services, recordStorage, layouts, entitlement),
-    restore: createRestoreStore(clock, recordStorage, layouts, backup),
+    restore: createRestoreStore(services, {
+      recordStorage,
+      layouts,
+      recentlyDeleted,
+      backup,
+    }),
     notices: createNoticeStore(recordStorage),
   };
 }

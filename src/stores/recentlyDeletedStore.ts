@@ -38,7 +38,7 @@ export interface RecentlyDeletedStore extends StoreApi<RecentlyDeletedState> {
   /** Resolves false when storage fails. An entry whose record is unreadable leaves the list. */
   loadContents(entryIds: readonly string[]): Promise<boolean>;
   removeEntries(entryIds: readonly string[]): void;
-  removeExpiredEntries(): void;
+  removeExpiredEntries(keptIds: readonly string[]): void;
 }
 
 function getKey(entryId: string): string {
@@ -124,7 +124,7 @@ export function createRecentlyDeletedStore(
       }
     },
 
-    removeExpiredEntries() {
+    removeExpiredEntries(keptIds) {
       const timestamp = clock.getTimestamp();
       removeEntries(
         getEntries()
@@ -132,7 +132,8 @@ export function createRecentlyDeletedStore(
             entry =>
               getRemainingDayCount(entry.deletionTimestamp, timestamp) === 0,
           )
-          .map(({ id }) => id),
+          .map(({ id }) => id)
+          .filter(id => !keptIds.includes(id)),
       );
     },
   };

@@ -1,42 +1,39 @@
 import type { Services, Unsubscribe } from '../types/services';
+import { startBackupScheduling } from './backup/startBackupScheduling';
 import type { Stores } from './loadStores';
 
-/** Edits in quick succession share one automatic backup. */
-export const BACKUP_DEBOUNCE_MS = 1500;
-
-/** Keeps the widgets, the backup and the entitlement up to date until the result is called. */
+/** Keeps the widgets, the backup, the entitlement and Recently deleted up to date until the result is called. */
 export function startSynchronization(
   services: Services,
   stores: Stores,
 ): Unsubscribe {
-  const { recordStorage, layouts, entitlement, purchase, widgets, backup } =
-    stores;
-  let backupTimer: ReturnType<typeof setTimeout> | undefined;
+  const {
+    recordStorage,
+    layouts,
+    entitlement,
+    purchase,
+    widgets,
+    recentlyDeleted,
+    restore,
+  } = stores;
 
   function handleForeground(): void {
+    // Undo restore lasts until the next change, however late that is.
+    recentlyDeleted.removeExpiredEntries(
+      restore.getState().replaceUndo?.entryIds ?? [],
+    );
     widgets.saveAndPublish();
     widgets.refreshPlacedWidgets();
     purchase.refreshEntitlement();
-    backup.runPendingBackup();
-  }
-
-  function handleLibraryChange(): void {
-    widgets.saveAndPublish();
-    backup.markChanged();
-    clearTimeout(backupTimer);
-    if (backup.getState().settings.isAutomatic) {
-      backupTimer = setTimeout(backup.runPendingBackup, BACKUP_DEBOUNCE_MS);
-    }
   }
 
   const subscriptions = [
+    startBackupScheduling(services.appLifecycle, stores),
     services.appLifecycle.subscribeToForeground(handleForeground),
-    // Timers stop in the background, so a debounced backup starts when the user leaves.
-    services.appLifecycle.subscribeToBackground(backup.runPendingBackup),
     services.billing.subscribeToTransactions(purchase.handleBillingResult),
     layouts.subscribe((state, previousState) => {
       if (state.records !== previousState.records) {
-        handleLibraryChange();
+        widgets.saveAndPublish();
       }
     }),
     entitlement.subscribe((state, previousState) => {
@@ -53,8 +50,5 @@ export function startSynchronization(
   ];
   handleForeground();
 
-  return () => {
-    clearTimeout(backupTimer);
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -8,6 +8,7 @@ export type RouteParams = {
   LayoutEditor: { layoutId: string };
   ItemEditor: { itemId: string; hasOpenFailed?: boolean };
   Settings: undefined;
+  RecentlyDeleted: undefined;
   WidgetsHelp: { layoutId: string } | undefined;
   Paywall: undefined;
 };

@@ -31,6 +31,8 @@ interface WidgetConfigurator {
 export interface WidgetHost {
   /** Replaces the snapshot with the ASCII-only `snapshotJson` and reloads the widgets. A rejection keeps the previous one. */
   publishSnapshot(snapshotJson: string): Promise<void>;
+  /** Resolves whether a snapshot exists and has a layout. */
+  hasPublishedLayouts(): Promise<boolean>;
   /** Returns one layout ID per placed widget; an unconfigured widget has an empty string. */
   getWidgetLayoutIds(): Promise<string[]>;
   /** Asks the launcher to place a widget. Null where the launcher does not support pinning. */
@@ -56,6 +58,8 @@ export interface TargetOpener {
 
 export interface Clock {
   getTimestamp(): number;
+  /** Returns the device's IANA zone name. */
+  getLocalTimeZone(): string;
   getLocalUtcOffsetMinutes(timestamp: number): number;
   /** Returns null when the system does not know `timeZone`. */
   getZoneUtcOffsetMinutes(timeZone: string, timestamp: number): number | null;

@@ -13,6 +13,41 @@ export function parseJson(text: string): unknown {
   }
 }
 
+/** A string with a bounded number of escapes, the start of a value, or a quote that starts no such string. */
+const JSON_TOKEN = /"[^"\\]*(?:\\.[^"\\]*){0,4096}"|[[{,"]/;
+
+interface JsonLimits {
+  /** Counts strings, arrays, objects and commas. */
+  maxTokenCount: number;
+  maxStringLength: number;
+}
+
+export type JsonShapeError =
+  | 'tooManyTokens'
+  | 'stringTooLong'
+  | 'unterminatedString';
+
+/** Checks `text` in constant memory. JSON.parse can allocate 30 times the size of its input. */
+export function findJsonShapeError(
+  text: string,
+  { maxTokenCount, maxStringLength }: JsonLimits,
+): JsonShapeError | null {
+  const tokenPattern = new RegExp(JSON_TOKEN, 'g');
+  for (let tokenCount = 0; tokenCount <= maxTokenCount; tokenCount++) {
+    const token = tokenPattern.exec(text)?.[0];
+    if (token === undefined) {
+      return null;
+    }
+    if (token === '"') {
+      return 'unterminatedString';
+    }
+    if (token.length > maxStringLength) {
+      return 'stringTooLong';
+    }
+  }
+  return 'tooManyTokens';
+}
+
 /** Like JSON.stringify, with each non-ASCII character written as a \u escape. */
 export function serializeAsciiJson(value: object): string {
   return JSON.stringify(value).replace(

@@ -4,6 +4,7 @@ import { DEVICE_MODELS } from '../../fakes/deviceState';
 import { declinePurchase, emitTransaction } from '../../fakes/fakeBilling';
 import { getDeviceTimestamp } from '../../fakes/fakeClock';
 import type { FakeDevice } from '../../fakes/fakeDevice';
+import { transferToNewPhone } from '../../fakes/systemTransfer';
 import {
   createBackupJson,
   createFullRecords,
@@ -22,7 +23,9 @@ const STORAGE_MODES = {
   working: 'Working',
   slowReads: 'Reads hang',
   failingReads: 'Reads fail',
+  slowWrites: 'Writes hang',
   failingWrites: 'Writes fail',
+  slowSnapshot: 'Widget snapshot hangs',
   failingSnapshot: 'Widget snapshot fails',
 };
 const CLOUD_MODES = {
@@ -31,6 +34,9 @@ const CLOUD_MODES = {
   driveUnavailable: 'iCloud Drive is off',
   accessLost: 'Access to the file lost',
   tooLarge: 'File too large',
+  full: 'Full',
+  readBackMismatch: 'Read-back differs',
+  interruptedWrite: 'Write stops halfway',
 };
 const BILLING_MODES = {
   succeeds: 'Purchase succeeds',
@@ -86,6 +92,11 @@ export function Controls({ device, appProcess }: ControlsProps) {
     restartWithEntries({});
   }
 
+  function moveToNewPhone(): void {
+    device.setState(transferToNewPhone);
+    appProcess.startApp();
+  }
+
   function setTrialAge(dayCount: number): void {
     device.setState({ purchaseStatus: 'notOwned' });
     addEntries(createTrialEntry(getTimestamp(), dayCount));
@@ -104,6 +115,8 @@ export function Controls({ device, appProcess }: ControlsProps) {
             'Close app': appProcess.closeApp,
             'Return to foreground': device.events.foreground.emit,
             Reinstall: reinstallApp,
+            'Move to a new phone': moveToNewPhone,
+            'Lose the database': () => restartWithEntries({}),
             'Add an unreadable record': () =>
               addEntries({ 'layout:unreadable': '{"version":99}' }),
           }}
@@ -189,6 +202,10 @@ export function Controls({ device, appProcess }: ControlsProps) {
               device.setState({ cloudFile: createBackup() }),
             'Truncated backup': () =>
               device.setState({ cloudFile: createBackup().slice(0, 500) }),
+            'Empty backup': () =>
+              device.setState({
+                cloudFile: createBackupJson([], getTimestamp() - DAY_MS),
+              }),
             'No backup': () => device.setState({ cloudFile: null }),
           }}
         />

@@ -1,22 +1,50 @@
 import * as v from 'valibot';
-import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import { isoDateTimeSchema } from '../../utils/schemas';
-import { itemSchema } from '../items/item';
-import { layoutSchema } from '../layouts/layout';
+import type { Item } from '../items/item';
+import {
+  layoutSchema,
+  type Layout,
+  type LayoutRecord,
+} from '../layouts/layout';
 import { LAYOUT_VERSIONING } from '../layouts/migration';
 
 export const BACKUP_VERSION = LAYOUT_VERSIONING.version;
 
-const backupSnapshotSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
-  createdAt: isoDateTimeSchema,
-  layouts: v.pipe(v.array(layoutSchema), v.maxLength(MAX_LAYOUT_COUNT)),
-  items: v.array(itemSchema),
-});
+export interface BackupSnapshot {
+  version: number;
+  createdAt: string;
+  layouts: Layout[];
+  items: Item[];
+}
 
 export const BACKUP_FORMAT = {
   ...LAYOUT_VERSIONING,
-  schema: backupSnapshotSchema,
+  schema: v.object({
+    version: v.number(),
+    createdAt: isoDateTimeSchema,
+    layouts: v.array(layoutSchema),
+    /** `parseBackupItem` validates each. */
+    items: v.array(v.unknown()),
+  }),
 };
 
-export type BackupSnapshot = v.InferOutput<typeof backupSnapshotSchema>;
+export function createBackupSnapshot(
+  records: readonly LayoutRecord[],
+  createdAt: string,
+): BackupSnapshot {
+  return {
+    version: BACKUP_VERSION,
+    createdAt,
+    layouts: records.map(record => record.layout),
+    items: records.flatMap(record => record.items),
+  };
+}
+
+/** `snapshot` must come from `parseBackupSnapshot`, which checks that every item ID resolves. */
+export function getBackupRecords(snapshot: BackupSnapshot): LayoutRecord[] {
+  const itemsById = new Map(snapshot.items.map(item => [item.id, item]));
+  return snapshot.layouts.map(layout => ({
+    layout,
+    items: layout.itemIds.flatMap(itemId => itemsById.get(itemId) ?? []),
+  }));
+}

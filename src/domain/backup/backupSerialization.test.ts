@@ -3,7 +3,8 @@ import {
   createSampleRecords,
 } from '../../../dev/sampleData';
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
-import { createBackupSnapshot, serializeBackup } from './backupSnapshot';
+import { createBackupSnapshot } from './backupSchema';
+import { serializeBackup } from './backupSerialization';
 
 const CREATED_AT = new Date(TEST_TIMESTAMP).toISOString();
 const [home, work] = createSampleRecords(TEST_TIMESTAMP);

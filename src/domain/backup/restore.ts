@@ -1,10 +1,7 @@
-import { MAX_LAYOUT_COUNT } from '../../constants/limits';
-import type { Result } from '../../types/result';
-import { createFailure, createSuccess } from '../../utils/result';
-import { getLayoutContentKey } from '../layouts/contentKey';
+import { createConflictCopy } from '../layouts/conflictCopy';
+import { areRecordsEqual } from '../layouts/contentKey';
 import type { LayoutRecord } from '../layouts/layout';
-import { copyLayoutRecord } from '../layouts/layoutRecord';
-import { resolveCollisions } from '../layouts/library';
+import { findRecord } from '../layouts/library';
 
 export interface RestoreInput {
   backupRecords: readonly LayoutRecord[];
@@ -13,44 +10,18 @@ export interface RestoreInput {
   restoredAt: string;
 }
 
-/** Keeps the backup's IDs, so that configured widgets find their layouts. */
-export function replaceRecords({
-  backupRecords,
-  unreadableLayoutIds,
-  restoredAt,
-}: RestoreInput): LayoutRecord[] {
-  return backupRecords.map(record =>
-    unreadableLayoutIds.includes(record.layout.id)
-      ? copyLayoutRecord(record, record.layout.name, restoredAt)
-      : record,
-  );
-}
-
-/** Appends what `records` lacks and changes none of them. A second merge adds nothing. */
-export function mergeRecords(
+/** Keeps the backup's IDs, so that configured widgets find their layouts, and each of `records` that the backup has unchanged. */
+export function replaceRecords(
   records: readonly LayoutRecord[],
   { backupRecords, unreadableLayoutIds, restoredAt }: RestoreInput,
-): Result<LayoutRecord[]> {
-  const layoutIds = new Set([
-    ...records.map(record => record.layout.id),
-    ...unreadableLayoutIds,
-  ]);
-  const contentKeys = new Set(records.map(getLayoutContentKey));
-
-  const addedRecords = backupRecords.flatMap(record => {
-    if (!layoutIds.has(record.layout.id)) {
-      return record;
+): LayoutRecord[] {
+  return backupRecords.map(backupRecord => {
+    if (unreadableLayoutIds.includes(backupRecord.layout.id)) {
+      return createConflictCopy(backupRecord, restoredAt);
     }
-    return contentKeys.has(getLayoutContentKey(record))
-      ? []
-      : copyLayoutRecord(record, record.layout.name, restoredAt);
+    const record = findRecord(records, backupRecord.layout.id);
+    return record && areRecordsEqual(record, backupRecord)
+      ? record
+      : backupRecord;
   });
-
-  const layoutCount = records.length + addedRecords.length;
-  if (layoutCount > MAX_LAYOUT_COUNT) {
-    return createFailure(
-      `Merging would make ${layoutCount} layouts, and the limit is ${MAX_LAYOUT_COUNT}. Delete some first, or replace.`,
-    );
-  }
-  return createSuccess(resolveCollisions([...records, ...addedRecords]));
 }

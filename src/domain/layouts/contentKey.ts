@@ -22,3 +22,18 @@ export function getLayoutContentKey({ layout, items }: LayoutRecord): string {
   });
   return settingsKey + items.map(getItemContentKey).join();
 }
+
+/** Compares every field, IDs and timestamps included. */
+export function areRecordsEqual(
+  first: LayoutRecord,
+  second: LayoutRecord,
+): boolean {
+  return (
+    stringifySorted(first.layout) === stringifySorted(second.layout) &&
+    first.items.every(
+      (item, index) =>
+        item === second.items[index] ||
+        stringifySorted(item) === stringifySorted(second.items[index]),
+    )
+  );
+}

@@ -1,29 +1,42 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Callout } from '../../components/ui/Callout';
-import { BACKUP_RETRY_MESSAGE } from '../../domain/backup/backupMessages';
+import {
+  BACKUP_MESSAGE_BY_CODE,
+  describeConflict,
+} from '../../domain/backup/backupMessages';
 import { useStores } from '../../hooks/useStores';
 
 interface BackupPausedNoticeProps {
   onOpenSettings(): void;
 }
 
-/** Shown while automatic backup cannot continue until the user acts. */
+/** Says why a pending backup cannot run, unless going online is all that it needs. */
 export function BackupPausedNotice({
   onOpenSettings,
 }: BackupPausedNoticeProps): ReactElement | null {
-  const { settings, conflict, failureMessage } = useStore(useStores().backup);
-  const needsAction =
-    conflict !== null ||
-    (failureMessage !== null && failureMessage !== BACKUP_RETRY_MESSAGE);
-  if (!settings.isAutomatic || !needsAction) {
+  const { settings, conflict, failureCode } = useStore(useStores().backup);
+  const failureMessage =
+    failureCode === null || failureCode === 'offline'
+      ? null
+      : BACKUP_MESSAGE_BY_CODE[failureCode];
+  const cause = conflict ? describeConflict(conflict) : failureMessage;
+  if (cause === null) {
     return null;
   }
+  const problem = settings.isAutomatic
+    ? 'Your layouts aren’t being backed up.'
+    : 'The backup you asked for hasn’t been made.';
   return (
     <Callout
       tone="warning"
-      message="Your layouts aren’t being backed up."
-      actions={[{ label: 'See why', onPress: onOpenSettings }]}
+      message={`${problem} ${cause}`}
+      actions={[
+        {
+          label: conflict ? 'Decide what to do' : 'Open Settings',
+          onPress: onOpenSettings,
+        },
+      ]}
     />
   );
 }

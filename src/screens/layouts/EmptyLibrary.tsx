@@ -6,8 +6,8 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
+import { useUnreadableLayoutCount } from '../../hooks/useUnreadableLayoutCount';
 import { useViewport } from '../../hooks/useViewport';
 import { FirstRunPicture } from './FirstRunPicture';
 import { ListBanners } from './ListBanners';
@@ -29,7 +29,7 @@ export function EmptyLibrary({
 }: EmptyLibraryProps): ReactElement {
   const thirdKind =
     useServices().deviceInfo.platform === 'ios' ? 'automations' : 'live tiles';
-  const hasUnreadableData = useHasUnreadableData();
+  const hasUnreadableLayouts = useUnreadableLayoutCount() > 0;
   const { height } = useViewport();
   const insets = useSafeAreaInsets();
   const pictureSize = {
@@ -54,7 +54,7 @@ export function EmptyLibrary({
             isCentered
             style={styles.title}
           >
-            {hasUnreadableData ? 'No layouts to show' : 'No layouts yet'}
+            {hasUnreadableLayouts ? 'No layouts to show' : 'No layouts yet'}
           </AppText>
           <AppText color="onSurfaceVariant" isCentered>
             Put your apps, websites and {thirdKind} one tap away on your Home

@@ -1,21 +1,29 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Callout } from '../../components/ui/Callout';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useStores } from '../../hooks/useStores';
-import { getUnreadableLayoutIds } from '../../stores/persistence/libraryPersistence';
+import { useUnreadableLayoutCount } from '../../hooks/useUnreadableLayoutCount';
 import { formatCount } from '../../utils/text';
 
 export function UnreadableDataNotice(): ReactElement | null {
   const { recordStorage } = useStores();
-  const hasUnreadableData = useHasUnreadableData();
+  const hasUnreadableData = useStore(
+    recordStorage,
+    state => state.unreadableKeys.length > 0,
+  );
+  const layoutCount = useUnreadableLayoutCount();
   const [isConfirming, setConfirming] = useState(false);
   if (!hasUnreadableData) {
     return null;
   }
-  const layoutCount = getUnreadableLayoutIds(recordStorage.getState()).length;
-  const subject =
-    layoutCount > 0 ? formatCount(layoutCount, 'layout') : 'Some settings';
+  const problem =
+    layoutCount > 0
+      ? `${formatCount(
+          layoutCount,
+          'layout',
+        )} couldn’t be opened. The data is kept as it is, and automatic backup is paused.`
+      : 'Some settings couldn’t be opened. They’re kept as they are, so changes to them won’t be saved.';
 
   function discardData(): void {
     setConfirming(false);
@@ -26,7 +34,7 @@ export function UnreadableDataNotice(): ReactElement | null {
     <>
       <Callout
         tone="warning"
-        message={`${subject} couldn’t be opened. The data is kept as it is, and automatic backup is paused. Updating Pegboard may fix this.`}
+        message={`${problem} Updating Pegboard may fix this.`}
         actions={[
           { label: 'Remove this data', onPress: () => setConfirming(true) },
         ]}

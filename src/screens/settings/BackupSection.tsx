@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { Callout } from '../../components/ui/Callout';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { BACKUP_RETRY_MESSAGE } from '../../domain/backup/backupMessages';
-import { useHasUnreadableData } from '../../hooks/useHasUnreadableData';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
+import { useUnreadableLayoutCount } from '../../hooks/useUnreadableLayoutCount';
+import { BackupProblem } from './BackupProblem';
 import type { BackupFlow } from './useBackupFlow';
-import { useTimestampFormatter } from './useTimestampFormatter';
+import { useUndoReplace } from './useUndoReplace';
 
 interface BackupSectionProps {
   flow: BackupFlow;
@@ -19,26 +19,18 @@ interface BackupSectionProps {
 
 export function BackupSection({ flow }: BackupSectionProps): ReactElement {
   const usesDocument = useServices().backupStore.documentPicker !== null;
-  const { backup, restore, layouts, notices } = useStores();
-  const { settings, isBackingUp, failureMessage, conflict } = useStore(backup);
-  const { isReading, replacedRecords } = useStore(restore);
+  const { backup, restore, layouts } = useStores();
+  const { settings, isBackingUp } = useStore(backup);
+  const { isReading, replaceUndo } = useStore(restore);
   const isLibraryEmpty = useStore(layouts, state => state.records.length === 0);
-  const hasUnreadableData = useHasUnreadableData();
+  const hasUnreadableLayouts = useUnreadableLayoutCount() > 0;
   const formatTimestamp = useTimestampFormatter();
-  const isBusy = isBackingUp || isReading;
+  const undoReplace = useUndoReplace();
   const spinner = <ActivityIndicator size={20} />;
-  const documentActions = usesDocument
-    ? [
-        {
-          label: 'Choose a file',
-          onPress: () => flow.setStep({ type: 'chooseDocument' }),
-        },
-      ]
-    : [];
 
   function describeAutomaticBackup(): string {
-    if (settings.isAutomatic && hasUnreadableData) {
-      return 'Paused while some data can’t be opened';
+    if (settings.isAutomatic && hasUnreadableLayouts) {
+      return 'Paused while some layouts can’t be opened';
     }
     if (settings.isAutomatic && isLibraryEmpty) {
       return 'Paused until you have a layout';
@@ -46,12 +38,6 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
     return `Automatic, to ${
       usesDocument ? 'your cloud drive' : 'iCloud Drive'
     }`;
-  }
-
-  function undoReplace(): void {
-    if (notices.reportResult(restore.undoReplace())) {
-      notices.showNotice('Your previous layouts are back');
-    }
   }
 
   return (
@@ -63,6 +49,7 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
           title="Cloud backup"
           subtitle={describeAutomaticBackup()}
           isOn={settings.isAutomatic}
+          isRepeatable={false}
           onChange={flow.setAutomatic}
         />
         {usesDocument && (
@@ -71,7 +58,12 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
             title="Backup file"
             subtitle={flow.documentName ?? 'None chosen'}
             hasChevron
-            onPress={() => flow.setStep({ type: 'chooseDocument' })}
+            onPress={() =>
+              flow.setStep({
+                type: 'chooseDocument',
+                purpose: 'changeDocument',
+              })
+            }
           />
         )}
         <Row
@@ -83,7 +75,7 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
               : 'No backup from this device yet'
           }
           trailing={isBackingUp && spinner}
-          isDisabled={isBusy}
+          isDisabled={isBackingUp}
           onPress={flow.backUpNow}
         />
         <Row
@@ -91,10 +83,10 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
           title="Restore"
           subtitle="Replace or merge your layouts"
           trailing={isReading && spinner}
-          isDisabled={isBusy}
+          isDisabled={isReading}
           onPress={flow.startRestore}
         />
-        {replacedRecords && (
+        {replaceUndo && (
           <Row
             icon="undo"
             title="Undo restore"
@@ -103,35 +95,7 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
           />
         )}
       </RowGroup>
-      {flow.restoreError && (
-        <Callout
-          tone="error"
-          message={`${flow.restoreError} Your layouts weren’t changed.`}
-          actions={documentActions}
-        />
-      )}
-      {failureMessage && !flow.restoreError && (
-        <Callout
-          tone="warning"
-          message={failureMessage}
-          actions={
-            failureMessage === BACKUP_RETRY_MESSAGE ? [] : documentActions
-          }
-        />
-      )}
-      {conflict && (
-        <Callout
-          tone="warning"
-          message="Nothing was backed up, so that the backup already in your cloud isn’t lost."
-          actions={[
-            { label: 'Restore it', onPress: flow.startRestore },
-            {
-              label: 'Overwrite it',
-              onPress: () => flow.setStep({ type: 'confirmOverwrite' }),
-            },
-          ]}
-        />
-      )}
+      <BackupProblem flow={flow} />
     </>
   );
 }

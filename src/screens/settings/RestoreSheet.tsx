@@ -1,17 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { AppText } from '../../components/ui/AppText';
 import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Callout } from '../../components/ui/Callout';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
-import type { BackupSnapshot } from '../../domain/backup/backupSchema';
-import { getBackupRecords } from '../../domain/backup/backupSnapshot';
+import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
+import {
+  getBackupRecords,
+  type BackupSnapshot,
+} from '../../domain/backup/backupSchema';
+import { describeMerge } from '../../domain/backup/merge';
+import { countItems } from '../../domain/layouts/layoutRecord';
 import { getIllustrationLayout } from '../../domain/widgets/illustrationLayout';
 import { useStores } from '../../hooks/useStores';
+import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
 import { formatCount } from '../../utils/text';
-import { useTimestampFormatter } from './useTimestampFormatter';
+import { useUndoReplace } from './useUndoReplace';
 
 interface RestoreSheetProps {
   snapshot: BackupSnapshot;
@@ -24,34 +32,47 @@ export function RestoreSheet({
 }: RestoreSheetProps): ReactElement {
   const { restore, notices } = useStores();
   const formatTimestamp = useTimestampFormatter();
+  const undoReplace = useUndoReplace();
+  const [isConfirming, setConfirming] = useState(false);
+  const isEmpty = snapshot.layouts.length === 0;
   const layoutSummary = formatCount(snapshot.layouts.length, 'layout');
+  const itemCount = countItems(snapshot.items);
 
-  async function mergeBackup(): Promise<void> {
+  function mergeBackup(): void {
     onClose();
-    const addedCount = await restore.mergeBackup(snapshot);
-    if (notices.reportResult(addedCount)) {
+    notices.reportSaved(restore.mergeBackup(snapshot), outcome =>
+      notices.showNotice(describeMerge(outcome)),
+    );
+  }
+
+  function replaceLibrary(): void {
+    onClose();
+    notices.reportSaved(restore.replaceWithBackup(snapshot), () =>
       notices.showNotice(
-        addedCount.value === 0
-          ? 'You already have everything in this backup'
-          : `Added ${formatCount(addedCount.value, 'layout')}`,
-      );
-    }
+        isEmpty ? 'Removed all layouts' : `Restored ${layoutSummary}`,
+        {
+          label: 'Undo',
+          onPress: undoReplace,
+        },
+      ),
+    );
   }
 
-  async function replaceLibrary(): Promise<void> {
-    onClose();
-    if (notices.reportResult(await restore.replaceWithBackup(snapshot))) {
-      notices.showNotice(`Restored ${layoutSummary}`, {
-        label: 'Undo',
-        onPress: () => notices.reportResult(restore.undoReplace()),
-      });
-    }
+  if (isConfirming) {
+    return (
+      <ConfirmDialog
+        title="Replace with an empty backup?"
+        message={`This backup has no layouts, so your widgets will have nothing to show. Your layouts stay in Recently deleted for ${RECENTLY_DELETED_DAY_COUNT} days.`}
+        confirmLabel="Replace"
+        onConfirm={replaceLibrary}
+        onCancel={() => setConfirming(false)}
+      />
+    );
   }
-
   return (
     <BottomSheet title="Restore backup" onClose={onClose}>
       <ScrollColumn>
-        {snapshot.items.length > 0 && (
+        {itemCount > 0 && (
           <LayoutPreview
             layout={getIllustrationLayout(getBackupRecords(snapshot))}
             style={styles.preview}
@@ -59,12 +80,18 @@ export function RestoreSheet({
         )}
         <View>
           <AppText variant="header" isCentered>
-            {`${layoutSummary} · ${formatCount(snapshot.items.length, 'item')}`}
+            {`${layoutSummary} · ${formatCount(itemCount, 'item')}`}
           </AppText>
           <AppText variant="note" color="onSurfaceVariant" isCentered>
             {formatTimestamp(snapshot.createdAt)}
           </AppText>
         </View>
+        {isEmpty && (
+          <Callout
+            tone="warning"
+            message="This backup has no layouts. Replace would remove all of yours."
+          />
+        )}
         <RowGroup>
           <Row
             icon="call-merge"
@@ -77,7 +104,7 @@ export function RestoreSheet({
             icon="swap-horizontal"
             title="Replace"
             subtitle="Keep only the backup. You can undo this."
-            onPress={replaceLibrary}
+            onPress={isEmpty ? () => setConfirming(true) : replaceLibrary}
           />
         </RowGroup>
       </ScrollColumn>

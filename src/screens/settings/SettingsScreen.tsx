@@ -9,6 +9,7 @@ import { BackupSection } from './BackupSection';
 import { CreditsSheet } from './CreditsSheet';
 import { PrivacySheet } from './PrivacySheet';
 import { PurchaseSection } from './PurchaseSection';
+import { RecentlyDeletedSection } from './RecentlyDeletedSection';
 import { useBackupFlow } from './useBackupFlow';
 
 export function SettingsScreen({
@@ -30,6 +31,9 @@ export function SettingsScreen({
     <Screen header={<ScreenHeader title="Settings" />} overlay={overlay}>
       <ScrollColumn>
         <BackupSection flow={backupFlow} />
+        <RecentlyDeletedSection
+          onOpen={() => navigation.navigate('RecentlyDeleted')}
+        />
         <PurchaseSection onUnlock={() => navigation.navigate('Paywall')} />
         <AboutSection
           onOpenPrivacy={() => setOpenSheet('privacy')}

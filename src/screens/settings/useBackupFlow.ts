@@ -1,12 +1,18 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import type { BackupSnapshot } from '../../domain/backup/backupSchema';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { useBackupDocument, type DocumentAction } from './useBackupDocument';
+
+/** What the user was doing when a document had to be chosen. */
+type DocumentPurpose = 'enableAutomatic' | 'backUpNow' | 'changeDocument';
 
 type BackupStep =
-  | { type: 'chooseDocument' | 'confirmOverwrite' }
+  | { type: 'chooseDocument'; purpose: DocumentPurpose }
+  /** `cancelsRequest` is true when Cancel answers Back up now itself. */
+  | { type: 'confirmOverwrite'; cancelsRequest: boolean }
   | { type: 'restore'; snapshot: BackupSnapshot };
-type DocumentAction = 'createDocument' | 'openDocument';
 
 export interface BackupFlow {
   /** The sheet or dialog that is open. */
@@ -15,102 +21,114 @@ export interface BackupFlow {
   /** Android only: the name of the picked backup document. */
   documentName: string | null;
   restoreError: string | null;
-  setAutomatic(isAutomatic: boolean): Promise<void>;
-  backUpNow(): Promise<void>;
+  setAutomatic(isAutomatic: boolean): void;
+  backUpNow(): void;
   overwriteBackup(): Promise<void>;
   startRestore(): Promise<void>;
-  changeDocument(action: DocumentAction): Promise<void>;
+  restoreFromOtherDocument(): Promise<void>;
+  chooseDocument(
+    action: DocumentAction,
+    purpose: DocumentPurpose,
+  ): Promise<void>;
 }
 
 /** The steps between a tap in the Backup section and the backup or restore that it starts. */
 export function useBackupFlow(): BackupFlow {
-  const { documentPicker } = useServices().backupStore;
-  const { backup, restore, notices, entitlement } = useStores();
+  const { appLifecycle } = useServices();
+  const { backup, restore, notices, entitlement, layouts } = useStores();
+  const document = useBackupDocument();
+  const lastBackupAt = useStore(backup, state => state.settings.lastBackupAt);
   const [step, setStep] = useState<BackupStep | null>(null);
-  const [documentName, setDocumentName] = useState<string | null>(null);
   const [restoreError, setRestoreError] = useState<string | null>(null);
 
-  useEffect(() => {
-    documentPicker
-      ?.getDocumentName()
-      .then(setDocumentName, () => setDocumentName(null));
-  }, [documentPicker]);
+  // A new backup, or a change that the user made outside the app, can have removed the cause.
+  useEffect(() => setRestoreError(null), [lastBackupAt]);
+  useEffect(
+    () => appLifecycle.subscribeToForeground(() => setRestoreError(null)),
+    [appLifecycle],
+  );
 
-  async function pickDocument(action: DocumentAction): Promise<boolean> {
-    try {
-      const isPicked = (await documentPicker?.[action]()) ?? false;
-      setDocumentName((await documentPicker?.getDocumentName()) ?? null);
-      return isPicked;
-    } catch {
-      notices.showNotice(
-        'Couldn’t use that file. Choose one in your cloud drive.',
-      );
-      return false;
+  function clearMessages(): void {
+    setRestoreError(null);
+    notices.dismissNotice();
+  }
+
+  async function reportBackup(request: Promise<void>): Promise<void> {
+    await request;
+    const { conflict, failureCode } = backup.getState();
+    if (conflict) {
+      setStep({ type: 'confirmOverwrite', cancelsRequest: true });
+    } else if (failureCode === null) {
+      notices.showNotice('Backed up');
     }
   }
 
-  async function ensureDocument(action: DocumentAction): Promise<boolean> {
-    setRestoreError(null);
-    notices.dismissNotice();
-    return (
-      documentPicker === null || documentName !== null || pickDocument(action)
-    );
+  async function readBackup(): Promise<void> {
+    clearMessages();
+    const readResult = await restore.readBackup();
+    if (readResult.ok) {
+      setStep({ type: 'restore', snapshot: readResult.value });
+    } else {
+      setRestoreError(readResult.reason);
+    }
   }
 
-  function reportBackupOutcome(): void {
-    const { conflict, failureMessage } = backup.getState();
-    if (conflict) {
-      setStep({ type: 'confirmOverwrite' });
-    } else if (failureMessage === null) {
-      notices.showNotice('Backed up');
+  async function restoreFromOtherDocument(): Promise<void> {
+    if (await document.pickDocument('openDocument')) {
+      await readBackup();
     }
   }
 
   return {
     step,
     setStep,
-    documentName,
+    documentName: document.name,
     restoreError,
+    restoreFromOtherDocument,
 
-    async setAutomatic(isAutomatic) {
-      if (!isAutomatic || (await ensureDocument('createDocument'))) {
-        await backup.setAutomatic(isAutomatic);
+    setAutomatic(isAutomatic) {
+      clearMessages();
+      if (isAutomatic && document.isMissing) {
+        setStep({ type: 'chooseDocument', purpose: 'enableAutomatic' });
+      } else {
+        backup.setAutomatic(isAutomatic);
       }
     },
 
-    async backUpNow() {
-      if (await ensureDocument('createDocument')) {
-        await backup.backUpNow();
-        reportBackupOutcome();
+    backUpNow() {
+      clearMessages();
+      if (document.isMissing) {
+        setStep({ type: 'chooseDocument', purpose: 'backUpNow' });
+      } else {
+        reportBackup(backup.backUpNow());
       }
     },
 
-    async overwriteBackup() {
+    overwriteBackup() {
       setStep(null);
-      await backup.overwriteBackup();
-      reportBackupOutcome();
+      return reportBackup(backup.overwriteBackup());
     },
 
     async startRestore() {
-      if (
-        !entitlement.requireEditAccess() ||
-        !(await ensureDocument('openDocument'))
-      ) {
-        return;
-      }
-      const snapshot = await restore.readBackup();
-      if (snapshot.ok) {
-        setStep({ type: 'restore', snapshot: snapshot.value });
-      } else {
-        setRestoreError(snapshot.reason);
+      if (entitlement.requireEditAccess()) {
+        await (document.isMissing ? restoreFromOtherDocument() : readBackup());
       }
     },
 
-    async changeDocument(action) {
+    async chooseDocument(action, purpose) {
       setStep(null);
-      if (await pickDocument(action)) {
-        setRestoreError(null);
-        backup.markChanged();
+      if (!(await document.pickDocument(action))) {
+        return;
+      }
+      clearMessages();
+      if (purpose === 'enableAutomatic') {
+        backup.setAutomatic(true);
+      }
+      if (action === 'createDocument' || purpose === 'backUpNow') {
+        await reportBackup(backup.backUpNow());
+      } else if (layouts.getState().records.length === 0) {
+        await readBackup();
+      } else {
         await backup.runPendingBackup();
       }
     },

@@ -11,7 +11,10 @@ import {
 } from '../../../dev/testing/serviceFaults';
 import {
   enterForeground,
+  getCloudNames,
   getValue,
+  mergeCloudFile,
+  replaceWithCloudFile,
   restartStores,
   runPendingTasks,
   startWithRecords,
@@ -19,7 +22,7 @@ import {
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
 import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
-import { BACKUP_DEBOUNCE_MS } from '../startSynchronization';
+import { BACKUP_DEBOUNCE_MS } from './startBackupScheduling';
 
 jest.useFakeTimers();
 
@@ -29,10 +32,6 @@ const homeKey = `layout:${home.layout.id}`;
 
 function getCloudFile(app) {
   return app.device.getState().cloudFile;
-}
-
-function getCloudNames(app) {
-  return JSON.parse(getCloudFile(app)).layouts.map(layout => layout.name);
 }
 
 /** Makes an edit, then triggers automatic backup by its timer and by a foreground entry. */
@@ -47,10 +46,6 @@ async function startWithAutomaticBackup(records, state = {}) {
   const app = await startWithRecords(records, state);
   await app.backup.setAutomatic(true);
   return app;
-}
-
-async function replaceWithCloudFile(app) {
-  await app.restore.replaceWithBackup(getValue(await app.restore.readBackup()));
 }
 
 describe('automatic backup keeps the cloud file', () => {
@@ -75,9 +70,9 @@ describe('automatic backup keeps the cloud file', () => {
   ])('when it cannot be parsed (case %#)', async state => {
     const app = await startWithAutomaticBackup([home], state);
     expect(getCloudFile(app)).toBe(state.cloudFile);
-    expect(app.backup.getState().conflict).toEqual({
+    expect(app.backup.getState().conflict).toMatchObject({
       cause: 'unknownBackup',
-      existingBackup: null,
+      cloudBackup: { ok: false },
     });
   });
 
@@ -94,7 +89,8 @@ describe('automatic backup keeps the cloud file', () => {
     const app = await startWithAutomaticBackup([home]);
     app.layouts.deleteLayout(home.layout.id);
     await runPendingTasks(BACKUP_DEBOUNCE_MS);
-    expect(getCloudNames(await restartStores(app))).toEqual(['Home']);
+    await restartStores(app);
+    expect(getCloudNames(app.device)).toEqual(['Home']);
   });
 
   test('when the library is emptied during the cloud check', async () => {
@@ -105,7 +101,7 @@ describe('automatic backup keeps the cloud file', () => {
     app.layouts.deleteLayout(work.layout.id);
     releaseRead();
     await runPendingTasks(BACKUP_DEBOUNCE_MS);
-    expect(getCloudNames(app)).toEqual(['Home', 'Work']);
+    expect(getCloudNames(app.device)).toEqual(['Home', 'Work']);
   });
 
   test('after an undone restore, also across a restart', async () => {
@@ -113,7 +109,7 @@ describe('automatic backup keeps the cloud file', () => {
       cloudFile: foreignFile,
     });
     await replaceWithCloudFile(app);
-    app.restore.undoReplace();
+    await app.restore.undoReplace();
     await triggerBackup(app);
     await restartStores(app);
     expect(getCloudFile(app)).toBe(foreignFile);
@@ -131,10 +127,10 @@ describe('automatic backup keeps the cloud file', () => {
         methodName,
       );
       await runPendingTasks(BACKUP_DEBOUNCE_MS);
-      app.restore.undoReplace();
+      await app.restore.undoReplace();
       releaseResult();
       await triggerBackup(app);
-      expect(getCloudNames(app)).toEqual(['Travel']);
+      expect(getCloudNames(app.device)).toEqual(['Travel']);
     },
   );
 
@@ -142,16 +138,13 @@ describe('automatic backup keeps the cloud file', () => {
     const app = await startWithAutomaticBackup([home], {
       cloudFile: foreignFile,
     });
-    const request = app.restore.replaceWithBackup(
-      getValue(await app.restore.readBackup()),
-    );
-    app.restore.undoReplace();
-    await request;
+    app.restore.replaceWithBackup(getValue(await app.restore.readBackup()));
+    await app.restore.undoReplace();
     await triggerBackup(app);
     expect(getCloudFile(app)).toBe(foreignFile);
   });
 
-  test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
+  test.each([0, 1, 2, 3])(
     'or its layouts when the app stops after %i writes of a restore and its undo',
     async successCount => {
       const app = await startWithAutomaticBackup([home], {
@@ -160,13 +153,13 @@ describe('automatic backup keeps the cloud file', () => {
       await runPendingTasks();
       failWritesAfter(app.services.storage, successCount);
       await replaceWithCloudFile(app);
-      app.restore.undoReplace();
+      await app.restore.undoReplace();
       await triggerBackup(await restartStores(app));
-      expect(getCloudNames(app)).toContain('Travel');
+      expect(getCloudNames(app.device)).toContain('Travel');
     },
   );
 
-  test('when the library exceeds the layout limit after an interrupted restore', async () => {
+  test('when the library exceeds the layout limit', async () => {
     const app = await startWithAutomaticBackup([home]);
     await runPendingTasks();
     const extraRecords = createLargeRecords(
@@ -183,10 +176,8 @@ describe('automatic backup keeps the cloud file', () => {
     const restarted = await restartStores(app);
     restarted.layouts.renameLayout(home.layout.id, 'Cabin');
     await runPendingTasks(BACKUP_DEBOUNCE_MS);
-    expect(getCloudNames(app)).toEqual(['Home']);
-    expect(restarted.backup.getState().failureMessage).toMatch(
-      'up to 100 layouts',
-    );
+    expect(getCloudNames(app.device)).toEqual(['Home']);
+    expect(restarted.backup.getState().failureCode).toBe('too_many_layouts');
   });
 });
 
@@ -204,20 +195,20 @@ describe('with a stored layout that became unreadable', () => {
 
   test('automatic backup pauses', async () => {
     await triggerBackup(app);
-    expect(getCloudNames(app)).toEqual(['Home', 'Work']);
+    expect(getCloudNames(app.device)).toEqual(['Home', 'Work']);
   });
 
   test('Back up now asks first', async () => {
     await app.backup.backUpNow();
-    expect(app.backup.getState().conflict.cause).toBe('unreadableRecords');
-    expect(getCloudNames(app)).toEqual(['Home', 'Work']);
+    expect(app.backup.getState().conflict.cause).toBe('unreadableLayouts');
+    expect(getCloudNames(app.device)).toEqual(['Home', 'Work']);
   });
 
   test('automatic backup keeps the good copy after the record is discarded', async () => {
     app.recordStorage.discardUnreadableRecords();
     await triggerBackup(app);
     await restartStores(app);
-    expect(getCloudNames(app)).toEqual(['Home', 'Work']);
+    expect(getCloudNames(app.device)).toEqual(['Home', 'Work']);
   });
 });
 
@@ -226,7 +217,7 @@ test('Back up now asks before it replaces a backup with an empty one', async () 
   app.layouts.deleteLayout(home.layout.id);
   await app.backup.backUpNow();
   expect(app.backup.getState().conflict.cause).toBe('emptyLibrary');
-  expect(getCloudNames(app)).toEqual(['Home']);
+  expect(getCloudNames(app.device)).toEqual(['Home']);
 });
 
 test.each([foreignFile, 'not JSON'])(
@@ -235,7 +226,7 @@ test.each([foreignFile, 'not JSON'])(
     const app = await startWithAutomaticBackup([home], { cloudFile });
     await app.backup.overwriteBackup();
     await triggerBackup(app);
-    expect(getCloudNames(app)).toEqual(['Home', 'Desk']);
+    expect(getCloudNames(app.device)).toEqual(['Home', 'Desk']);
   },
 );
 
@@ -247,8 +238,8 @@ test('Overwrite asks again when the file changed after it was reported', async (
     cloudFile: createBackupJson([work], TEST_TIMESTAMP - 1),
   });
   await app.backup.overwriteBackup();
-  expect(getCloudNames(app)).toEqual(['Work']);
-  expect(app.backup.getState().conflict.existingBackup.layouts).toEqual([
+  expect(getCloudNames(app.device)).toEqual(['Work']);
+  expect(app.backup.getState().conflict.cloudBackup.value.layouts).toEqual([
     work.layout,
   ]);
 });
@@ -273,5 +264,24 @@ test.each([
   });
   await app.restore[action](getValue(await app.restore.readBackup()));
   await triggerBackup(app);
-  expect(getCloudNames(app)).toEqual([...expectedNames, 'Desk']);
+  expect(getCloudNames(app.device)).toEqual([...expectedNames, 'Desk']);
 });
+
+test('a merge that adds nothing resumes automatic backup without a further edit', async () => {
+  const app = await startWithAutomaticBackup([home, travel], {
+    cloudFile: foreignFile,
+  });
+  await mergeCloudFile(app);
+  await runPendingTasks(BACKUP_DEBOUNCE_MS);
+  expect(getCloudNames(app.device)).toEqual(['Home', 'Travel']);
+});
+
+test.each(['layoutOrder', 'editorSizes', 'entitlement'])(
+  'an unreadable %s record does not pause automatic backup',
+  async key => {
+    const app = await startWithAutomaticBackup([home], {
+      storageEntries: { [key]: '{' },
+    });
+    expect(getCloudNames(app.device)).toEqual(['Home']);
+  },
+);

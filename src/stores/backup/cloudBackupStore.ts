@@ -1,93 +1,85 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import {
-  BACKUP_RETRY_MESSAGE,
-  getBackupErrorCode,
-  getBackupErrorMessage,
+  findDeletionConflict,
+  findLibraryProblem,
+  getConflictKey,
+  type BackupConflict,
+  type LibraryProblem,
+} from '../../domain/backup/backupConflict';
+import {
+  getBackupFailureCode,
+  type BackupFailureCode,
 } from '../../domain/backup/backupMessages';
 import type { BackupSnapshot } from '../../domain/backup/backupSchema';
 import {
-  createBackupSnapshot,
-  parseBackupSnapshot,
+  isBackupFrom,
   serializeBackup,
-} from '../../domain/backup/backupSnapshot';
+} from '../../domain/backup/backupSerialization';
+import {
+  backupSettingsSchema,
+  DEFAULT_BACKUP_SETTINGS,
+  type BackupSettings,
+} from '../../domain/backup/backupSettings';
+import { parseBackupSnapshot } from '../../domain/backup/backupSnapshot';
 import type { Result } from '../../types/result';
 import type { Services } from '../../types/services';
-import { createFailure, createSuccess } from '../../utils/result';
 import { createSerialTask } from '../../utils/serialTask';
-import { rejectAfterTimeout } from '../../utils/timeout';
 import { getIsoTimestamp } from '../isoTimestamp';
 import type { LayoutStore } from '../layoutStore';
 import { getUnreadableLayoutIds } from '../persistence/libraryPersistence';
 import type { RecordStorage } from '../persistence/recordStorage';
-import { backupSettingsSchema, type BackupSettings } from './backupSettings';
+import { readCloudFile, writeCloudFile } from './cloudFile';
 
 const SETTINGS_KEY = 'backupSettings';
 const SETTINGS_FORMAT = { version: 1, schema: backupSettingsSchema };
-export const CLOUD_TIMEOUT_MS = 60_000;
 
-/** Why a backup needs the user's permission to overwrite the cloud file. */
-export interface BackupConflict {
-  cause: 'unknownBackup' | 'emptyLibrary' | 'unreadableRecords';
-  /** Null when the cloud file cannot be parsed. */
-  existingBackup: BackupSnapshot | null;
+/** What stopped the latest backup. Both are null after a success. */
+interface BackupOutcome {
+  failureCode: BackupFailureCode | null;
+  conflict: BackupConflict | null;
 }
 
-interface BackupState {
+const NO_PROBLEM: BackupOutcome = { failureCode: null, conflict: null };
+
+interface BackupState extends BackupOutcome {
   settings: BackupSettings;
   isBackingUp: boolean;
-  failureMessage: string | null;
-  conflict: BackupConflict | null;
 }
 
 export interface CloudBackupStore extends StoreApi<BackupState> {
   setAutomatic(isAutomatic: boolean): Promise<void>;
-  /** Records that the library changed, so that an automatic backup survives a restart. */
+  /** Records that the cloud file is out of date, so that an automatic backup survives a restart. */
   markChanged(): void;
   runPendingBackup(): Promise<void>;
   backUpNow(): Promise<void>;
   /** Backs up despite the reported `conflict`. A cloud file that has changed since is reported again. */
   overwriteBackup(): Promise<void>;
+  /** Withdraws a Back up now that has not succeeded. An automatic backup stays pending. */
+  cancelRequest(): void;
   /** Sets which cloud file may be overwritten without asking; null means none. */
   setKnownBackup(createdAt: string | null): void;
+  /** Android: clears what was recorded about the previous backup document. */
+  handleDocumentChange(): void;
   /** Resolves null when the cloud holds no backup. Rejects when the cloud cannot be read. */
   readCloudBackup(): Promise<Result<BackupSnapshot> | null>;
 }
 
-function isSameConflict(
-  first: BackupConflict,
-  second: BackupConflict | null,
-): boolean {
-  return (
-    first.cause === second?.cause &&
-    first.existingBackup?.createdAt === second.existingBackup?.createdAt
-  );
-}
-
 export function createCloudBackupStore(
-  { backupStore, clock }: Pick<Services, 'backupStore' | 'clock'>,
+  { backupStore, clock, logger }: Services,
   recordStorage: RecordStorage,
   layouts: LayoutStore,
 ): CloudBackupStore {
   const store = createStore<BackupState>(() => ({
-    settings: recordStorage.readRecord(SETTINGS_KEY, SETTINGS_FORMAT) ?? {
-      isAutomatic: false,
-      isPending: false,
-      lastBackupAt: null,
-      knownCreatedAt: null,
-      attemptedCreatedAt: null,
-    },
+    ...NO_PROBLEM,
+    settings:
+      recordStorage.readRecord(SETTINGS_KEY, SETTINGS_FORMAT) ??
+      DEFAULT_BACKUP_SETTINGS,
     isBackingUp: false,
-    failureMessage: null,
-    conflict: null,
   }));
   const getSettings = (): BackupSettings => store.getState().settings;
-  /** Set by Back up now and Overwrite, and taken by the next run. */
-  let manualRequest: { approvedConflict: BackupConflict | null } | null = null;
-
-  /** The cloud usually returns this text again, and validating it would take several frames. */
-  let lastWrite: { snapshotJson: string; snapshot: BackupSnapshot } | null =
-    null;
+  /** Set by Overwrite, and taken by the next run. */
+  let approvedConflict: BackupConflict | null = null;
 
   function saveSettings(changes: Partial<BackupSettings>): void {
     const settings = { ...getSettings(), ...changes };
@@ -95,163 +87,200 @@ export function createCloudBackupStore(
     store.setState({ settings });
   }
 
+  function markChanged(): void {
+    if (getSettings().isAutomatic && !getSettings().isPending) {
+      saveSettings({ isPending: true });
+    }
+  }
+
   function setKnownBackup(knownCreatedAt: string | null): void {
+    markChanged();
     saveSettings({ knownCreatedAt, attemptedCreatedAt: null });
     store.setState({ conflict: null });
   }
 
-  function findLibraryProblem(): BackupConflict['cause'] | null {
-    if (recordStorage.getState().unreadableKeys.length > 0) {
-      return 'unreadableRecords';
-    }
-    return layouts.getState().records.length === 0 ? 'emptyLibrary' : null;
+  function getLibraryProblem(): LibraryProblem | null {
+    return findLibraryProblem(
+      layouts.getState().records,
+      getUnreadableLayoutIds(recordStorage.getState()),
+    );
   }
 
-  async function readCloudBackup(): Promise<Result<BackupSnapshot> | null> {
-    if (!(await rejectAfterTimeout(backupStore.exists(), CLOUD_TIMEOUT_MS))) {
-      return null;
-    }
-    try {
-      const snapshotJson = await rejectAfterTimeout(
-        backupStore.read(),
-        CLOUD_TIMEOUT_MS,
-      );
-      return snapshotJson === lastWrite?.snapshotJson
-        ? createSuccess(lastWrite.snapshot)
-        : parseBackupSnapshot(snapshotJson);
-    } catch (error) {
-      if (getBackupErrorCode(error) !== 'too_large') {
-        throw error;
-      }
-      return createFailure(getBackupErrorMessage(error, BACKUP_RETRY_MESSAGE));
-    }
+  /** A library problem pauses an automatic backup, and makes a requested one ask. */
+  function isBackupDue(): boolean {
+    const { isPending, requestedLayouts } = getSettings();
+    return (
+      isPending && (requestedLayouts !== null || getLibraryProblem() === null)
+    );
   }
 
-  /** Recognizes a write that reached the cloud although it timed out or the app was stopped. */
-  function confirmAttempt(createdAt: string): void {
-    // A restore or its undo clears the attempt, and so overrules a write that is in progress.
-    if (createdAt === getSettings().attemptedCreatedAt) {
+  /** While a conflict lasts, each edit finds the same file, which is validated only once. */
+  function parseCloudFile(textResult: Result<string>): Result<BackupSnapshot> {
+    if (!textResult.ok) {
+      return textResult;
+    }
+    const { conflict } = store.getState();
+    return conflict?.cause === 'unknownBackup' &&
+      conflict.cloudBackup.ok &&
+      isBackupFrom(textResult.value, conflict.cloudBackup.value.createdAt)
+      ? conflict.cloudBackup
+      : parseBackupSnapshot(textResult.value);
+  }
+
+  function findFileConflict(textResult: Result<string>): BackupConflict | null {
+    const isFrom = (createdAt: string | null): boolean =>
+      createdAt !== null &&
+      textResult.ok &&
+      isBackupFrom(textResult.value, createdAt);
+    const { attemptedCreatedAt } = getSettings();
+    // The write reached the cloud, whole or in part, although it failed or the process ended.
+    if (isFrom(attemptedCreatedAt)) {
       saveSettings({
-        lastBackupAt: createdAt,
-        knownCreatedAt: createdAt,
+        knownCreatedAt: attemptedCreatedAt,
         attemptedCreatedAt: null,
       });
     }
-  }
-
-  function findConflict(
-    cloudBackup: Result<BackupSnapshot> | null,
-  ): BackupConflict | null {
-    if (cloudBackup === null) {
-      return null;
+    const { knownCreatedAt } = getSettings();
+    const libraryProblem = getLibraryProblem();
+    if (isFrom(knownCreatedAt)) {
+      return (
+        libraryProblem && {
+          cause: libraryProblem,
+          cloudBackup: parseCloudFile(textResult),
+        }
+      );
     }
-    const existingBackup = cloudBackup.ok ? cloudBackup.value : null;
-    const isKnown = existingBackup?.createdAt === getSettings().knownCreatedAt;
-    const cause = isKnown ? findLibraryProblem() : 'unknownBackup';
-    return cause && { cause, existingBackup };
+    // A file that another program has reformatted starts differently.
+    const cloudBackup = parseCloudFile(textResult);
+    const isKnown =
+      cloudBackup.ok && cloudBackup.value.createdAt === knownCreatedAt;
+    const cause = isKnown ? libraryProblem : 'unknownBackup';
+    return cause && { cause, cloudBackup };
   }
 
   async function writeBackup(): Promise<void> {
     const { records } = layouts.getState();
-    if (records.length > MAX_LAYOUT_COUNT) {
-      // Only an interrupted restore leaves this many, and their backup could not be restored.
-      store.setState({
-        failureMessage: `A backup holds up to ${MAX_LAYOUT_COUNT} layouts. Delete some first.`,
-      });
-      return;
-    }
+    const { requestedLayouts } = getSettings();
     const createdAt = getIsoTimestamp(clock);
-    const snapshot = createBackupSnapshot(records, createdAt);
-    const snapshotJson = serializeBackup(records, createdAt);
-    lastWrite = { snapshotJson, snapshot };
     saveSettings({ attemptedCreatedAt: createdAt });
     // A storage failure does not stop the backup, which may then be the only copy of an edit.
     await recordStorage.flushWrites();
-    await rejectAfterTimeout(backupStore.write(snapshotJson), CLOUD_TIMEOUT_MS);
-    confirmAttempt(createdAt);
+    await writeCloudFile(backupStore, serializeBackup(records, createdAt));
+
+    // A restore, its undo or another document clears the attempt, and so overrules this write.
+    if (getSettings().attemptedCreatedAt !== createdAt) {
+      return;
+    }
+    const settings = getSettings();
+    const laterRequest =
+      settings.requestedLayouts === requestedLayouts
+        ? null
+        : settings.requestedLayouts;
+    const isOutdated =
+      settings.isAutomatic && records !== layouts.getState().records;
     saveSettings({
       lastBackupAt: createdAt,
-      isPending:
-        getSettings().isAutomatic && records !== layouts.getState().records,
+      knownCreatedAt: createdAt,
+      attemptedCreatedAt: null,
+      requestedLayouts: laterRequest,
+      isPending: laterRequest !== null || isOutdated,
     });
   }
 
-  const runBackup = createSerialTask(async () => {
-    const request = manualRequest;
-    manualRequest = null;
-    const isDue = (): boolean =>
-      request !== null ||
-      (getSettings().isPending && findLibraryProblem() === null);
-    if (!isDue()) {
-      return;
+  async function attemptBackup(
+    approval: BackupConflict | null,
+  ): Promise<BackupOutcome> {
+    const textResult = await readCloudFile(backupStore);
+    // The read takes seconds, during which the user can turn backup off or empty the library.
+    if (!isBackupDue()) {
+      return NO_PROBLEM;
     }
-    if (request) {
-      saveSettings({ isPending: true });
+    const { records } = layouts.getState();
+    const conflict =
+      (textResult && findFileConflict(textResult)) ??
+      findDeletionConflict(getSettings(), records);
+    if (
+      conflict &&
+      (!approval || getConflictKey(approval) !== getConflictKey(conflict))
+    ) {
+      return { ...NO_PROBLEM, conflict };
     }
-    store.setState({ isBackingUp: true, failureMessage: null, conflict: null });
-    try {
-      const cloudBackup = await readCloudBackup();
-      if (cloudBackup?.ok) {
-        confirmAttempt(cloudBackup.value.createdAt);
-      }
-      // The read takes seconds, during which the user can turn backup off or empty the library.
-      if (!isDue()) {
-        return;
-      }
-      const conflict = findConflict(cloudBackup);
-      if (
-        conflict &&
-        !isSameConflict(conflict, request?.approvedConflict ?? null)
-      ) {
-        store.setState({ conflict });
-        saveSettings({ isPending: getSettings().isAutomatic });
-      } else {
-        await writeBackup();
-      }
-    } catch (error) {
-      store.setState({
-        failureMessage: getBackupErrorMessage(error, BACKUP_RETRY_MESSAGE),
-      });
-    } finally {
-      store.setState({ isBackingUp: false });
+    // Records that become readable after an update can exceed the limit, and Restore would refuse them.
+    if (records.length > MAX_LAYOUT_COUNT) {
+      return { ...NO_PROBLEM, failureCode: 'too_many_layouts' };
     }
-  });
-
-  function requestBackup(
-    approvedConflict: BackupConflict | null,
-  ): Promise<void> {
-    manualRequest = { approvedConflict };
-    return runBackup();
+    await writeBackup();
+    return NO_PROBLEM;
   }
 
-  recordStorage.subscribe((state, previousState) => {
-    // The backup may hold the only good copy of an unreadable layout that the user discards.
-    if (
-      getUnreadableLayoutIds(previousState).length > 0 &&
-      getUnreadableLayoutIds(state).length === 0
-    ) {
-      setKnownBackup(null);
+  const runPendingBackup = createSerialTask(async () => {
+    const approval = approvedConflict;
+    approvedConflict = null;
+    if (!isBackupDue()) {
+      store.setState(NO_PROBLEM);
+      return;
     }
+    store.setState({ isBackingUp: true });
+    const outcome = await attemptBackup(approval).catch(cause => {
+      logger.logError('backup', cause);
+      return { ...NO_PROBLEM, failureCode: getBackupFailureCode(cause) };
+    });
+    store.setState({ ...outcome, isBackingUp: false });
   });
+
+  function requestBackup(approval: BackupConflict | null): Promise<void> {
+    approvedConflict = approval;
+    saveSettings({
+      isPending: true,
+      requestedLayouts: layouts
+        .getState()
+        .records.map(({ layout: { id, name } }) => ({ id, name })),
+    });
+    store.setState(NO_PROBLEM);
+    return runPendingBackup();
+  }
 
   return {
     ...store,
-    readCloudBackup,
+    markChanged,
     setKnownBackup,
-    runPendingBackup: runBackup,
+    runPendingBackup,
     backUpNow: () => requestBackup(null),
     overwriteBackup: () => requestBackup(store.getState().conflict),
 
     setAutomatic(isAutomatic) {
-      saveSettings({ isAutomatic, isPending: isAutomatic });
-      store.setState({ failureMessage: null, conflict: null });
-      return runBackup();
+      saveSettings({
+        isAutomatic,
+        isPending: isAutomatic,
+        requestedLayouts: null,
+      });
+      store.setState(NO_PROBLEM);
+      return runPendingBackup();
     },
 
-    markChanged() {
-      if (getSettings().isAutomatic && !getSettings().isPending) {
-        saveSettings({ isPending: true });
+    cancelRequest() {
+      saveSettings({
+        isPending: getSettings().isAutomatic,
+        requestedLayouts: null,
+      });
+      if (!isBackupDue()) {
+        store.setState(NO_PROBLEM);
       }
+    },
+
+    handleDocumentChange() {
+      markChanged();
+      saveSettings({ lastBackupAt: null, attemptedCreatedAt: null });
+      store.setState(NO_PROBLEM);
+    },
+
+    async readCloudBackup() {
+      const textResult = await readCloudFile(backupStore);
+      // The cloud has answered. A failure that still holds returns with the next retry.
+      store.setState({ failureCode: null });
+      return textResult?.ok
+        ? parseBackupSnapshot(textResult.value)
+        : textResult;
     },
   };
 }

@@ -1,51 +1,93 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getBackupErrorMessage } from '../../domain/backup/backupMessages';
-import type { BackupSnapshot } from '../../domain/backup/backupSchema';
-import { getBackupRecords } from '../../domain/backup/backupSnapshot';
+import { MAX_DELETED_LAYOUT_COUNT } from '../../constants/limits';
 import {
-  mergeRecords,
-  replaceRecords,
-  type RestoreInput,
-} from '../../domain/backup/restore';
+  getBackupFailureCode,
+  RESTORE_MESSAGE_BY_CODE,
+} from '../../domain/backup/backupMessages';
+import {
+  getBackupRecords,
+  type BackupSnapshot,
+} from '../../domain/backup/backupSchema';
+import { mergeRecords, type MergeOutcome } from '../../domain/backup/merge';
+import { replaceRecords, type RestoreInput } from '../../domain/backup/restore';
+import type { DeletedLayout } from '../../domain/layouts/deletedLayout';
 import type { LayoutRecord } from '../../domain/layouts/layout';
+import { findRecord, getLayoutIds } from '../../domain/layouts/library';
 import type { Result } from '../../types/result';
-import type { Clock } from '../../types/services';
+import type { Services } from '../../types/services';
 import { createFailure, createSuccess } from '../../utils/result';
+import { idSchema } from '../../utils/schemas';
 import { getIsoTimestamp } from '../isoTimestamp';
 import type { LayoutStore } from '../layoutStore';
 import { getUnreadableLayoutIds } from '../persistence/libraryPersistence';
 import type { RecordStorage } from '../persistence/recordStorage';
+import type { RecentlyDeletedStore } from '../recentlyDeletedStore';
 import type { CloudBackupStore } from './cloudBackupStore';
+
+const UNDO_KEY = 'replaceUndo';
+const replaceUndoSchema = v.object({
+  /** The library's order before the Replace. */
+  layoutIds: v.array(idSchema),
+  /** The entries of Recently deleted that hold what it removed or overwrote. */
+  entryIds: v.array(v.string()),
+});
+const UNDO_FORMAT = {
+  version: 1,
+  schema: replaceUndoSchema,
+  isDisposable: true,
+};
+const UNDO_UNAVAILABLE = createFailure('This restore can no longer be undone.');
+
+type ReplaceUndo = v.InferOutput<typeof replaceUndoSchema>;
 
 interface RestoreState {
   isReading: boolean;
-  /** The library from before a Replace. Any later edit clears it, since undoing would lose that edit. */
-  replacedRecords: readonly LayoutRecord[] | null;
+  /** Any edit after the Replace clears it, since undoing would lose that edit. */
+  replaceUndo: ReplaceUndo | null;
 }
 
 export interface RestoreStore extends StoreApi<RestoreState> {
   /** Reads and validates the cloud file, and changes nothing. */
   readBackup(): Promise<Result<BackupSnapshot>>;
-  replaceWithBackup(snapshot: BackupSnapshot): Promise<Result<unknown>>;
-  /** The value is the number of layouts added. */
-  mergeBackup(snapshot: BackupSnapshot): Promise<Result<number>>;
-  undoReplace(): Result<unknown>;
+  replaceWithBackup(snapshot: BackupSnapshot): Result<unknown>;
+  mergeBackup(snapshot: BackupSnapshot): Result<MergeOutcome>;
+  undoReplace(): Promise<Result<unknown>>;
+}
+
+interface RestoreStoreDependencies {
+  recordStorage: RecordStorage;
+  layouts: LayoutStore;
+  recentlyDeleted: RecentlyDeletedStore;
+  backup: CloudBackupStore;
 }
 
 export function createRestoreStore(
-  clock: Clock,
-  recordStorage: RecordStorage,
-  layouts: LayoutStore,
-  backup: CloudBackupStore,
+  { clock, logger }: Services,
+  { recordStorage, layouts, recentlyDeleted, backup }: RestoreStoreDependencies,
 ): RestoreStore {
   const store = createStore<RestoreState>(() => ({
     isReading: false,
-    replacedRecords: null,
+    replaceUndo: recordStorage.readRecord(UNDO_KEY, UNDO_FORMAT),
   }));
+  const getRecords = (): readonly LayoutRecord[] => layouts.getState().records;
+
+  function clearUndo(): void {
+    if (store.getState().replaceUndo !== null) {
+      recordStorage.removeRecord(UNDO_KEY);
+      store.setState({ replaceUndo: null });
+    }
+  }
 
   layouts.subscribe((state, previousState) => {
     if (state.records !== previousState.records) {
-      store.setState({ replacedRecords: null });
+      clearUndo();
+    }
+  });
+  recentlyDeleted.subscribe(({ entries }) => {
+    const entryIds = store.getState().replaceUndo?.entryIds ?? [];
+    if (!entryIds.every(id => entries.some(entry => entry.id === id))) {
+      clearUndo();
     }
   });
 
@@ -57,13 +99,40 @@ export function createRestoreStore(
     };
   }
 
-  /** The cloud file may be overwritten only once its layouts are in storage and were not undone. */
-  async function markRestored(snapshot: BackupSnapshot): Promise<void> {
-    const { records } = layouts.getState();
-    const isSaved = await recordStorage.flushWrites();
-    if (isSaved && records === layouts.getState().records) {
-      backup.setKnownBackup(snapshot.createdAt);
+  /** Moves each of `previousRecords` that has left the library to Recently deleted, and returns the entry IDs. */
+  function keepRemovedRecords(
+    previousRecords: readonly LayoutRecord[],
+    cause: DeletedLayout['cause'],
+  ): string[] {
+    return previousRecords
+      .flatMap((record, index) =>
+        getRecords().includes(record) ? [] : { ...record, index, cause },
+      )
+      .reverse()
+      .map(recentlyDeleted.addEntry);
+  }
+
+  function applyUndo({ layoutIds, entryIds }: ReplaceUndo): Result<unknown> {
+    const restoredRecords = getRecords();
+    const replacedRecords = entryIds
+      .flatMap(entryId => recentlyDeleted.getContent(entryId) ?? [])
+      .map(({ layout, items }) => ({ layout, items }));
+    const editResult = layouts.editRecords(() =>
+      createSuccess(
+        layoutIds.flatMap(
+          id =>
+            findRecord(replacedRecords, id) ??
+            findRecord(restoredRecords, id) ??
+            [],
+        ),
+      ),
+    );
+    if (editResult.ok) {
+      recentlyDeleted.removeEntries(entryIds);
+      keepRemovedRecords(restoredRecords, 'undoReplace');
+      backup.setKnownBackup(null);
     }
+    return editResult;
   }
 
   return {
@@ -76,53 +145,66 @@ export function createRestoreStore(
           (await backup.readCloudBackup()) ??
           createFailure('There is no backup to restore yet.')
         );
-      } catch (error) {
+      } catch (cause) {
+        logger.logError('read of the backup', cause);
         return createFailure(
-          getBackupErrorMessage(
-            error,
-            'Couldn’t reach your backup. Check your connection and try again.',
-          ),
+          RESTORE_MESSAGE_BY_CODE[getBackupFailureCode(cause)],
         );
       } finally {
         store.setState({ isReading: false });
       }
     },
 
-    async replaceWithBackup(snapshot) {
-      const replacedRecords = layouts.getState().records;
-      const result = layouts.editRecords(() =>
-        createSuccess(replaceRecords(createRestoreInput(snapshot))),
+    replaceWithBackup(snapshot) {
+      const previousRecords = getRecords();
+      const editResult = layouts.editRecords(records =>
+        records.length > MAX_DELETED_LAYOUT_COUNT
+          ? createFailure(
+              `Recently deleted can’t keep more than ${MAX_DELETED_LAYOUT_COUNT} layouts. Delete some before you replace them.`,
+            )
+          : createSuccess(
+              replaceRecords(records, createRestoreInput(snapshot)),
+            ),
       );
-      if (result.ok) {
-        store.setState({ replacedRecords });
-        await markRestored(snapshot);
+      if (editResult.ok) {
+        const replaceUndo = {
+          layoutIds: getLayoutIds(previousRecords),
+          entryIds: keepRemovedRecords(previousRecords, 'replace'),
+        };
+        recordStorage.writeRecord(UNDO_KEY, UNDO_FORMAT, replaceUndo);
+        store.setState({ replaceUndo });
+        backup.setKnownBackup(snapshot.createdAt);
       }
-      return result;
+      return editResult;
     },
 
-    async mergeBackup(snapshot) {
-      const previousCount = layouts.getState().records.length;
-      const result = layouts.editRecords(records =>
-        mergeRecords(records, createRestoreInput(snapshot)),
+    mergeBackup(snapshot) {
+      const mergeResult = mergeRecords(
+        getRecords(),
+        createRestoreInput(snapshot),
       );
-      if (!result.ok) {
-        return result;
+      const editResult = layouts.editRecords(() =>
+        mergeResult.ok ? createSuccess(mergeResult.value.records) : mergeResult,
+      );
+      if (!editResult.ok) {
+        return editResult;
       }
-      const addedCount = layouts.getState().records.length - previousCount;
-      await markRestored(snapshot);
-      return createSuccess(addedCount);
+      backup.setKnownBackup(snapshot.createdAt);
+      return mergeResult;
     },
 
-    undoReplace() {
-      const { replacedRecords } = store.getState();
-      if (replacedRecords === null) {
-        return createFailure('This restore can no longer be undone.');
+    async undoReplace() {
+      const { replaceUndo } = store.getState();
+      if (replaceUndo === null) {
+        return UNDO_UNAVAILABLE;
       }
-      return layouts.editRecords(() => {
-        // Queued ahead of the layouts, so that no interruption lets them overwrite the backup.
-        backup.setKnownBackup(null);
-        return createSuccess(replacedRecords);
-      });
+      if (!(await recentlyDeleted.loadContents(replaceUndo.entryIds))) {
+        return createFailure('Couldn’t read your previous layouts. Try again.');
+      }
+      // An edit during the read, or an unreadable entry, has cleared it.
+      return store.getState().replaceUndo === replaceUndo
+        ? applyUndo(replaceUndo)
+        : UNDO_UNAVAILABLE;
     },
   };
 }

@@ -1,10 +1,15 @@
 import * as v from 'valibot';
-import { isoDateTimeSchema } from '../../utils/schemas';
+import { idSchema, isoDateTimeSchema } from '../../utils/schemas';
 
 export const backupSettingsSchema = v.object({
   isAutomatic: v.boolean(),
   /** A backup is due and has not succeeded yet. */
   isPending: v.boolean(),
+  /** The layouts that existed when the user asked for the pending backup. Null for an automatic one. */
+  requestedLayouts: v.nullish(
+    v.array(v.object({ id: idSchema, name: v.string() })),
+    null,
+  ),
   lastBackupAt: v.nullable(isoDateTimeSchema),
   /** The `createdAt` of the last backup file that this install wrote or restored. */
   knownCreatedAt: v.nullable(isoDateTimeSchema),
@@ -13,3 +18,12 @@ export const backupSettingsSchema = v.object({
 });
 
 export type BackupSettings = v.InferOutput<typeof backupSettingsSchema>;
+
+export const DEFAULT_BACKUP_SETTINGS: BackupSettings = {
+  isAutomatic: false,
+  isPending: false,
+  requestedLayouts: null,
+  lastBackupAt: null,
+  knownCreatedAt: null,
+  attemptedCreatedAt: null,
+};

@@ -18,15 +18,9 @@ function hasAppWrittenTarget(item: Item): boolean {
     : target === null || target === target.trim();
 }
 
-/**
- * A target that the app wrote stays unchanged, whatever the rules for typed input are now. One that
- * was edited by hand is normalized like a typed one, or removed so that the schema refuses it.
- */
-export function normalizeEditedTarget(item: unknown): unknown {
-  if (
-    (v.is(itemSchema, item) && hasAppWrittenTarget(item)) ||
-    !v.is(editedItemSchema, item)
-  ) {
+/** Returns `item` with its target normalized like a typed one, or removed so that the schema refuses it. */
+function normalizeEditedTarget(item: unknown): unknown {
+  if (!v.is(editedItemSchema, item)) {
     return item;
   }
   const input = item.target ?? '';
@@ -35,4 +29,19 @@ export function normalizeEditedTarget(item: unknown): unknown {
     item.kind === 'web' ? findPastedLink(input)?.extendedUrl : null;
   const targetResult = normalizeTarget(item.kind, wholeLink ?? input);
   return { ...item, target: targetResult.ok ? targetResult.value : null };
+}
+
+/**
+ * A target that the app wrote stays unchanged, whatever the rules for typed input are now. Only one
+ * that was edited by hand is normalized.
+ */
+export function parseBackupItem(
+  json: unknown,
+): v.SafeParseResult<typeof itemSchema> {
+  const parseResult = v.safeParse(itemSchema, json, { abortEarly: true });
+  return parseResult.success && hasAppWrittenTarget(parseResult.output)
+    ? parseResult
+    : v.safeParse(itemSchema, normalizeEditedTarget(json), {
+        abortEarly: true,
+      });
 }

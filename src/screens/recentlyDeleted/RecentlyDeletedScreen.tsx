@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  FlatList,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Callout } from '../../components/ui/Callout';
+import { EmptyMessage } from '../../components/ui/EmptyMessage';
+import { sharedStyles } from '../../components/ui/sharedStyles';
+import { MAX_DELETED_LAYOUT_COUNT } from '../../constants/limits';
+import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
+import { useColors } from '../../hooks/useTheme';
+import { DeletedLayoutActions } from './DeletedLayoutActions';
+import { DeletedLayoutCard } from './DeletedLayoutCard';
+import { useEntryPages } from './useEntryPages';
+
+const NOTICE_CLEARANCE = 72;
+const RETENTION_NOTE = `Layouts you delete or replace stay here for ${RECENTLY_DELETED_DAY_COUNT} days`;
+
+export function RecentlyDeletedScreen(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { entries, status, loadNextPage, retryLoad } = useEntryPages();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedEntry = entries.find(entry => entry.id === selectedId);
+
+  const footerByStatus = {
+    loaded: null,
+    loading: (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    ),
+    failed: (
+      <Callout
+        tone="error"
+        message="Couldn’t read your deleted layouts. They’re still on this device."
+        actions={[{ label: 'Try again', onPress: retryLoad }]}
+      />
+    ),
+  };
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Recently deleted" />}
+      overlay={
+        selectedEntry && (
+          <DeletedLayoutActions
+            entry={selectedEntry}
+            onClose={() => setSelectedId(null)}
+          />
+        )
+      }
+    >
+      {entries.length === 0 && status === 'loaded' ? (
+        <ScrollView contentContainerStyle={[sharedStyles.column, styles.empty]}>
+          <EmptyMessage
+            icon="delete-restore"
+            title="Nothing deleted"
+            message={`${RETENTION_NOTE}, so you can bring them back.`}
+          />
+        </ScrollView>
+      ) : (
+        <FlatList
+          data={entries}
+          keyExtractor={entry => entry.id}
+          initialNumToRender={7}
+          windowSize={3}
+          onEndReached={loadNextPage}
+          contentContainerStyle={[
+            sharedStyles.column,
+            styles.list,
+            { paddingBottom: insets.bottom + NOTICE_CLEARANCE },
+          ]}
+          ListHeaderComponent={
+            <AppText
+              variant="note"
+              color="onSurfaceVariant"
+              style={styles.note}
+            >
+              {`${RETENTION_NOTE}, the latest ${MAX_DELETED_LAYOUT_COUNT} at most.`}
+            </AppText>
+          }
+          ListFooterComponent={footerByStatus[status]}
+          renderItem={({ item: entry }) => (
+            <DeletedLayoutCard
+              entryId={entry.id}
+              record={entry.content}
+              remainingDayCount={entry.remainingDayCount}
+              onPress={setSelectedId}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 10 },
+  note: { marginHorizontal: 4, marginBottom: 4 },
+  spinner: { padding: 32 },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
+});

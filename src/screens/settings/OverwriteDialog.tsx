@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import type { BackupConflict } from '../../domain/backup/backupConflict';
+import { describeConflict } from '../../domain/backup/backupMessages';
+import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
+import { formatCount } from '../../utils/text';
+
+interface OverwriteDialogProps {
+  conflict: BackupConflict;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function OverwriteDialog({
+  conflict,
+  onConfirm,
+  onCancel,
+}: OverwriteDialogProps): ReactElement {
+  const formatTimestamp = useTimestampFormatter();
+
+  function getMessage(): string {
+    if (conflict.cause === 'deletedLayouts') {
+      return `${describeConflict(
+        conflict,
+      )} To keep what was deleted, cancel and restore it from Recently deleted.`;
+    }
+    const { cause, cloudBackup } = conflict;
+    if (!cloudBackup.ok) {
+      return `${describeConflict(conflict)} ${cloudBackup.reason}`;
+    }
+    const { createdAt, layouts } = cloudBackup.value;
+    const explanation =
+      cause === 'unknownBackup'
+        ? 'It may hold layouts that aren’t on this device. To keep them, cancel and use Restore.'
+        : describeConflict(conflict);
+    return `Your cloud has a backup from ${formatTimestamp(
+      createdAt,
+    )} with ${formatCount(layouts.length, 'layout')}. ${explanation}`;
+  }
+
+  return (
+    <ConfirmDialog
+      title="Overwrite the backup?"
+      message={getMessage()}
+      confirmLabel="Overwrite"
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
+  );
+}
