@@ -41,7 +41,8 @@ export function SymbolList({
     }
     return source === 'logos' ? listLogoSymbols() : category?.symbols;
   }, [category, isSearching, query, source]);
-  const rowWidth = useColumnWidth() + CELL_GAP;
+  const columnWidth = useColumnWidth();
+  const rowWidth = columnWidth + CELL_GAP;
   const columnCount = Math.floor(rowWidth / (MIN_CELL_SIDE + CELL_GAP));
   const rowHeight = rowWidth / columnCount;
 
@@ -53,7 +54,7 @@ export function SymbolList({
       onQueryChange={setQuery}
       data={symbols}
       numColumns={columnCount}
-      columnWrapperStyle={styles.row}
+      columnWrapperStyle={[styles.row, { width: columnWidth }]}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       getItemLayout={(_, index) => ({
@@ -105,9 +106,5 @@ export function SymbolList({
 const styles = StyleSheet.create({
   categories: { flexGrow: 0, flexShrink: 0 },
   categoriesContent: { paddingHorizontal: SCREEN_MARGIN },
-  row: {
-    gap: CELL_GAP,
-    paddingBottom: CELL_GAP,
-    paddingLeft: SCREEN_MARGIN,
-  },
+  row: { alignSelf: 'center', gap: CELL_GAP, paddingBottom: CELL_GAP },
 });

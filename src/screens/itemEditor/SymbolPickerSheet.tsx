@@ -77,5 +77,5 @@ export function SymbolPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingBottom: 10 },
+  tabs: { paddingBottom: 12 },
 });
