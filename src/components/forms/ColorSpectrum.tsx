@@ -11,11 +11,13 @@ import {
   type HsvColor,
 } from '../../domain/icons/color';
 import { useServices } from '../../hooks/useServices';
+import { useIsShortScreen } from '../../hooks/useViewport';
 import type { Point } from '../../types/geometry';
 import { sharedStyles } from '../ui/sharedStyles';
 import { ColorTrack } from './ColorTrack';
 
 const PANEL_HEIGHT = 150;
+const SHORT_PANEL_HEIGHT = 96;
 const HUE_BAR_HEIGHT = 20;
 const HUE_COLORS = [
   '#FF0000',
@@ -49,6 +51,7 @@ export function ColorSpectrum({
   onChange,
 }: ColorSpectrumProps): ReactElement {
   const { LinearGradient } = useServices();
+  const panelHeight = useIsShortScreen() ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT;
   // A gray has no hue and black no saturation, so `color` alone cannot position the thumbs.
   const [pickedHsv, setPickedHsv] = useState(() => toHsvColor(color));
   const hsv = toHexColor(pickedHsv) === color ? pickedHsv : toHsvColor(color);
@@ -90,7 +93,7 @@ export function ColorSpectrum({
     <View style={styles.spectrum}>
       <ColorTrack
         testID="color-panel"
-        height={PANEL_HEIGHT}
+        height={panelHeight}
         position={{ x: hsv.saturation / 100, y: 1 - hsv.brightness / 100 }}
         thumbColor={color}
         onMove={position => pickColor(getPanelChannels(position), onPreview)}

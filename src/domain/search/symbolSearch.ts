@@ -3,11 +3,7 @@ import symbolCategories from '../../assets/symbolCategories.json';
 import symbolKeywords from '../../assets/symbolKeywords.json';
 import symbolSynonyms from '../../assets/symbolSynonyms.json';
 import { listLogos } from '../icons/logos';
-import {
-  createLogoSymbol,
-  parseSymbol,
-  type SymbolName,
-} from '../icons/symbols';
+import { createLogoSymbol, type SymbolName } from '../icons/symbols';
 import { CATALOG_APPS } from '../items/catalog';
 import { createSearch, type SearchDocument } from './searchIndex';
 
@@ -89,7 +85,6 @@ export const searchSymbols = createSearch(createSymbolDocuments);
 
 /** Returns every `logo:` symbol, those of catalog apps first. */
 export function listLogoSymbols(): string[] {
-  return searchSymbols('').filter(
-    symbol => parseSymbol(symbol).type === 'logo',
-  );
+  const { catalogLogos, otherLogos } = createLogoDocuments();
+  return catalogLogos.concat(otherLogos).map(({ value }) => value);
 }

@@ -11,7 +11,7 @@ export function AppIconNote({ target }: AppIconNoteProps): ReactElement | null {
   return useAppIconUri(target) === null ? null : (
     <Callout
       tone="info"
-      message="This is the app’s own icon. A preset, symbol or color replaces it, and Reset icon brings it back."
+      message="The app’s own icon is in use. A preset, symbol or color replaces it. Reset icon brings it back."
     />
   );
 }

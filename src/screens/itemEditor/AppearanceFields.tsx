@@ -78,15 +78,15 @@ export function AppearanceFields({
           }
         />
       </View>
-      {tile.appIconTarget !== null && (
-        <AppIconNote target={tile.appIconTarget} />
-      )}
       <PresetPicker
         isGrid
         presets={presets}
         selectedId={selectedPreset?.id}
         onSelect={preset => onEdit({ colors: copyIconColors(preset) })}
       />
+      {tile.appIconTarget !== null && (
+        <AppIconNote target={tile.appIconTarget} />
+      )}
       {(!isLiveTile(item.kind) || tile.hasBackground) && (
         <RowGroup>
           {!isLiveTile(item.kind) && (

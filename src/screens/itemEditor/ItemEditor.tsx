@@ -27,6 +27,7 @@ import { getFailureReason } from '../../utils/result';
 import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
 import { OpenFailureCallout } from './OpenFailureCallout';
+import { PanelViewport } from './PanelViewport';
 import { PickerSheets, type Picker } from './PickerSheets';
 import { PreviewBoard } from './PreviewBoard';
 import { RepairSheet, type RepairRoute } from './RepairSheet';
@@ -205,7 +206,7 @@ export function ItemEditor({
           }
         />
       }
-      panel={hasSidePanel && fields}
+      panel={hasSidePanel && <PanelViewport>{fields}</PanelViewport>}
       overlay={overlay}
     >
       {hasBoard && (

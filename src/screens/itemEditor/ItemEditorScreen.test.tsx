@@ -173,6 +173,11 @@ describe('Delete item', () => {
   );
 });
 
+test("a tablet's preset grid has as many columns as fit its side panel", async () => {
+  await renderItemEditor(SPOTIFY, { deviceState: { model: 'ipadLandscape' } });
+  expect(screen.getAllByRole('radio')).toHaveLength(2 * 5 - 1);
+});
+
 test('a tablet shows the unsaved item both large and in its widget', async () => {
   await renderItemEditor(SPOTIFY, { deviceState: { model: 'ipadLandscape' } });
   await fillField('Title', 'Songs');

@@ -12,7 +12,7 @@ import type { Size } from '../../types/geometry';
 import { EditedItemPreview } from './EditedItemPreview';
 
 const BOARD_HEIGHT = 146;
-const SHORT_BOARD_HEIGHT = 112;
+const SHORT_BOARD_HEIGHT = 108;
 const PANEL_BOARD_MARGIN = 8;
 
 interface PreviewBoardProps {
@@ -57,5 +57,5 @@ export function PreviewBoard({
 const styles = StyleSheet.create({
   board: { alignSelf: 'center', marginBottom: 14 },
   panelBoard: { flex: 1, marginHorizontal: PANEL_BOARD_MARGIN },
-  action: { position: 'absolute', right: 10, bottom: 10 },
+  action: { position: 'absolute', right: 8, bottom: 8 },
 });

@@ -15,7 +15,6 @@ import { SymbolCell } from './SymbolCell';
 
 const MIN_CELL_SIDE = 48;
 const CELL_GAP = 6;
-const INITIAL_ROW_COUNT = 5;
 /** In heights of the list. A keystroke updates every mounted cell. */
 const WINDOW_SIZE = 2;
 
@@ -55,7 +54,6 @@ export function SymbolList({
       data={symbols}
       numColumns={columnCount}
       columnWrapperStyle={[styles.row, { width: columnWidth }]}
-      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       getItemLayout={(_, index) => ({
         index,

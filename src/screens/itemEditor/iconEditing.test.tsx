@@ -155,7 +155,7 @@ describe('Reset icon', () => {
 describe("an Android app's own icon", () => {
   const whatsapp = createDraft('app', 'android-app://com.whatsapp');
   const deviceState = { model: 'android' };
-  const note = /^This is the app’s own icon/;
+  const note = /^The app’s own icon is in use/;
 
   test('is shown and explained', async () => {
     await renderItemEditor(whatsapp, { deviceState });

@@ -1,0 +1,14 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { SIDE_PANEL_WIDTH } from '../../hooks/useSidePanel';
+import { useViewport, ViewportContext } from '../../hooks/useViewport';
+
+interface PanelViewportProps {
+  children: ReactNode;
+}
+
+/** Makes `children` lay themselves out for the side panel's width, not the window's. */
+export function PanelViewport({ children }: PanelViewportProps): ReactElement {
+  const { height } = useViewport();
+  const size = useMemo(() => ({ width: SIDE_PANEL_WIDTH, height }), [height]);
+  return <ViewportContext value={size}>{children}</ViewportContext>;
+}
