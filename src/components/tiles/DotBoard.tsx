@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   Image,
   StyleSheet,
@@ -13,6 +13,24 @@ import type { Size } from '../../types/geometry';
 
 /** The pattern image holds 20 × 20 dots and is drawn at this size. */
 const PATTERN_SIDE = 280;
+
+interface DotPatternProps {
+  columnCount: number;
+  rowCount: number;
+}
+
+const DotPattern = memo(({ columnCount, rowCount }: DotPatternProps) => (
+  <View style={[styles.pattern, { width: columnCount * PATTERN_SIDE }]}>
+    {Array.from({ length: columnCount * rowCount }, (_, index) => (
+      <Image
+        key={index}
+        source={require('../../assets/images/board-dots.png')}
+        fadeDuration={0}
+        style={styles.image}
+      />
+    ))}
+  </View>
+));
 
 interface DotBoardProps {
   style?: StyleProp<ViewStyle>;
@@ -31,8 +49,6 @@ export function DotBoard({
   const colors = useColors();
   const [measuredSize, handleLayout] = useMeasuredSize();
   const size = fixedSize ?? measuredSize;
-  const columnCount = Math.ceil(size.width / PATTERN_SIDE);
-  const imageCount = columnCount * Math.ceil(size.height / PATTERN_SIDE);
   return (
     <View
       testID={fixedSize ? undefined : 'dot-board'}
@@ -44,18 +60,10 @@ export function DotBoard({
         style,
       ]}
     >
-      <View style={[StyleSheet.absoluteFill, styles.patternClip]}>
-        <View style={[styles.pattern, { width: columnCount * PATTERN_SIDE }]}>
-          {Array.from({ length: imageCount }, (_, index) => (
-            <Image
-              key={index}
-              source={require('../../assets/images/board-dots.png')}
-              fadeDuration={0}
-              style={styles.image}
-            />
-          ))}
-        </View>
-      </View>
+      <DotPattern
+        columnCount={Math.ceil(size.width / PATTERN_SIDE)}
+        rowCount={Math.ceil(size.height / PATTERN_SIDE)}
+      />
       {typeof children === 'function'
         ? size.width > 0 && children(size)
         : children}
@@ -69,7 +77,13 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
-  patternClip: { overflow: 'hidden', pointerEvents: 'none' },
-  pattern: { flexDirection: 'row', flexWrap: 'wrap' },
+  pattern: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    pointerEvents: 'none',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
   image: { width: PATTERN_SIDE, height: PATTERN_SIDE },
 });

@@ -23,7 +23,7 @@ export function ItemPreview({
   const side = useIsShortScreen() ? 60 : 84;
   return (
     <DotBoard style={[sharedStyles.center, styles.board]}>
-      <View testID="item-preview">
+      <View testID="item-preview" style={sharedStyles.center}>
         <Tile
           tile={resolveTile(item)}
           side={side}

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { LABEL_FONT_SIZE, LABEL_HEIGHT } from '../../constants/widgetSizes';
 import { isLiveTile } from '../../domain/items/itemKinds';
+import type { GridMetrics } from '../../domain/widgets/gridMetrics';
 import {
   getLiveTileContent,
   type LiveTileContent,
@@ -11,6 +12,7 @@ import type { TileContent } from '../../domain/widgets/snapshotFormat';
 import { useServices } from '../../hooks/useServices';
 import { useColors } from '../../hooks/useTheme';
 import { useTime } from '../../hooks/useTime';
+import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import { AppIcon, TileIcon } from './TileIcon';
 
 interface TileProps {
@@ -26,6 +28,22 @@ interface TileProps {
 }
 
 const DEFAULT_CORNER_RATIO = 0.24;
+
+/** Returns the props that fit a tile into a grid's cell. `metrics` is already multiplied by `scale`. */
+export function getTileProps(
+  metrics: GridMetrics,
+  scale: number,
+  paint: WidgetPaint,
+): Omit<TileProps, 'tile'> {
+  return {
+    side: metrics.iconSide,
+    cornerRadius: metrics.iconCornerRadius,
+    labelWidth: metrics.isLabelVisible ? metrics.cellWidth : undefined,
+    labelScale: scale,
+    labelColor: paint.labelColor,
+    hasLabelShadow: paint.isTransparent,
+  };
+}
 
 function TileBody({
   tile,
@@ -56,9 +74,6 @@ function TileBody({
         {...iconProps}
       />
     );
-  if (labelWidth === undefined) {
-    return icon;
-  }
   const labelStyle = {
     color,
     width: labelWidth,
@@ -67,16 +82,18 @@ function TileBody({
     fontSize: LABEL_FONT_SIZE * labelScale,
   };
   return (
-    <View style={styles.tile}>
+    <>
       {icon}
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.label, hasLabelShadow && styles.shadow, labelStyle]}
-      >
-        {liveContent?.label ?? tile.title}
-      </Text>
-    </View>
+      {labelWidth !== undefined && (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.label, hasLabelShadow && styles.shadow, labelStyle]}
+        >
+          {liveContent?.label ?? tile.title}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -97,7 +114,7 @@ function LiveTile(props: TileProps): ReactElement {
   );
 }
 
-/** An icon and its optional label, as the widgets draw them. */
+/** An icon and its optional label, as the widgets draw them. With a label, the parent centers the two. */
 export const Tile = memo((props: TileProps) =>
   isLiveTile(props.tile.kind) ? (
     <LiveTile {...props} />
@@ -107,7 +124,6 @@ export const Tile = memo((props: TileProps) =>
 );
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center' },
   label: {
     paddingHorizontal: 2,
     fontFamily: FONTS.regular,

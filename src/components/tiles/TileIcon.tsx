@@ -4,8 +4,8 @@ import { FONTS, ICON_BORDER_COLOR } from '../../constants/theme';
 import type { LiveTileContent } from '../../domain/widgets/liveTiles';
 import type { TileContent } from '../../domain/widgets/snapshotFormat';
 import { useAppIconUri } from '../../hooks/useAppIconUri';
+import { useServices } from '../../hooks/useServices';
 import { GlyphText } from './GlyphText';
-import { GradientFill } from './GradientFill';
 
 // Fractions of the icon's side; docs/widgets.md gives the same values for the native widgets.
 const SMALL_TEXT_SIZE = 0.17;
@@ -31,6 +31,7 @@ export function TileIcon({
   cornerRadius,
   labelColor,
 }: TileIconProps): ReactElement {
+  const { LinearGradient } = useServices();
   const { hasBackground } = tile;
   const symbolColor = hasBackground ? tile.symbolColor : labelColor;
   const accentColor = hasBackground ? tile.accentColor : labelColor;
@@ -64,12 +65,17 @@ export function TileIcon({
       testID="tile-icon"
       style={[
         styles.icon,
+        hasBackground && [styles.border, { backgroundColor: tile.startColor }],
         { width: side, height: side, borderRadius: cornerRadius },
       ]}
     >
-      {hasBackground && <GradientFill gradient={tile} />}
-      {hasBackground && (
-        <View style={[styles.border, { borderRadius: cornerRadius }]} />
+      {hasBackground && tile.startColor !== tile.endColor && (
+        <LinearGradient
+          colors={[tile.startColor, tile.endColor]}
+          start={tile.gradientStart}
+          end={tile.gradientEnd}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {liveContent ? (
         <>
@@ -109,8 +115,6 @@ export function AppIcon({
 const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   border: {
-    position: 'absolute',
-    inset: 0,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: ICON_BORDER_COLOR,
   },

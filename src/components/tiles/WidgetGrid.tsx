@@ -11,7 +11,8 @@ import {
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
 import { useWidgetPaint } from '../../hooks/useWidgetPaint';
 import type { WidgetSize } from '../../types/geometry';
-import { GridTile } from './GridTile';
+import { CellOutline } from './CellOutline';
+import { getTileProps, Tile } from './Tile';
 import { WidgetSurface } from './WidgetSurface';
 
 interface WidgetGridProps {
@@ -33,6 +34,7 @@ export function WidgetGrid({
     scale,
   );
   const paint = useWidgetPaint(layout);
+  const tileProps = getTileProps(metrics, scale, paint);
   return (
     <WidgetSurface size={size} scale={scale} paint={paint}>
       {Array.from({ length: getCapacity(layout, size) }, (_, index) => {
@@ -43,12 +45,15 @@ export function WidgetGrid({
               key={index}
               style={[styles.cell, getCellFrame(metrics, index, scale)]}
             >
-              <GridTile
-                tile={tile}
-                metrics={metrics}
-                scale={scale}
-                paint={paint}
-              />
+              {tile ? (
+                <Tile tile={tile} {...tileProps} />
+              ) : (
+                <CellOutline
+                  metrics={metrics}
+                  scale={scale}
+                  labelColor={paint.labelColor}
+                />
+              )}
             </View>
           )
         );

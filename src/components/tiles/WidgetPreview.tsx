@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
 import type { Size, WidgetSize } from '../../types/geometry';
@@ -17,26 +17,28 @@ interface WidgetPreviewProps {
 }
 
 /** The widget, as large as fits in `bounds`. */
-export function WidgetPreview({
-  layout,
-  size,
-  bounds,
-  showsFreeCells = layout.tiles.length === 0,
-}: WidgetPreviewProps): ReactElement {
-  const { width, height } = DIMENSIONS_BY_SIZE[size];
-  const scale = Math.min(
-    MAX_SCALE,
-    (bounds.width - 2 * MARGIN) / width,
-    (bounds.height - 2 * MARGIN) / height,
-  );
-  return (
-    <WidgetGrid
-      layout={
-        scale < MIN_LABELED_SCALE ? { ...layout, showLabels: false } : layout
-      }
-      size={size}
-      scale={scale}
-      showsFreeCells={showsFreeCells}
-    />
-  );
-}
+export const WidgetPreview = memo(
+  ({
+    layout,
+    size,
+    bounds,
+    showsFreeCells = layout.tiles.length === 0,
+  }: WidgetPreviewProps) => {
+    const { width, height } = DIMENSIONS_BY_SIZE[size];
+    const scale = Math.min(
+      MAX_SCALE,
+      (bounds.width - 2 * MARGIN) / width,
+      (bounds.height - 2 * MARGIN) / height,
+    );
+    return (
+      <WidgetGrid
+        layout={
+          scale < MIN_LABELED_SCALE ? { ...layout, showLabels: false } : layout
+        }
+        size={size}
+        scale={scale}
+        showsFreeCells={showsFreeCells}
+      />
+    );
+  },
+);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import type { Item } from '../../domain/items/item';
 import { moveCell, type Cells } from '../../domain/layouts/arrangement';
 import {
@@ -21,7 +22,7 @@ interface BoardCellsProps {
   grid: EditorGrid;
   sizeLabel: string;
   widgetPaint: WidgetPaint;
-  drag: Drag | null;
+  dragStore: StoreApi<Drag | null>;
   mountedRange: BoardScroll['mountedRange'];
   actions: CellActions;
 }
@@ -33,10 +34,11 @@ export function BoardCells({
   grid,
   sizeLabel,
   widgetPaint,
-  drag,
+  dragStore,
   mountedRange,
   actions,
 }: BoardCellsProps): ReactElement[] {
+  const drag = useStore(dragStore);
   const boardPaint = useWidgetPaint(SYSTEM_WIDGET_COLORS);
   const displayedCells = drag
     ? moveCell(cells, drag.fromIndex, drag.toIndex)

@@ -4,41 +4,49 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useStore, type StoreApi } from 'zustand';
 import { Tile } from '../../components/tiles/Tile';
 import type { Item } from '../../domain/items/item';
-import type { CellBlock } from '../../domain/layouts/editorGrid';
+import { getCellBlock, type EditorGrid } from '../../domain/layouts/editorGrid';
 import { resolveTile } from '../../domain/widgets/tileContent';
 import type { Point } from '../../types/geometry';
+import type { Drag } from './useGridDrag';
 
 const DRAGGED_SCALE = 1.2;
 
 interface DraggedTileProps {
-  item: Item;
-  block: CellBlock;
+  items: readonly Item[];
+  grid: EditorGrid;
   labelColor: string;
-  startCenter: Point;
+  dragStore: StoreApi<Drag | null>;
   translation: SharedValue<Point>;
 }
 
 /** The icon under the finger. It lies outside the board, which would clip it. */
 export function DraggedTile({
-  item,
-  block: { metrics },
+  items,
+  grid,
   labelColor,
-  startCenter,
+  dragStore,
   translation,
-}: DraggedTileProps): ReactElement {
-  const side = metrics.iconSide * DRAGGED_SCALE;
-  const position = {
-    left: startCenter.x - side / 2,
-    top: startCenter.y - side / 2,
-  };
+}: DraggedTileProps): ReactElement | null {
+  const drag = useStore(dragStore);
   const movement = useAnimatedStyle(() => ({
     transform: [
       { translateX: translation.get().x },
       { translateY: translation.get().y },
     ],
   }));
+  const item = drag && items[drag.fromIndex];
+  if (!item) {
+    return null;
+  }
+  const { metrics } = getCellBlock(grid, drag.fromIndex);
+  const side = metrics.iconSide * DRAGGED_SCALE;
+  const position = {
+    left: drag.startCenter.x - side / 2,
+    top: drag.startCenter.y - side / 2,
+  };
   return (
     <Animated.View
       aria-hidden

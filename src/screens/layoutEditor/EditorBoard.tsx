@@ -7,7 +7,6 @@ import { WidgetSurface } from '../../components/tiles/WidgetSurface';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import { getCells } from '../../domain/layouts/arrangement';
 import {
-  getCellBlock,
   getEditorGridHeight,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
@@ -42,14 +41,13 @@ export function EditorBoard({
   const cells = useMemo(() => getCells(items), [items]);
   const gridHeight = getEditorGridHeight(grid, items.length);
   const scroll = useBoardScroll(boardSize.height, gridHeight);
-  const { gesture, drag, translation } = useGridDrag({
+  const { gesture, dragStore, translation } = useGridDrag({
     grid,
     cells,
     scroll,
     onMove: actions.moveItem,
     onLongPress: actions.openItemMenu,
   });
-  const draggedItem = drag && items[drag.fromIndex];
   const { scrollToTop } = scroll;
 
   // A change of size or of the grid's dimensions brings the widget into view.
@@ -83,7 +81,7 @@ export function EditorBoard({
                 grid={grid}
                 sizeLabel={LABEL_BY_SIZE[size]}
                 widgetPaint={paint}
-                drag={drag}
+                dragStore={dragStore}
                 mountedRange={scroll.mountedRange}
                 actions={actions}
               />
@@ -91,15 +89,13 @@ export function EditorBoard({
           </GestureDetector>
         </Animated.ScrollView>
       </DotBoard>
-      {draggedItem && (
-        <DraggedTile
-          item={draggedItem}
-          block={getCellBlock(grid, drag.fromIndex)}
-          labelColor={paint.labelColor}
-          startCenter={drag.startCenter}
-          translation={translation}
-        />
-      )}
+      <DraggedTile
+        items={items}
+        grid={grid}
+        labelColor={paint.labelColor}
+        dragStore={dragStore}
+        translation={translation}
+      />
     </>
   );
 }

@@ -1,8 +1,16 @@
-import { memo } from 'react';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { GridTile } from '../../components/tiles/GridTile';
-import { SpringPressable } from '../../components/ui/SpringPressable';
+import { memo, useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type AccessibilityActionEvent,
+} from 'react-native';
+import Animated, {
+  cubicBezier,
+  useReducedMotion,
+} from 'react-native-reanimated';
+import { getTileProps, Tile } from '../../components/tiles/Tile';
+import { useGuardedPress } from '../../components/ui/useGuardedPress';
+import { PRESSED_ICON_SCALE } from '../../constants/theme';
 import type { Item } from '../../domain/items/item';
 import { getItemName } from '../../domain/items/itemDescription';
 import type { CellBlock } from '../../domain/layouts/editorGrid';
@@ -10,14 +18,17 @@ import { resolveTile } from '../../domain/widgets/tileContent';
 import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import type { CellActions } from './cellActions';
 
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
 const OVERFLOW_OPACITY = 0.65;
-const MOVE_TRANSITION = {
+/** One transition moves the cell and shrinks it on a press, with a spring's slight overshoot. */
+const SPRING_TRANSITION = {
   transitionProperty: 'transform',
-  transitionDuration: 180,
-  transitionTimingFunction: 'ease-out',
+  transitionDuration: 220,
+  transitionTimingFunction: cubicBezier(0.3, 1.25, 0.6, 1),
 } as const;
 
-interface CellButtonProps {
+interface EditorCellProps {
   item: Item;
   index: number;
   isLast: boolean;
@@ -26,9 +37,14 @@ interface CellButtonProps {
   block: CellBlock;
   paint: WidgetPaint;
   actions: CellActions;
+  centerX: number;
+  centerY: number;
+  /** The tile is drawn under the finger instead. */
+  isDragged: boolean;
 }
 
-const CellButton = memo(
+/** An item on the board. */
+export const EditorCell = memo(
   ({
     item,
     index,
@@ -37,7 +53,25 @@ const CellButton = memo(
     block,
     paint,
     actions,
-  }: CellButtonProps) => {
+    centerX,
+    centerY,
+    isDragged,
+  }: EditorCellProps) => {
+    const isMotionReduced = useReducedMotion();
+    const [isPressed, setPressed] = useState(false);
+    const handlePress = useGuardedPress(() => actions.editItem(item.id));
+    const { cellWidth: width, cellHeight: height } = block.metrics;
+    const opacity = overflowSizeLabel ? OVERFLOW_OPACITY : 1;
+    const frame = {
+      width,
+      height,
+      opacity: isDragged ? 0 : opacity,
+      transform: [
+        { translateX: centerX - width / 2 },
+        { translateY: centerY - height / 2 },
+        { scale: isPressed ? PRESSED_ICON_SCALE : 1 },
+      ],
+    };
     const accessibilityActions = [
       ...(index > 0 ? [{ name: 'moveEarlier', label: 'Move earlier' }] : []),
       ...(isLast ? [] : [{ name: 'moveLater', label: 'Move later' }]),
@@ -64,60 +98,30 @@ const CellButton = memo(
       ? `, not shown in ${overflowSizeLabel}`
       : '';
     return (
-      <SpringPressable
+      <AnimatedPressable
+        role="button"
         aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => actions.editItem(item.id)}
-        style={styles.button}
+        onPress={handlePress}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        style={[styles.cell, frame, !isMotionReduced && SPRING_TRANSITION]}
       >
-        <GridTile
+        <Tile
           tile={resolveTile(item)}
-          metrics={block.metrics}
-          scale={block.scale}
-          paint={paint}
+          {...getTileProps(block.metrics, block.scale, paint)}
         />
-      </SpringPressable>
-    );
-  },
-);
-
-interface EditorCellProps extends CellButtonProps {
-  centerX: number;
-  centerY: number;
-  /** The tile is drawn under the finger instead. */
-  isDragged: boolean;
-}
-
-/** An item on the board. A change of position moves it without rendering its tile again. */
-export const EditorCell = memo(
-  ({ centerX, centerY, isDragged, ...buttonProps }: EditorCellProps) => {
-    const isMotionReduced = useReducedMotion();
-    const { cellWidth: width, cellHeight: height } = buttonProps.block.metrics;
-    const opacity = buttonProps.overflowSizeLabel ? OVERFLOW_OPACITY : 1;
-    const frame = {
-      width,
-      height,
-      opacity: isDragged ? 0 : opacity,
-      transform: [
-        { translateX: centerX - width / 2 },
-        { translateY: centerY - height / 2 },
-      ],
-    };
-    return (
-      <Animated.View
-        style={[styles.cell, frame, !isMotionReduced && MOVE_TRANSITION]}
-      >
-        <CellButton {...buttonProps} />
-      </Animated.View>
+      </AnimatedPressable>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute', top: 0, left: 0 },
-  button: {
-    flex: 1,
+  cell: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-only',

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CellOutline } from '../../components/tiles/CellOutline';
 import { GlyphText } from '../../components/tiles/GlyphText';
-import { GridTile } from '../../components/tiles/GridTile';
-import { SpringPressable } from '../../components/ui/SpringPressable';
+import { HighlightPressable } from '../../components/ui/HighlightPressable';
 import { LABEL_HEIGHT } from '../../constants/widgetSizes';
 import { resolveGlyph } from '../../domain/icons/symbols';
 import {
@@ -40,6 +40,7 @@ export const FreeCell = memo(
       top: center.y - height / 2,
       width,
       height,
+      borderRadius: metrics.iconCornerRadius,
     };
     const iconInset = {
       bottom: metrics.isLabelVisible ? LABEL_HEIGHT * scale : 0,
@@ -48,7 +49,7 @@ export const FreeCell = memo(
       paint.background === null && !paint.isTransparent;
     const name = `${gapId ? 'Gap' : 'Free'}, cell ${index + 1}`;
     return (
-      <SpringPressable
+      <HighlightPressable
         aria-label={isNext ? 'Fill the next free cell' : name}
         accessibilityHint="Adds an item here"
         accessibilityActions={gapId ? GAP_ACTIONS : undefined}
@@ -56,11 +57,10 @@ export const FreeCell = memo(
         onPress={() => actions.addItemAt(index)}
         style={[styles.centered, frame]}
       >
-        <GridTile
-          tile={undefined}
+        <CellOutline
           metrics={metrics}
           scale={scale}
-          paint={paint}
+          labelColor={paint.labelColor}
         />
         {isNext && (
           <View style={[StyleSheet.absoluteFill, styles.centered, iconInset]}>
@@ -71,7 +71,7 @@ export const FreeCell = memo(
             />
           </View>
         )}
-      </SpringPressable>
+      </HighlightPressable>
     );
   },
 );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import {
@@ -12,35 +12,34 @@ interface OverflowDividerProps {
   sizeLabel: string;
 }
 
-export function OverflowDivider({
-  grid,
-  sizeLabel,
-}: OverflowDividerProps): ReactElement {
-  const colors = useColors();
-  // iOS draws a dashed border only on all four sides, so the line is the clipped top of a box.
-  const line = (
-    <View style={styles.line}>
-      <View style={[styles.dashedBox, { borderColor: colors.warning }]} />
-    </View>
-  );
-  const { x, y } = grid.overflowBlock;
-  return (
-    <View
-      style={[styles.divider, { top: y - DIVIDER_HEIGHT, left: x, right: x }]}
-    >
-      {line}
-      <AppText
-        variant="secondary"
-        color="warning"
-        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
-        style={[styles.label, { backgroundColor: colors.board }]}
+export const OverflowDivider = memo(
+  ({ grid, sizeLabel }: OverflowDividerProps) => {
+    const colors = useColors();
+    // iOS draws a dashed border only on all four sides, so the line is the clipped top of a box.
+    const line = (
+      <View style={styles.line}>
+        <View style={[styles.dashedBox, { borderColor: colors.warning }]} />
+      </View>
+    );
+    const { x, y } = grid.overflowBlock;
+    return (
+      <View
+        style={[styles.divider, { top: y - DIVIDER_HEIGHT, left: x, right: x }]}
       >
-        {`Not shown in ${sizeLabel}`}
-      </AppText>
-      {line}
-    </View>
-  );
-}
+        {line}
+        <AppText
+          variant="secondary"
+          color="warning"
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={[styles.label, { backgroundColor: colors.board }]}
+        >
+          {`Not shown in ${sizeLabel}`}
+        </AppText>
+        {line}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   divider: {

@@ -17,7 +17,7 @@ import type { Point } from '../../types/geometry';
 /** React learns the scroll offset in steps of this many points. */
 const OFFSET_STEP = 76;
 /** How far beyond the viewport cells are mounted: at the top of the board, and once it is scrolled. */
-const INITIAL_OVERSCAN = 60;
+const INITIAL_OVERSCAN = 38;
 const SCROLLED_OVERSCAN = 320;
 const AUTO_SCROLL_EDGE = 56;
 const AUTO_SCROLL_POINTS_PER_MS = 0.6;
@@ -48,9 +48,11 @@ export function useBoardScroll(
     offset.set(contentOffset.y);
   });
   const scrollToTop = useCallback(() => {
-    ref.current?.scrollTo({ y: 0, animated: false });
-    offset.set(0);
-    setStepIndex(0);
+    if (offset.get() > 0) {
+      ref.current?.scrollTo({ y: 0, animated: false });
+      offset.set(0);
+      setStepIndex(0);
+    }
   }, [offset, ref]);
 
   const maxOffset = Math.max(0, contentHeight - viewportHeight);

@@ -12,6 +12,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createStore, type StoreApi } from 'zustand';
 import { LONG_PRESS_DURATION_MS } from '../../constants/theme';
 import type { Cells } from '../../domain/layouts/arrangement';
 import {
@@ -55,7 +56,8 @@ interface GridDragOptions {
 interface GridDrag {
   /** Belongs on the view that holds the scrolled cells. */
   gesture: ComposedGesture;
-  drag: Drag | null;
+  /** A store, so that a change renders the cells and not the board with its gestures. */
+  dragStore: StoreApi<Drag | null>;
   /** The finger's distance from the start of the drag. */
   translation: SharedValue<Point>;
 }
@@ -70,7 +72,7 @@ export function useGridDrag({
   const { playImpact, playSelection } = useServices().haptics;
   const scrollOffset = scroll.offset;
   const cellCount = cells.length;
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const [dragStore] = useState(() => createStore<Drag | null>(() => null));
   const touchDown = useSharedValue({
     pointer: ORIGIN,
     absolutePointer: ORIGIN,
@@ -101,19 +103,19 @@ export function useGridDrag({
   const setAutoScrolling = useAutoScroll(scroll, pointer);
 
   function handleStart(start: DragStart): void {
-    setDrag(start);
+    dragStore.setState(start, true);
     setAutoScrolling(true);
     playImpact();
   }
 
   function handleHover(toIndex: number): void {
-    setDrag(current => current && { ...current, toIndex });
+    dragStore.setState(drag => drag && { ...drag, toIndex }, true);
     playSelection();
   }
 
   /** `toIndex` is null when the finger did not move. */
   function handleEnd(itemId: string, toIndex: number | null): void {
-    setDrag(null);
+    dragStore.setState(null, true);
     setAutoScrolling(false);
     if (toIndex === null) {
       onLongPress(itemId);
@@ -218,7 +220,7 @@ export function useGridDrag({
 
   return {
     gesture: useCompetingGestures(heldDrag, immediateDrag),
-    drag,
+    dragStore,
     translation,
   };
 }

@@ -66,9 +66,10 @@ export const BackgroundPicker = memo(
     const optionCount = swatches.length + 1;
     // Two even rows where one is too narrow for the options' touch targets.
     const isOneRow = useColumnWidth() >= optionCount * MIN_TOUCH_SIZE;
-    const width = `${Math.floor(
-      100 / (isOneRow ? optionCount : Math.ceil(optionCount / 2)),
-    )}%` as const;
+    const width = `${
+      Math.floor(1000 / (isOneRow ? optionCount : Math.ceil(optionCount / 2))) /
+      10
+    }%` as const;
 
     function renderOption(
       swatch: BackgroundSwatch | undefined,
@@ -125,7 +126,6 @@ const styles = StyleSheet.create({
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     rowGap: 4,
   },
   option: { alignItems: 'center', minWidth: MIN_TOUCH_SIZE },
