@@ -21,7 +21,7 @@ interface ColorPickerSheetProps {
   onChange(color: string): void;
   onClose(): void;
   /** `color` follows a drag or the typed text, before `onChange` reports it. */
-  preview?(size: Size, color: string): ReactNode;
+  renderPreview?(size: Size, color: string): ReactNode;
 }
 
 export function ColorPickerSheet({
@@ -29,7 +29,7 @@ export function ColorPickerSheet({
   color,
   onChange,
   onClose,
-  preview,
+  renderPreview,
 }: ColorPickerSheetProps): ReactElement {
   const validation = useFormValidation();
   /** The typed or dragged color that `onChange` has not reported yet. */
@@ -57,7 +57,9 @@ export function ColorPickerSheet({
   return (
     <BottomSheet
       title={title}
-      preview={preview && (size => preview(size, displayedColor))}
+      renderPreview={
+        renderPreview && (size => renderPreview(size, displayedColor))
+      }
       onClose={closeSheet}
     >
       <ScrollColumn>

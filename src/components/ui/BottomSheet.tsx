@@ -40,7 +40,7 @@ interface BottomSheetProps {
   hasScrim?: boolean;
   maxHeight?: number;
   /** Drawn on a board above the sheet where the screen has room, and beside a side panel. */
-  preview?(size: Size): ReactNode;
+  renderPreview?(size: Size): ReactNode;
 }
 
 export function BottomSheet({
@@ -50,12 +50,12 @@ export function BottomSheet({
   isFullHeight = false,
   hasScrim = true,
   maxHeight,
-  preview,
+  renderPreview,
 }: BottomSheetProps): ReactElement {
   const colors = useColors();
   const frame = useSheetFrame({
     isFullHeight,
-    hasPreview: preview !== undefined,
+    hasPreview: renderPreview !== undefined,
     maxHeight,
   });
   const isCompact = useIsCompactHeight();
@@ -136,7 +136,7 @@ export function BottomSheet({
                 }}
               >
                 <View style={[sharedStyles.center, frame.preview.size]}>
-                  {preview?.(frame.preview.size)}
+                  {renderPreview?.(frame.preview.size)}
                 </View>
               </DotBoard>
             </View>

@@ -8,7 +8,7 @@ interface FormSheetProps {
   title: string;
   hasUnsavedInput: boolean;
   isFullHeight?: boolean;
-  preview?(size: Size): ReactNode;
+  renderPreview?(size: Size): ReactNode;
   onClose(): void;
   /** Receives the guarded close, for a Done button. */
   children(requestClose: () => void): ReactNode;
@@ -19,7 +19,7 @@ export function FormSheet({
   title,
   hasUnsavedInput,
   isFullHeight,
-  preview,
+  renderPreview,
   onClose,
   children,
 }: FormSheetProps): ReactElement {
@@ -32,7 +32,7 @@ export function FormSheet({
       <BottomSheet
         title={title}
         isFullHeight={isFullHeight}
-        preview={preview}
+        renderPreview={renderPreview}
         onClose={requestClose}
       >
         {children(requestClose)}

@@ -121,7 +121,7 @@ export function AddItemSheet({
       title="Add item"
       isFullHeight
       hasUnsavedInput={hasUnsavedInput(form) || hasEditedAutomationName(page)}
-      preview={renderPreview}
+      renderPreview={renderPreview}
       onClose={onClose}
     >
       {requestClose => (

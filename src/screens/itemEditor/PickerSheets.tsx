@@ -71,7 +71,7 @@ export function PickerSheets({
       <ColorPickerSheet
         title={title}
         color={currentColor}
-        preview={renderPreview}
+        renderPreview={renderPreview}
         onChange={color => onEdit({ colors: replaceColor(color) })}
         onClose={onClose}
       />

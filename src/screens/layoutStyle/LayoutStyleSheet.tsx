@@ -46,7 +46,7 @@ export function LayoutStyleSheet({
       <BottomSheet
         title="Style"
         onClose={onClose}
-        preview={bounds => (
+        renderPreview={bounds => (
           <StylePreview
             record={record}
             size={size}
@@ -101,7 +101,7 @@ export function LayoutStyleSheet({
             setColorField(field => field && { ...field, color });
           }}
           onClose={() => setColorField(null)}
-          preview={(bounds, color) => (
+          renderPreview={(bounds, color) => (
             <WidgetPreview
               layout={resolveWidgetLayout(
                 applyStyleSettings(record, colorField.getChanges(color)),
