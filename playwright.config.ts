@@ -7,8 +7,8 @@ const ORIGIN = `http://127.0.0.1:${PORT}`;
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+    { name: 'e2e', testIgnore: '*screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: '*screenshots.spec.ts' },
   ],
   fullyParallel: true,
   forbidOnly: true,

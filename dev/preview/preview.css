@@ -167,6 +167,13 @@ body {
 .widget-body {
   position: relative;
 }
+/* The app draws a sample wallpaper behind a transparent widget; here the real one shows. */
+[data-transparent='true'] [data-testid='widget-surface'] {
+  background: none !important;
+}
+[data-transparent='true'] [data-testid='widget-surface'] > :nth-child(-n + 2) {
+  display: none;
+}
 .widget-link {
   position: absolute;
   padding: 0;

@@ -87,7 +87,10 @@ export function SimulatedWidget({
   }
   const metrics = getGridMetrics(layout, size, DIMENSIONS_BY_SIZE[size]);
   return (
-    <div className="widget-body">
+    <div
+      className="widget-body"
+      data-transparent={layout.isTransparent && platform === 'android'}
+    >
       <WidgetGrid layout={layout} size={size} scale={1} />
       {layout.tiles
         .slice(0, getCapacity(layout, size))
