@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { createStore } from 'zustand';
 import { RADII } from '../../constants/theme';
 import { normalizeHexColor } from '../../domain/items/itemInput';
 import { useFormValidation } from '../../hooks/useFormValidation';
@@ -9,6 +10,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { ScrollColumn } from '../ui/ScrollColumn';
 import { sharedStyles } from '../ui/sharedStyles';
+import { StoreConsumer } from '../ui/StoreConsumer';
 import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
 import { ColorDot } from './ColorDot';
 import { ColorSpectrum } from './ColorSpectrum';
@@ -33,58 +35,77 @@ export function ColorPickerSheet({
 }: ColorPickerSheetProps): ReactElement {
   const validation = useFormValidation();
   /** The typed or dragged color that `onChange` has not reported yet. */
-  const [pendingInput, setPendingInput] = useState<string | null>(null);
-  const hexInput = pendingInput ?? color;
-  const colorResult = normalizeHexColor(hexInput);
-  const displayedColor = colorResult.ok ? colorResult.value : color;
+  const [inputStore] = useState(() => createStore<string | null>(() => null));
+
+  /** Incomplete text leaves the color unchanged. */
+  function resolveColor(input: string | null): string {
+    const colorResult = normalizeHexColor(input ?? color);
+    return colorResult.ok ? colorResult.value : color;
+  }
 
   const applyColor = useLatestCallback((nextColor: string) => {
-    setPendingInput(null);
+    inputStore.setState(null);
     validation.hideErrors();
     onChange(nextColor);
   });
 
-  /** Incomplete text leaves the color unchanged. */
   function closeSheet(): void {
-    if (displayedColor !== color) {
-      onChange(displayedColor);
+    const finalColor = resolveColor(inputStore.getState());
+    if (finalColor !== color) {
+      onChange(finalColor);
     }
     onClose();
   }
 
-  const submitInput = colorResult.ok ? closeSheet : validation.showErrors;
+  function submitInput(): void {
+    if (normalizeHexColor(inputStore.getState() ?? color).ok) {
+      closeSheet();
+    } else {
+      validation.showErrors();
+    }
+  }
+
+  const renderPendingPreview = (size: Size): ReactElement => (
+    <StoreConsumer store={inputStore}>
+      {input => renderPreview?.(size, resolveColor(input))}
+    </StoreConsumer>
+  );
+  const renderHexField = (input: string | null): ReactElement => (
+    <TextField
+      {...VERBATIM_INPUT_PROPS}
+      label="Hex color"
+      isLabelHidden
+      autoCapitalize="characters"
+      value={input ?? color}
+      error={validation.getError(normalizeHexColor(input ?? color))}
+      leading={<ColorDot color={resolveColor(input)} diameter={22} />}
+      onChangeText={inputStore.setState}
+      onSubmitEditing={submitInput}
+    />
+  );
+  const renderSpectrum = (input: string | null): ReactElement => (
+    <ColorSpectrum
+      color={resolveColor(input)}
+      onPreview={inputStore.setState}
+      onChange={applyColor}
+    />
+  );
 
   return (
     <BottomSheet
       title={title}
-      renderPreview={
-        renderPreview && (size => renderPreview(size, displayedColor))
-      }
+      renderPreview={renderPreview && renderPendingPreview}
       onClose={closeSheet}
     >
       <ScrollColumn>
         <View style={styles.hexRow}>
           <View style={sharedStyles.fill}>
-            <TextField
-              {...VERBATIM_INPUT_PROPS}
-              label="Hex color"
-              isLabelHidden
-              autoCapitalize="characters"
-              value={hexInput}
-              error={validation.getError(colorResult)}
-              leading={<ColorDot color={displayedColor} diameter={22} />}
-              onChangeText={setPendingInput}
-              onSubmitEditing={submitInput}
-            />
+            <StoreConsumer store={inputStore}>{renderHexField}</StoreConsumer>
           </View>
           <Button label="Done" onPress={submitInput} style={styles.done} />
         </View>
         <SwatchGrid selectedColor={color} onSelect={applyColor} />
-        <ColorSpectrum
-          color={displayedColor}
-          onPreview={setPendingInput}
-          onChange={applyColor}
-        />
+        <StoreConsumer store={inputStore}>{renderSpectrum}</StoreConsumer>
       </ScrollColumn>
     </BottomSheet>
   );

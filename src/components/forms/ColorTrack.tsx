@@ -1,6 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -54,31 +58,43 @@ export function ColorTrack({
     }
   }, [isDragging, thumbPosition, x, y]);
 
-  function moveThumb(touch: Point): void {
-    'worklet';
-    const position = {
-      x: clamp((touch.x - THUMB_DIAMETER / 2) / travelWidth, 0, 1),
-      y: isHorizontal
-        ? 0.5
-        : clamp((touch.y - THUMB_DIAMETER / 2) / travelHeight, 0, 1),
-    };
-    isDragging.set(true);
-    thumbPosition.set(position);
-    scheduleOnRN(reportMove, position);
-  }
-
-  const gesture = usePanGesture({
-    testID,
-    // Activates on the first move, before an enclosing scroll view can take the touch.
-    minDistance: 0,
-    onBegin: moveThumb,
-    onUpdate: moveThumb,
-    onFinalize: () => {
+  // Each move renders this component, and a new config would be sent to the native handler.
+  const gestureConfig = useMemo((): PanGestureConfig => {
+    function moveThumb(touch: Point): void {
       'worklet';
-      isDragging.set(false);
-      scheduleOnRN(reportCompletion, thumbPosition.get());
-    },
-  });
+      const position = {
+        x: clamp((touch.x - THUMB_DIAMETER / 2) / travelWidth, 0, 1),
+        y: isHorizontal
+          ? 0.5
+          : clamp((touch.y - THUMB_DIAMETER / 2) / travelHeight, 0, 1),
+      };
+      isDragging.set(true);
+      thumbPosition.set(position);
+      scheduleOnRN(reportMove, position);
+    }
+    return {
+      testID,
+      // Activates on the first move, before an enclosing scroll view can take the touch.
+      minDistance: 0,
+      onBegin: moveThumb,
+      onUpdate: moveThumb,
+      onFinalize: () => {
+        'worklet';
+        isDragging.set(false);
+        scheduleOnRN(reportCompletion, thumbPosition.get());
+      },
+    };
+  }, [
+    isDragging,
+    isHorizontal,
+    reportCompletion,
+    reportMove,
+    testID,
+    thumbPosition,
+    travelHeight,
+    travelWidth,
+  ]);
+  const gesture = usePanGesture(gestureConfig);
 
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

@@ -31,6 +31,7 @@ interface AppearanceFieldsProps {
   layout: Layout;
   item: Item;
   onEdit(edits: ItemEdits): void;
+  onPreviewBackground(background: Background): void;
   onOpenPicker(picker: Picker): void;
 }
 
@@ -38,6 +39,7 @@ export function AppearanceFields({
   layout,
   item,
   onEdit,
+  onPreviewBackground,
   onOpenPicker,
 }: AppearanceFieldsProps): ReactElement {
   const { onSurface } = useColors();
@@ -113,7 +115,7 @@ export function AppearanceFields({
         background={item.background}
         types={['solid', 'gradient', 'none']}
         onChange={changeBackground}
-        onPreview={changeBackground}
+        onPreview={onPreviewBackground}
         onPickColor={index =>
           onOpenPicker(index === 0 ? 'startColor' : 'endColor')
         }

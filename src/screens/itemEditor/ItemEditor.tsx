@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
+import { createStore } from 'zustand';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { Button } from '../../components/ui/Button';
@@ -23,6 +24,7 @@ import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useStores } from '../../hooks/useStores';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { useIsCompactHeight } from '../../hooks/useViewport';
+import type { Background } from '../../types/icon';
 import { getFailureReason } from '../../utils/result';
 import { AppearanceFields } from './AppearanceFields';
 import { ContentFields } from './ContentFields';
@@ -57,6 +59,10 @@ export function ItemEditor({
   const [hasOpenFailed, setOpenFailed] = useState(hasOpenFailedInitially);
   const [picker, setPicker] = useState<Picker | null>(null);
   const [repairRoute, setRepairRoute] = useState<RepairRoute | null>(null);
+  /** The background during a drag on Angle, which renders only the preview. */
+  const [draggedBackgroundStore] = useState(() =>
+    createStore<Background | null>(() => null),
+  );
   const { item, titleResult, targetResult } = applyItemEdits(
     savedItem,
     edits,
@@ -68,6 +74,7 @@ export function ItemEditor({
   );
 
   function addEdits(newEdits: ItemEdits): void {
+    draggedBackgroundStore.setState(null);
     setEdits(current => ({ ...current, ...newEdits }));
     if ('targetInput' in newEdits) {
       setOpenFailed(false);
@@ -155,6 +162,7 @@ export function ItemEditor({
         layout={layout}
         item={item}
         onEdit={addEdits}
+        onPreviewBackground={draggedBackgroundStore.setState}
         onOpenPicker={openPicker}
       />
       <RowGroup>
@@ -210,7 +218,12 @@ export function ItemEditor({
       overlay={overlay}
     >
       {hasBoard && (
-        <PreviewBoard record={record} item={item} action={testButton} />
+        <PreviewBoard
+          record={record}
+          item={item}
+          draggedBackgroundStore={draggedBackgroundStore}
+          action={testButton}
+        />
       )}
       {!hasSidePanel && fields}
     </Screen>

@@ -1,14 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { StoreApi } from 'zustand';
 import { DotBoard } from '../../components/tiles/DotBoard';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { StoreConsumer } from '../../components/ui/StoreConsumer';
 import type { Item } from '../../domain/items/item';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useIsShortScreen } from '../../hooks/useViewport';
 import type { Size } from '../../types/geometry';
+import type { Background } from '../../types/icon';
 import { EditedItemPreview } from './EditedItemPreview';
 
 const BOARD_HEIGHT = 146;
@@ -18,6 +21,8 @@ const PANEL_BOARD_MARGIN = 8;
 interface PreviewBoardProps {
   record: LayoutRecord;
   item: Item;
+  /** While it holds a background, that replaces the item's. */
+  draggedBackgroundStore: StoreApi<Background | null>;
   /** Shown in the board's lower corner. */
   action: ReactNode;
 }
@@ -26,6 +31,7 @@ interface PreviewBoardProps {
 export function PreviewBoard({
   record,
   item,
+  draggedBackgroundStore,
   action,
 }: PreviewBoardProps): ReactElement {
   const hasSidePanel = useHasSidePanel();
@@ -34,7 +40,15 @@ export function PreviewBoard({
   const height = useIsShortScreen() ? SHORT_BOARD_HEIGHT : BOARD_HEIGHT;
   const renderContent = (bounds: Size): ReactElement => (
     <>
-      <EditedItemPreview record={record} item={item} bounds={bounds} />
+      <StoreConsumer store={draggedBackgroundStore}>
+        {background => (
+          <EditedItemPreview
+            record={record}
+            item={background ? { ...item, background } : item}
+            bounds={bounds}
+          />
+        )}
+      </StoreConsumer>
       <View style={styles.action}>{action}</View>
     </>
   );

@@ -15,8 +15,9 @@ import { SymbolCell } from './SymbolCell';
 
 const MIN_CELL_SIDE = 48;
 const CELL_GAP = 6;
-/** In heights of the list. A keystroke updates every mounted cell. */
-const WINDOW_SIZE = 2;
+/** In heights of the list. A keystroke updates every mounted cell, so the window grows only once the user scrolls. */
+const INITIAL_WINDOW_SIZE = 1.1;
+const SCROLLED_WINDOW_SIZE = 5;
 
 interface SymbolListProps {
   /** What the list shows while the search field is blank. A search covers both. */
@@ -33,6 +34,7 @@ export function SymbolList({
   const selectSymbol = useLatestCallback(onSelect);
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState(SYMBOL_CATEGORIES[0]);
+  const [isScrolled, setScrolled] = useState(false);
   const isSearching = query.trim() !== '';
   const symbols = useMemo(() => {
     if (isSearching) {
@@ -54,7 +56,10 @@ export function SymbolList({
       data={symbols}
       numColumns={columnCount}
       columnWrapperStyle={[styles.row, { width: columnWidth }]}
-      windowSize={WINDOW_SIZE}
+      windowSize={isScrolled ? SCROLLED_WINDOW_SIZE : INITIAL_WINDOW_SIZE}
+      onScroll={({ nativeEvent }) =>
+        setScrolled(nativeEvent.contentOffset.y > 0)
+      }
       getItemLayout={(_, index) => ({
         index,
         length: rowHeight,

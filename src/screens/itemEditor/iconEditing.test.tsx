@@ -88,6 +88,14 @@ describe('the background', () => {
     expect(readItem().background).toEqual({ ...SPOTIFY.background, angle: 90 });
   });
 
+  test('is previewed during a drag on Angle', async () => {
+    await renderItemEditor(SPOTIFY);
+    fireEvent(screen.getByLabelText('Angle'), 'slidingStart', 160);
+    fireEvent(screen.getByLabelText('Angle'), 'valueChange', 90);
+    const preview = within(screen.getByTestId('item-preview'));
+    expect(preview.getByTestId('gradient')).toHaveProp('end', { x: 1, y: 0.5 });
+  });
+
   test('None is stored with the colors, for a change back', async () => {
     const { readItem } = await renderItemEditor(SPOTIFY);
     await pressControl('None', 'tab');
