@@ -1,16 +1,33 @@
 import { QUERIED_APPS } from '../../src/constants/queriedApps';
 import {
+  CATALOG_APPS,
   findCatalogAppByTarget,
   getCatalogTarget,
 } from '../../src/domain/items/catalog';
-import { searchCatalog } from '../../src/domain/search/catalogSearch';
+import { isAndroidAppUrl } from '../../src/domain/items/targets/appUrl';
 import type { InstalledApp, TargetOpener } from '../../src/types/services';
+import { memoizeByIdentity } from '../../src/utils/memoize';
 import { DEVICE_MODELS } from './deviceState';
 import { createAppIconUri } from './fakeAppIcon';
 import type { FakeDevice } from './fakeDevice';
 
-const ANDROID_APP_PREFIX = 'android-app://';
 const ANDROID_CATALOG_APP_COUNT = 30;
+
+const listAndroidApps = memoizeByIdentity(
+  (extraTargets: string[]): InstalledApp[] => {
+    const catalogApps = CATALOG_APPS.flatMap(app => {
+      const target = getCatalogTarget(app, 'android');
+      return target === null ? [] : { name: app.name, target };
+    }).slice(0, ANDROID_CATALOG_APP_COUNT);
+    const extraApps = extraTargets.filter(isAndroidAppUrl).map(target => ({
+      name: target.replace(/.*\.(.)/, (_, initial) => initial.toUpperCase()),
+      target,
+    }));
+    return [...catalogApps, ...extraApps].sort((first, second) =>
+      first.name.localeCompare(second.name),
+    );
+  },
+);
 
 export function createFakeTargetOpener(device: FakeDevice): TargetOpener {
   const isIos = (): boolean =>
@@ -33,25 +50,10 @@ export function createFakeTargetOpener(device: FakeDevice): TargetOpener {
     return isInstalled && !missingTargets.some(matchesUrl);
   }
 
-  function listAndroidApps(): InstalledApp[] {
-    const catalogApps = searchCatalog('', 'android')
-      .slice(0, ANDROID_CATALOG_APP_COUNT)
-      .map(app => ({
-        name: app.name,
-        target: getCatalogTarget(app, 'android') ?? '',
-      }));
-    const extraApps = device
-      .getState()
-      .extraTargets.filter(target => target.startsWith(ANDROID_APP_PREFIX))
-      .map(target => ({
-        name: (target.split('.').pop() ?? '').replace(/^./, letter =>
-          letter.toUpperCase(),
-        ),
-        target,
-      }));
-    return [...catalogApps, ...extraApps].sort((first, second) =>
-      first.name.localeCompare(second.name),
-    );
+  function listApps(): readonly InstalledApp[] {
+    return isIos()
+      ? QUERIED_APPS
+      : listAndroidApps(device.getState().extraTargets);
   }
 
   return {
@@ -63,12 +65,10 @@ export function createFakeTargetOpener(device: FakeDevice): TargetOpener {
     },
     getAppIconUri: async target =>
       !isIos() &&
-      listAndroidApps().some(app => app.target === target && canOpen(target))
+      listApps().some(app => app.target === target && canOpen(target))
         ? createAppIconUri(target)
         : null,
     listInstalledApps: async () =>
-      (isIos() ? QUERIED_APPS : listAndroidApps()).filter(app =>
-        canOpen(app.target),
-      ),
+      listApps().filter(app => canOpen(app.target)),
   };
 }

@@ -53,7 +53,6 @@ export function CityList({ onSelect }: CityListProps): ReactElement {
       query={query}
       onQueryChange={setQuery}
       data={cities}
-      keyExtractor={city => city.id}
       ListEmptyComponent={
         <EmptyMessage
           icon="earth"

@@ -23,6 +23,11 @@ interface SearchListProps<Entry> extends FlatListProps<Entry> {
   children?: ReactNode;
 }
 
+/** With the index as the key, new results update the mounted rows and mount none. */
+function getIndexKey(_entry: unknown, index: number): string {
+  return String(index);
+}
+
 /** A search field above a list that mounts only the rows near the screen. */
 export function SearchList<Entry>({
   label,
@@ -70,6 +75,7 @@ export function SearchList<Entry>({
       <FlatList
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
+        keyExtractor={getIndexKey}
         {...listProps}
         key={listProps.numColumns}
         ref={listRef}

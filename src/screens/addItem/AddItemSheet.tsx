@@ -1,12 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { WidgetPreview } from '../../components/tiles/WidgetPreview';
 import { FormSheet } from '../../components/ui/FormSheet';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutPreset } from '../../domain/icons/presets';
 import type { LayoutRecord } from '../../domain/layouts/layout';
-import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { useIsCompactHeight } from '../../hooks/useViewport';
 import type { Size, WidgetSize } from '../../types/geometry';
 import { AddItemFooter } from './AddItemFooter';
@@ -20,6 +24,7 @@ import {
 import { AddItemTabs } from './AddItemTabs';
 import { AppAutomationPage } from './AppAutomationPage';
 import { AppList } from './AppList';
+import { GridPreview } from './GridPreview';
 import { LiveTileTab } from './LiveTileTab';
 import { ReuseTab } from './ReuseTab';
 import { SchemePage } from './SchemePage';
@@ -34,111 +39,107 @@ interface AddItemSheetProps {
   onClose(): void;
 }
 
-export function AddItemSheet({
-  record,
-  size,
-  startIndex,
-  onClose,
-}: AddItemSheetProps): ReactElement {
-  const isCompact = useIsCompactHeight();
-  const [page, setPage] = useState(PAGE_BY_TAB.app);
-  const [form, setForm] = useState(EMPTY_FORM);
-  const [feedback, setFeedback] = useState<Feedback | null>(null);
-  const insertion = useItemInsertion(record, startIndex, setFeedback);
+const SheetContent = memo(
+  ({ record, size, startIndex, onClose }: AddItemSheetProps) => {
+    const isCompact = useIsCompactHeight();
+    const [page, setPage] = useState(PAGE_BY_TAB.app);
+    const [form, setForm] = useState(EMPTY_FORM);
+    const [feedback, setFeedback] = useState<Feedback | null>(null);
+    const insertion = useItemInsertion(record, startIndex, setFeedback);
 
-  // A message would cover the little that an opened keyboard leaves visible.
-  useEffect(() => {
-    if (isCompact) {
+    // A message would cover the little that an opened keyboard leaves visible.
+    useEffect(() => {
+      if (isCompact) {
+        setFeedback(null);
+      }
+    }, [isCompact]);
+
+    const changeForm = useLatestCallback((changes: Partial<AddItemForm>) => {
+      setForm(current => ({ ...current, ...changes }));
       setFeedback(null);
+    });
+    const changePage = useLatestCallback((nextPage: Page) => {
+      setPage(nextPage);
+      setFeedback(null);
+    });
+    const openSchemePage = useLatestCallback(() => {
+      changeForm({ appName: form.appName || form.appQuery.trim() });
+      changePage({ type: 'scheme' });
+    });
+
+    function renderPreview(bounds: Size): ReactElement {
+      return <GridPreview record={record} size={size} {...bounds} />;
     }
-  }, [isCompact]);
 
-  const changeForm = useLatestCallback((changes: Partial<AddItemForm>) => {
-    setForm(current => ({ ...current, ...changes }));
-    setFeedback(null);
-  });
-  const changePage = useLatestCallback((nextPage: Page) => {
-    setPage(nextPage);
-    setFeedback(null);
-  });
-  const openSchemePage = useLatestCallback(() => {
-    changeForm({ appName: form.appName || form.appQuery.trim() });
-    changePage({ type: 'scheme' });
-  });
+    function renderPage(): ReactElement {
+      const pageProps = {
+        record,
+        insertion,
+        form,
+        onFormChange: changeForm,
+        onPageChange: changePage,
+      };
+      switch (page.type) {
+        case 'apps':
+          return (
+            <AppList
+              query={form.appQuery}
+              preset={getLayoutPreset(record.layout)}
+              insertion={insertion}
+              onFormChange={changeForm}
+              onPageChange={changePage}
+              onNotListed={openSchemePage}
+            />
+          );
+        case 'scheme':
+          return <SchemePage {...pageProps} />;
+        case 'target':
+          return (
+            <TargetPage
+              key={page.kind}
+              kind={page.kind}
+              app={page.app}
+              {...pageProps}
+            />
+          );
+        case 'appAutomation':
+          return <AppAutomationPage page={page} {...pageProps} />;
+        case 'liveTile':
+          return <LiveTileTab {...pageProps} />;
+        case 'reuse':
+          return <ReuseTab insertion={insertion} />;
+      }
+    }
 
-  function renderPreview(bounds: Size): ReactElement {
     return (
-      <WidgetPreview
-        layout={resolveWidgetLayout(record)}
-        size={size}
-        bounds={bounds}
-      />
+      <FormSheet
+        title="Add item"
+        isFullHeight
+        hasUnsavedInput={hasUnsavedInput(form) || hasEditedAutomationName(page)}
+        renderPreview={renderPreview}
+        onClose={onClose}
+      >
+        {requestClose => (
+          <>
+            <AddItemTabs tab={getTab(page)} onPageChange={changePage} />
+            <View style={sharedStyles.fill}>{renderPage()}</View>
+            <AddItemFooter
+              record={record}
+              size={size}
+              page={page}
+              feedback={feedback}
+              onPageChange={changePage}
+              onNotListed={openSchemePage}
+              onDone={requestClose}
+            />
+          </>
+        )}
+      </FormSheet>
     );
-  }
+  },
+);
 
-  function renderPage(): ReactElement {
-    const pageProps = {
-      record,
-      insertion,
-      form,
-      onFormChange: changeForm,
-      onPageChange: changePage,
-    };
-    switch (page.type) {
-      case 'apps':
-        return (
-          <AppList
-            query={form.appQuery}
-            preset={getLayoutPreset(record.layout)}
-            insertion={insertion}
-            onFormChange={changeForm}
-            onPageChange={changePage}
-            onNotListed={openSchemePage}
-          />
-        );
-      case 'scheme':
-        return <SchemePage {...pageProps} />;
-      case 'target':
-        return (
-          <TargetPage
-            key={page.kind}
-            kind={page.kind}
-            app={page.app}
-            {...pageProps}
-          />
-        );
-      case 'appAutomation':
-        return <AppAutomationPage page={page} {...pageProps} />;
-      case 'liveTile':
-        return <LiveTileTab {...pageProps} />;
-      case 'reuse':
-        return <ReuseTab insertion={insertion} />;
-    }
-  }
-
-  return (
-    <FormSheet
-      title="Add item"
-      isFullHeight
-      hasUnsavedInput={hasUnsavedInput(form) || hasEditedAutomationName(page)}
-      renderPreview={renderPreview}
-      onClose={onClose}
-    >
-      {requestClose => (
-        <>
-          <AddItemTabs tab={getTab(page)} onPageChange={changePage} />
-          <View style={sharedStyles.fill}>{renderPage()}</View>
-          <AddItemFooter
-            record={record}
-            size={size}
-            page={page}
-            feedback={feedback}
-            onPageChange={changePage}
-            onNotListed={openSchemePage}
-            onDone={requestClose}
-          />
-        </>
-      )}
-    </FormSheet>
-  );
+/** A tapped row shows its result first. The grid and the count follow in a render that the next tap can interrupt. */
+export function AddItemSheet(props: AddItemSheetProps): ReactElement {
+  return <SheetContent {...props} record={useDeferredValue(props.record)} />;
 }

@@ -99,7 +99,6 @@ export const AppList = memo(
         query={query}
         onQueryChange={appQuery => onFormChange({ appQuery, appName: '' })}
         data={apps}
-        keyExtractor={app => app.target ?? app.catalogApp.id}
         renderItem={({ item: app }) => (
           <AppRow
             app={app}

@@ -85,7 +85,6 @@ export const ReuseTab = memo(({ insertion }: ReuseTabProps) => {
       query={query}
       onQueryChange={setQuery}
       data={results}
-      keyExtractor={({ item }) => item.id}
       ListEmptyComponent={
         <EmptyMessage
           icon="magnify"

@@ -65,8 +65,6 @@ export function SymbolList({
         length: rowHeight,
         offset: index * rowHeight,
       })}
-      // With the index as the key, new results update the mounted cells and mount none.
-      keyExtractor={(_, index) => String(index)}
       ListEmptyComponent={
         <EmptyMessage
           icon="magnify"

@@ -40,7 +40,6 @@ export function InstalledAppList({
       query={query}
       onQueryChange={setQuery}
       data={apps}
-      keyExtractor={app => app.target}
       ListEmptyComponent={
         installedApps === null ? (
           <ActivityIndicator aria-label="Loading" />
