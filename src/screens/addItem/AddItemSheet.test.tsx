@@ -1,6 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { createLargeRecords } from '../../../dev/sampleData';
-import { openAddItemSheet } from '../../../dev/testing/addItemSheet';
+import {
+  getAddedItems,
+  openAddItemSheet,
+} from '../../../dev/testing/addItemSheet';
 import {
   changeDevice,
   fillField,
@@ -9,8 +12,12 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import { createLibraryState } from '../../../dev/testing/sampleState';
+import {
+  createLibraryState,
+  createSampleState,
+} from '../../../dev/testing/sampleState';
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
+import { findCatalogAppByTarget } from '../../domain/items/catalog';
 
 const OVERLONG_TEXT = `a${' '.repeat(40000)}b`;
 
@@ -89,3 +96,45 @@ test.each([
     expect(screen.getByLabelText(label)).toHaveDisplayValue('example');
   },
 );
+
+describe('from a free cell', () => {
+  const getCellTitles = device => getAddedItems(device).map(item => item.title);
+
+  async function addAppsAtSixthCell() {
+    const device = await renderApp(createSampleState());
+    await openLayout('Travel');
+    await pressControl('Free, cell 6');
+    await pressControl(/^WhatsApp/, 'checkbox');
+    await pressControl(/^Instagram/, 'checkbox');
+    return device;
+  }
+
+  test('apps fill that cell and the next', async () => {
+    const device = await addAppsAtSixthCell();
+    expect(getCellTitles(device)).toEqual(['', 'WhatsApp', 'Instagram']);
+  });
+
+  test('an app that is taken back leaves its cell free', async () => {
+    const device = await addAppsAtSixthCell();
+    await pressControl(/^WhatsApp/, 'checkbox');
+    expect(getCellTitles(device)).toEqual(['', '', 'Instagram']);
+  });
+});
+
+test('adding an app draws no other row again', async () => {
+  const renderedColors = [];
+  function LinearGradient({ colors }) {
+    renderedColors.push(colors[0]);
+    return null;
+  }
+  await openAddItemSheet(
+    'App',
+    {},
+    { overrideServices: () => ({ LinearGradient }) },
+  );
+  renderedColors.length = 0;
+  await pressControl(/^WhatsApp/, 'checkbox');
+  expect(new Set(renderedColors)).toEqual(
+    new Set([findCatalogAppByTarget('whatsapp://').background.colors[0]]),
+  );
+});
