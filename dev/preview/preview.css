@@ -100,6 +100,10 @@ body {
   min-width: 0;
   outline: none;
 }
+.app [dir='auto'] {
+  /* Native text breaks a word that is wider than its row, such as a link. */
+  overflow-wrap: anywhere;
+}
 .app-closed {
   margin: auto;
   text-align: center;

@@ -31,7 +31,7 @@ export function TitleField({
   return (
     <View style={sharedStyles.row}>
       <DotBoard size={BOARD_SIZE} style={[sharedStyles.center, styles.board]}>
-        <View testID="item-preview">
+        <View testID="item-preview" style={sharedStyles.center}>
           <Tile
             tile={resolveTile(matchUniformStyle(record, createItem(draft)))}
             side={ICON_SIDE}
