@@ -9,7 +9,11 @@ export function useMeasuredSize(
   const [size, setSize] = useState(initialSize);
   const handleLayout = useCallback(
     ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      setSize({ width: layout.width, height: layout.height }),
+      setSize(current =>
+        current.width === layout.width && current.height === layout.height
+          ? current
+          : { width: layout.width, height: layout.height },
+      ),
     [],
   );
   return [size, handleLayout];

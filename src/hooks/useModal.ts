@@ -1,5 +1,6 @@
 import {
   createContext,
+  startTransition,
   useEffect,
   type Dispatch,
   type SetStateAction,
@@ -25,8 +26,11 @@ export function useModal(kind: keyof ModalCounts, title: string): void {
   );
   useAnnouncement(title);
   useEffect(() => {
+    // A transition, so that the screen's own update does not delay the modal's first frame.
     const addToCount = (delta: number): void =>
-      setCounts(counts => ({ ...counts, [kind]: counts[kind] + delta }));
+      startTransition(() =>
+        setCounts(counts => ({ ...counts, [kind]: counts[kind] + delta })),
+      );
     addToCount(1);
     return () => addToCount(-1);
   }, [kind, setCounts]);

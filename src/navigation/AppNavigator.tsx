@@ -18,6 +18,8 @@ import { WidgetsHelpScreen } from '../screens/widgetsHelp/WidgetsHelpScreen';
 import type { RouteParams } from '../types/navigation';
 import { resolveLinkRoute } from './linkRoutes';
 
+const PRELOAD_DELAY_MS = 400;
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 interface AppNavigatorProps {
@@ -69,6 +71,15 @@ export function AppNavigator({
     }
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [appLifecycle, isReady, logger, navigationRef, opensInitialUrl, stores]);
+
+  // The list needs no Reanimated. Loading it after the first frames keeps it out of the first tap too.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => require('react-native-reanimated'),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <NavigationContainer

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -17,7 +17,8 @@ export function NoticeSnackbar({
   bottomOffset,
 }: NoticeSnackbarProps): ReactElement | null {
   const { notices } = useStores();
-  const notice = useStore(notices, state => state.notice);
+  // The snackbar fades in, so it renders after the change that it reports.
+  const notice = useDeferredValue(useStore(notices, state => state.notice));
   const blockSecondTap = useTapGuard();
   useAnnouncement(notice?.message);
   if (notice === null) {

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Animated, Pressable } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, Pressable } from 'react-native';
 import { PRESSED_ICON_SCALE, SPRING_CONFIG } from '../../constants/theme';
 import { useGuardedPress, type GuardedPressableProps } from './useGuardedPress';
 
@@ -20,10 +19,9 @@ export function SpringPressable({
   ...pressableProps
 }: SpringPressableProps): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
-  const isMotionReduced = useReducedMotion();
 
-  function animateScale(toValue: number): void {
-    if (isMotionReduced) {
+  async function animateScale(toValue: number): Promise<void> {
+    if (await AccessibilityInfo.isReduceMotionEnabled()) {
       scale.setValue(toValue);
     } else {
       Animated.spring(scale, {

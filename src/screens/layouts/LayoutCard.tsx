@@ -1,6 +1,5 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { AppText } from '../../components/ui/AppText';
 import { HighlightPressable } from '../../components/ui/HighlightPressable';
 import { IconButton } from '../../components/ui/IconButton';
@@ -13,7 +12,6 @@ import {
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { splitCopySuffix } from '../../domain/layouts/layoutName';
 import { countItems } from '../../domain/layouts/layoutRecord';
-import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { useEditorSize } from '../../hooks/useEditorSize';
 import { useColors } from '../../hooks/useTheme';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
@@ -23,10 +21,10 @@ import {
   CARD_GAP,
   CARD_PADDING,
   getCardHeight,
-  getPreviewSize,
   STACKED_CAPTION_HEIGHT,
   type CardColumns,
 } from './cardGeometry';
+import { CardPreview } from './CardPreview';
 import { NewCardHighlight } from './NewCardHighlight';
 
 /** Three lines of the name and one of the summary fit in the lowest card at this scale. */
@@ -91,12 +89,7 @@ export const LayoutCard = memo(
             { borderColor: colors.outline },
           ]}
         >
-          <LayoutPreview
-            layout={resolveWidgetLayout(record)}
-            size={size}
-            boardSize={getPreviewSize(columns, size)}
-            style={styles.preview}
-          />
+          <CardPreview record={record} size={size} columns={columns} />
           <View style={[styles.caption, isStacked && styles.stackedCaption]}>
             <NameText
               variant={isStacked ? 'header' : 'button'}
@@ -151,7 +144,6 @@ const styles = StyleSheet.create({
     borderWidth: CARD_BORDER_WIDTH,
   },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  preview: { borderRadius: RADII.card - CARD_PADDING },
   caption: {
     flex: 1,
     justifyContent: 'center',
