@@ -24,7 +24,7 @@ async function openDiscardDialog() {
   await pressControl('Add item');
   await pressControl('Website', 'tab');
   await fillField('Web address', 'example.org');
-  await pressControl('Done');
+  await pressControl(/^Done/);
 }
 
 function isSwipeBackEnabled() {
@@ -34,13 +34,21 @@ function isSwipeBackEnabled() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('swiping back is off only while a sheet is open', async () => {
-  await renderApp(createSampleState());
-  await openLayout('Home');
-  await pressControl('Add item');
-  expect(isSwipeBackEnabled()).toBe(false);
-  await pressControl('Done');
-  expect(isSwipeBackEnabled()).toBe(true);
+describe('swiping back', () => {
+  beforeEach(async () => {
+    await renderApp(createSampleState());
+    await openLayout('Home');
+    await pressControl('Add item');
+  });
+
+  test('is off while a sheet is open', () => {
+    expect(isSwipeBackEnabled()).toBe(false);
+  });
+
+  test('is on again once the sheet has closed', async () => {
+    await pressControl(/^Done/);
+    expect(isSwipeBackEnabled()).toBe(true);
+  });
 });
 
 test('a dialog closes the keyboard', async () => {

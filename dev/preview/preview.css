@@ -51,6 +51,14 @@ body {
   padding: 20px;
 }
 
+/* Scrolls in place of the page, so that page coordinates equal those of position: fixed. */
+.preview:not(.full-page) {
+  box-sizing: border-box;
+  align-content: flex-start;
+  height: 100vh;
+  overflow: auto;
+}
+
 /* The device */
 .device {
   position: relative;

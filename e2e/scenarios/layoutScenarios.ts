@@ -18,7 +18,7 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
       await captureState('empty-editor');
       await preview.openAddTab('Reuse');
       await captureState('empty-reuse');
-      await preview.pressControl('Done');
+      await preview.pressControl(/^Done/);
       await preview.addApps('Spotify', 'Slack', 'YouTube');
       await captureState('first-items');
     },

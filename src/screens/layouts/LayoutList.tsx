@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import type { LayoutRecord } from '../../domain/layouts/layout';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useStores } from '../../hooks/useStores';
 import { useViewport } from '../../hooks/useViewport';
+import type { WidgetSize } from '../../types/geometry';
 import { CARD_GAP, getCardColumns, getCardHeight } from './cardGeometry';
 import { LayoutCard } from './LayoutCard';
 import { ListBanners } from './ListBanners';
@@ -29,10 +30,16 @@ interface LayoutListProps {
   onOpenMenu(layoutId: string): void;
 }
 
-export const LayoutList = memo(
-  ({ onOpen, onOpenMenu }: LayoutListProps): ReactElement => {
-    const { layouts, editorSizes } = useStores();
-    const { records, highlightedLayoutId } = useStore(layouts);
+interface Library {
+  records: readonly LayoutRecord[];
+  sizes: readonly WidgetSize[];
+  highlightedLayoutId: string | null;
+}
+
+const CardList = memo(
+  ({ library, onOpen, onOpenMenu }: LayoutListProps & { library: Library }) => {
+    const { records, sizes, highlightedLayoutId } = library;
+    const { layouts } = useStores();
     const isFocused = useIsFocused();
     const insets = useSafeAreaInsets();
     const viewport = useViewport();
@@ -44,15 +51,9 @@ export const LayoutList = memo(
     const columns = useMemo(() => getCardColumns(listWidth), [listWidth]);
     const { columnCount } = columns;
     // The cards of a row with several columns are equally high.
-    const rowHeights = useStore(
-      editorSizes,
-      useShallow(() =>
-        records
-          .filter((_, index) => index % columnCount === 0)
-          .map(({ layout }) => editorSizes.getSize(layout.id))
-          .map(size => getCardHeight(columns, size) + CARD_GAP),
-      ),
-    );
+    const rowHeights = sizes
+      .filter((_, index) => index % columnCount === 0)
+      .map(size => getCardHeight(columns, size) + CARD_GAP);
     const highlightedRowIndex = Math.floor(
       records.findIndex(record => record.layout.id === highlightedLayoutId) /
         columnCount,
@@ -118,6 +119,26 @@ export const LayoutList = memo(
     );
   },
 );
+
+/** Beneath another screen, the list follows the library at a low priority, so that it delays no edit. */
+export const LayoutList = memo((props: LayoutListProps) => {
+  const { layouts, editorSizes } = useStores();
+  const { records, highlightedLayoutId } = useStore(layouts);
+  const sizes = useStore(
+    editorSizes,
+    useShallow(() =>
+      records.map(({ layout }) => editorSizes.getSize(layout.id)),
+    ),
+  );
+  const library = useMemo(
+    () => ({ records, sizes, highlightedLayoutId }),
+    [highlightedLayoutId, records, sizes],
+  );
+  const deferredLibrary = useDeferredValue(library);
+  return (
+    <CardList {...props} library={useIsFocused() ? library : deferredLibrary} />
+  );
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },
