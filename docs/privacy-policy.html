@@ -62,7 +62,8 @@
       device’s own backup and of a direct transfer to a new phone. On iOS, that
       means iCloud Backup or a backup to a computer, if you use them. On
       Android, Pegboard allows the system’s cloud backup only when it is
-      end-to-end encrypted. You control these backups in your device’s settings.
+      end-to-end encrypted, and takes part in neither on Android 8. You control
+      these backups in your device’s settings.
     </p>
     <h2>Your purchase</h2>
     <p>
