@@ -3,14 +3,60 @@ import { DEVICE_STORAGE_KEY } from '../dev/preview/deviceStorageKey';
 import { createSampleState } from '../dev/testing/sampleState';
 import { test } from './preview';
 import { SCENARIOS } from './scenarios/allScenarios';
+import { createStateWithWidget, type Scenario } from './scenarios/scenario';
 import { installSecondTaps } from './secondTaps';
 
 /** Matches the role and the name of the controls that accept every tap. */
 const REPEATABLE_PATTERN =
   '^(switch Labels|radio |button (More|Fewer) (columns|rows)|button Undo last)';
 
+/** Presses the submitting buttons that the other scenarios only show. */
+const SUBMIT_SCENARIO: Scenario = {
+  name: 'submit',
+  getDeviceState: createStateWithWidget,
+  async runSteps(preview) {
+    await preview.duplicateLayout('Travel');
+    await preview.pressControl('Open');
+    for (const action of ['Duplicate', 'Delete', 'Edit']) {
+      await preview.openItemMenu('Uber');
+      await preview.pressControl(action);
+    }
+    await preview.fillField('Title', 'Taxi');
+    await preview.pressControl('Save');
+    await preview.getTile('Taxi').click();
+    await preview.fillField('Title', 'Cab');
+    await preview.pressControl('Back');
+    await preview.pressControl('Keep editing');
+    await preview.pressControl('Back');
+    await preview.pressControl('Discard');
+    await preview.getTile('Taxi').click();
+    await preview.pressControl('Delete item');
+    await preview.pressControl('Add item');
+    await preview.fillField('Search apps', 'Café Bar');
+    await preview.pressControl('Add it anyway');
+    await preview.pressControl('Guess scheme');
+    await preview.pressControl('Use cafebar://');
+    await preview.pressControl('Website', 'tab');
+    await preview.fillField('Web address', 'example.org');
+    await preview.pressControl('Add website');
+    await preview.pressControl('Automation', 'tab');
+    await preview.fillField('Shortcut name', 'Log water');
+    await preview.pressControl('Add automation');
+    await preview.pressControl('Live tile', 'tab');
+    await preview.pressControl('World clock', 'tab');
+    await preview.fillField('Search cities', 'tokyo');
+    await preview.pressControl(/^Tokyo, /);
+    await preview.pressControl('Add world clock');
+    await preview.pressControl('Countdown', 'tab');
+    await preview.fillField('Title', 'Trip');
+    await preview.pressControl('Add countdown');
+    await preview.pressControl(/^Done/);
+    await expect(preview.getTiles()).toHaveCount(8);
+  },
+};
+
 for (const model of ['iphone', 'smallIphone']) {
-  for (const scenario of SCENARIOS) {
+  for (const scenario of [...SCENARIOS, SUBMIT_SCENARIO]) {
     test(`no second tap has an effect in the ${scenario.name} scenario on ${model}`, async ({
       preview,
       page,

@@ -57,5 +57,5 @@ export function installSecondTaps({ storageKey, repeatablePattern }) {
     }, DELAYS_MS[tapCount++ % DELAYS_MS.length]);
   }
 
-  window.addEventListener('click', scheduleSecondTap, { capture: true });
+  document.addEventListener('click', scheduleSecondTap, { capture: true });
 }
