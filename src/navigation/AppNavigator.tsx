@@ -17,8 +17,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WidgetsHelpScreen } from '../screens/widgetsHelp/WidgetsHelpScreen';
 import type { RouteParams } from '../types/navigation';
 import { resolveLinkRoute } from './linkRoutes';
-
-const PRELOAD_DELAY_MS = 400;
+import { usePreloadedModules } from './usePreloadedModules';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -72,14 +71,7 @@ export function AppNavigator({
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [appLifecycle, isReady, logger, navigationRef, opensInitialUrl, stores]);
 
-  // The list needs no Reanimated. Loading it after the first frames keeps it out of the first tap too.
-  useEffect(() => {
-    const timer = setTimeout(
-      () => require('react-native-reanimated'),
-      PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
+  usePreloadedModules();
 
   return (
     <NavigationContainer

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Pressable } from 'react-native';
-import { PRESSED_ICON_SCALE, SPRING_CONFIG } from '../../constants/theme';
+import type { ReactElement } from 'react';
+import { Animated, Pressable } from 'react-native';
+import { PRESSED_ICON_SCALE } from '../../constants/theme';
+import { useSpringValue } from '../../hooks/useSpringValue';
 import { useGuardedPress, type GuardedPressableProps } from './useGuardedPress';
 
-// Unlike Reanimated's hooks, an Animated.Value costs no native work until it is first animated.
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface SpringPressableProps extends GuardedPressableProps {
@@ -18,20 +18,7 @@ export function SpringPressable({
   style,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
-  const [scale] = useState(() => new Animated.Value(1));
-
-  async function animateScale(toValue: number): Promise<void> {
-    if (await AccessibilityInfo.isReduceMotionEnabled()) {
-      scale.setValue(toValue);
-    } else {
-      Animated.spring(scale, {
-        ...SPRING_CONFIG,
-        toValue,
-        useNativeDriver: true,
-      }).start();
-    }
-  }
-
+  const [scale, animateScale] = useSpringValue(1);
   return (
     <AnimatedPressable
       role="button"

@@ -1,12 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { RADII, SPRING_CONFIG } from '../../constants/theme';
+import { Animated, StyleSheet } from 'react-native';
+import { RADII } from '../../constants/theme';
+import { useSpringValue } from '../../hooks/useSpringValue';
 import { useColors } from '../../hooks/useTheme';
 
 const SLIDE_DISTANCE = 52;
@@ -22,20 +17,24 @@ export function NewCardHighlight({
   children,
 }: NewCardHighlightProps): ReactElement {
   const colors = useColors();
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withSpring(1, SPRING_CONFIG)), [progress]);
-  const slideStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (progress.get() - 1) * SLIDE_DISTANCE }],
-  }));
-  const outlineStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isHighlighted ? 1 : 0),
-  }));
+  const [progress, animateProgress] = useSpringValue(0);
+  const [outlineOpacity, animateOutline] = useSpringValue(1);
+  useEffect(() => {
+    animateProgress(1);
+    animateOutline(isHighlighted ? 1 : 0);
+  }, [animateOutline, animateProgress, isHighlighted]);
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [-SLIDE_DISTANCE, 0],
+  });
   return (
-    <Animated.View style={slideStyle}>
+    <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>
       {children}
       <Animated.View
-        style={[styles.outline, { borderColor: colors.primary }, outlineStyle]}
+        style={[
+          styles.outline,
+          { borderColor: colors.primary, opacity: outlineOpacity },
+        ]}
       />
     </Animated.View>
   );
