@@ -13,7 +13,9 @@ import {
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { SymbolCell } from './SymbolCell';
 
-const MIN_CELL_SIDE = 48;
+const MIN_COLUMN_COUNT = 5;
+/** A wider list adds columns, for as long as its cells stay this large. */
+const PREFERRED_CELL_SIDE = 62;
 const CELL_GAP = 6;
 /** In heights of the list. A keystroke updates every mounted cell, so the window grows only once the user scrolls. */
 const INITIAL_WINDOW_SIZE = 1.1;
@@ -44,7 +46,10 @@ export function SymbolList({
   }, [category, isSearching, query, source]);
   const columnWidth = useColumnWidth();
   const rowWidth = columnWidth + CELL_GAP;
-  const columnCount = Math.floor(rowWidth / (MIN_CELL_SIDE + CELL_GAP));
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(rowWidth / (PREFERRED_CELL_SIDE + CELL_GAP)),
+  );
   const rowHeight = rowWidth / columnCount;
 
   return (
