@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {
   ICON_BORDER_COLOR,
   MIN_TOUCH_SIZE,
@@ -37,6 +38,87 @@ const CHANNELS = {
   brightness: { label: 'Brightness', unit: '%', max: 100, step: 5 },
 };
 
+/** Called with `isFinal` at the end of a drag, and for a screen reader's change. */
+type PickChannels = (channels: Partial<HsvColor>, isFinal: boolean) => void;
+
+interface AdjustableAreaProps {
+  channel: keyof HsvColor;
+  value: number;
+  onPick: PickChannels;
+}
+
+/** Screen readers adjust one value at a time, so each channel is an element of its own. */
+function AdjustableArea({
+  channel,
+  value,
+  onPick,
+}: AdjustableAreaProps): ReactElement {
+  const { label, unit, max, step } = CHANNELS[channel];
+  const roundedValue = Math.round(value);
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={`${roundedValue}${unit}`}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        const nextValue =
+          roundedValue + (actionName === 'increment' ? step : -step);
+        onPick({ [channel]: Math.max(0, Math.min(max, nextValue)) }, true);
+      }}
+      style={sharedStyles.fill}
+    />
+  );
+}
+
+interface HueSliderProps {
+  hue: number;
+  onPick: PickChannels;
+}
+
+const HueSlider = memo(({ hue, onPick }: HueSliderProps) => {
+  const { LinearGradient } = useServices();
+  return (
+    <ColorTrack
+      testID="hue-slider"
+      height={MIN_TOUCH_SIZE}
+      position={{ x: hue / 360, y: 0.5 }}
+      isHorizontal
+      thumbColor={getHueColor(hue)}
+      onMove={({ x }) => onPick({ hue: x * 360 }, false)}
+      onComplete={({ x }) => onPick({ hue: x * 360 }, true)}
+    >
+      <View style={[styles.clip, styles.hueBar]}>
+        <LinearGradient
+          {...LEFT_TO_RIGHT}
+          colors={HUE_COLORS}
+          style={sharedStyles.fill}
+        />
+      </View>
+      <AdjustableArea channel="hue" value={hue} onPick={onPick} />
+    </ColorTrack>
+  );
+});
+
+const PanelGradients = memo(({ hue }: { hue: number }) => {
+  const { LinearGradient } = useServices();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clip]}>
+      <LinearGradient
+        {...LEFT_TO_RIGHT}
+        colors={['#FFFFFF', getHueColor(hue)]}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        {...TOP_TO_BOTTOM}
+        colors={['#00000000', '#000000']}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+});
+
 interface ColorSpectrumProps {
   color: string;
   /** Called for each move of a drag, which ends with one `onChange`. */
@@ -50,44 +132,17 @@ export function ColorSpectrum({
   onPreview,
   onChange,
 }: ColorSpectrumProps): ReactElement {
-  const { LinearGradient } = useServices();
   const panelHeight = useIsShortScreen() ? SHORT_PANEL_HEIGHT : PANEL_HEIGHT;
   // A gray has no hue and black no saturation, so `color` alone cannot position the thumbs.
   const [pickedHsv, setPickedHsv] = useState(() => toHsvColor(color));
   const hsv = toHexColor(pickedHsv) === color ? pickedHsv : toHsvColor(color);
-  const hueColor = toHexColor({ ...hsv, saturation: 100, brightness: 100 });
 
-  function pickColor(
-    channels: Partial<HsvColor>,
-    reportColor: (color: string) => void,
-  ): void {
+  const pickChannels = useLatestCallback<PickChannels>((channels, isFinal) => {
     const nextHsv = { ...hsv, ...channels };
+    const reportColor = isFinal ? onChange : onPreview;
     setPickedHsv(nextHsv);
     reportColor(toHexColor(nextHsv));
-  }
-
-  /** Screen readers adjust one value at a time, so each channel is an element of its own. */
-  function renderAdjustableArea(channel: keyof HsvColor): ReactElement {
-    const { label, unit, max, step } = CHANNELS[channel];
-    const value = Math.round(hsv[channel]);
-    return (
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={`${value}${unit}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const nextValue = value + (actionName === 'increment' ? step : -step);
-          pickColor(
-            { [channel]: Math.max(0, Math.min(max, nextValue)) },
-            onChange,
-          );
-        }}
-        style={sharedStyles.fill}
-      />
-    );
-  }
+  });
 
   return (
     <View style={styles.spectrum}>
@@ -96,44 +151,28 @@ export function ColorSpectrum({
         height={panelHeight}
         position={{ x: hsv.saturation / 100, y: 1 - hsv.brightness / 100 }}
         thumbColor={color}
-        onMove={position => pickColor(getPanelChannels(position), onPreview)}
-        onComplete={position => pickColor(getPanelChannels(position), onChange)}
+        onMove={position => pickChannels(getPanelChannels(position), false)}
+        onComplete={position => pickChannels(getPanelChannels(position), true)}
       >
-        <View style={[StyleSheet.absoluteFill, styles.clip]}>
-          <LinearGradient
-            {...LEFT_TO_RIGHT}
-            colors={['#FFFFFF', hueColor]}
-            style={StyleSheet.absoluteFill}
-          />
-          <LinearGradient
-            {...TOP_TO_BOTTOM}
-            colors={['#00000000', '#000000']}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
-        {renderAdjustableArea('saturation')}
-        {renderAdjustableArea('brightness')}
+        <PanelGradients hue={hsv.hue} />
+        <AdjustableArea
+          channel="saturation"
+          value={hsv.saturation}
+          onPick={pickChannels}
+        />
+        <AdjustableArea
+          channel="brightness"
+          value={hsv.brightness}
+          onPick={pickChannels}
+        />
       </ColorTrack>
-      <ColorTrack
-        testID="hue-slider"
-        height={MIN_TOUCH_SIZE}
-        position={{ x: hsv.hue / 360, y: 0.5 }}
-        isHorizontal
-        thumbColor={hueColor}
-        onMove={({ x }) => pickColor({ hue: x * 360 }, onPreview)}
-        onComplete={({ x }) => pickColor({ hue: x * 360 }, onChange)}
-      >
-        <View style={[styles.clip, styles.hueBar]}>
-          <LinearGradient
-            {...LEFT_TO_RIGHT}
-            colors={HUE_COLORS}
-            style={sharedStyles.fill}
-          />
-        </View>
-        {renderAdjustableArea('hue')}
-      </ColorTrack>
+      <HueSlider hue={hsv.hue} onPick={pickChannels} />
     </View>
   );
+}
+
+function getHueColor(hue: number): string {
+  return toHexColor({ hue, saturation: 100, brightness: 100 });
 }
 
 function getPanelChannels({ x, y }: Point): Partial<HsvColor> {
