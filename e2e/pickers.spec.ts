@@ -6,12 +6,12 @@ test.beforeEach(async ({ preview }) => {
   await preview.startApp(createSampleState());
   await preview.openLayout('Home');
   await preview.getTile('Mail').click();
-  await preview.pressControl('Symbol color');
-  await preview.pressControl('Red', 'radio');
 });
 
-/** Holds the panel's center and moves past its bottom edge, where every color is black. */
+/** Starts from red, holds the panel's center and moves past its bottom edge, where every color is black. */
 async function dragToBlack(preview, page) {
+  await preview.pressControl('Symbol color');
+  await preview.pressControl('Red', 'radio');
   const panel = preview.app.getByTestId('color-panel');
   await panel.hover();
   const { x, y, width, height } = await panel.boundingBox();
@@ -37,4 +37,21 @@ test('the end of a drag on the color panel applies its color', async ({
   await dragToBlack(preview, page);
   await page.mouse.up();
   await expect(preview.getControl('radio', 'Black')).toBeChecked();
+});
+
+test('scrolling the logos fills the list to its lower edge', async ({
+  preview,
+  page,
+}) => {
+  await preview.pressControl('Symbol');
+  await preview.pressControl('Logos', 'tab');
+  const firstLogo = preview.getControl('radio', 'WhatsApp logo');
+  await firstLogo.hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(firstLogo).not.toBeInViewport();
+  const sheet = preview.app.getByRole('dialog');
+  const { y, height } = await sheet.boundingBox();
+  await expect
+    .poll(async () => (await sheet.getByRole('radio').last().boundingBox()).y)
+    .toBeGreaterThan(y + height);
 });
