@@ -4,8 +4,9 @@ import {
   COLUMN_COUNT_RANGE,
   CORNER_RADIUS_RANGE,
   ICON_SIZE_RANGE,
+  ROW_COUNT_RANGE_BY_SIZE,
 } from '../../src/constants/limits';
-import { STYLE_PRESETS } from '../../src/constants/presets';
+import { CUSTOM_PRESET_ID, STYLE_PRESETS } from '../../src/constants/presets';
 import { CITY_ROWS, createCity } from '../../src/domain/items/cities';
 import { deriveTitle } from '../../src/domain/items/defaultTitle';
 import type {
@@ -19,22 +20,19 @@ import {
   createClockDraft,
   createCountdownDraft,
   createDateDraft,
+  createGapDraft,
   createLaunchDraft,
   createWebDraft,
 } from '../../src/domain/items/itemDrafts';
 import { normalizeTarget } from '../../src/domain/items/itemKinds';
-import type {
-  LayoutRecord,
-  LayoutSettings,
-} from '../../src/domain/layouts/layout';
+import type { LayoutSettings } from '../../src/domain/layouts/layout';
 import {
   createItem,
   createLayoutRecord,
   replaceItems,
 } from '../../src/domain/layouts/layoutRecord';
 import { resolveCollisions } from '../../src/domain/layouts/library';
-import type { Stores } from '../../src/stores/loadStores';
-import type { IconColors } from '../../src/types/icon';
+import type { IconColors, WidgetBackground } from '../../src/types/icon';
 import { TEST_TIMESTAMP } from './testTime';
 
 const DIFFICULT_CHARACTERS = [
@@ -57,12 +55,16 @@ export const inputArbitrary = fc.string({
 
 const colorArbitrary = fc.stringMatching(/^#[0-9A-F]{6}$/);
 
+const fillArbitraries = {
+  colors: fc.array(colorArbitrary, { minLength: 1, maxLength: 2 }),
+  angle: fc.integer(ANGLE_RANGE),
+};
+
 const iconColorsArbitrary: fc.Arbitrary<IconColors> = fc.record({
   symbolColor: colorArbitrary,
   background: fc.record({
     type: fc.constantFrom('solid', 'gradient', 'none'),
-    colors: fc.array(colorArbitrary, { minLength: 1, maxLength: 2 }),
-    angle: fc.integer(ANGLE_RANGE),
+    ...fillArbitraries,
   }),
 });
 
@@ -92,7 +94,7 @@ const isoDateArbitrary = fc
   .map(date => date.toISOString().slice(0, 10));
 
 /** A draft of any kind, made by the functions that the Add item sheet calls. */
-const draftArbitrary: fc.Arbitrary<ItemDraft> = fc
+const newDraftArbitrary: fc.Arbitrary<ItemDraft> = fc
   .tuple(inputArbitrary, iconColorsArbitrary)
   .chain(([title, colors]) =>
     fc.oneof(
@@ -116,29 +118,74 @@ const draftArbitrary: fc.Arbitrary<ItemDraft> = fc
     ),
   );
 
-const columnCountArbitrary = fc.integer(COLUMN_COUNT_RANGE);
-
-const settingsArbitrary: fc.Arbitrary<Partial<LayoutSettings>> = fc.record(
-  {
-    columnsBySize: fc.record({
-      small: columnCountArbitrary,
-      medium: columnCountArbitrary,
-      large: columnCountArbitrary,
-      extraLarge: columnCountArbitrary,
-    }),
-    iconSize: fc.integer(ICON_SIZE_RANGE),
-    cornerRadius: fc.integer(CORNER_RADIUS_RANGE),
-    showLabels: fc.boolean(),
-    presetId: fc.constantFrom(...STYLE_PRESETS.map(preset => preset.id)),
-  },
-  { requiredKeys: [] },
+const symbolArbitrary = fc.constantFrom(
+  'star',
+  'logo:spotify',
+  'text:AB',
+  'text:🍵',
 );
 
-const recordArbitrary = fc
+/** A draft of any kind but a gap, with the fields that later edits change. */
+export const draftArbitrary: fc.Arbitrary<ItemDraft> = fc
+  .tuple(
+    newDraftArbitrary,
+    fc.record(
+      {
+        symbol: symbolArbitrary,
+        usesAppIcon: fc.boolean(),
+        colorsBeforeUniform: iconColorsArbitrary,
+        sourceItemId: fc.uuid(),
+      },
+      { requiredKeys: [], noNullPrototype: true },
+    ),
+  )
+  .map(([draft, fields]) => ({ ...draft, ...fields }));
+
+const cellArbitrary = fc.oneof(
+  { arbitrary: draftArbitrary, weight: 5 },
+  { arbitrary: fc.constant(createGapDraft()), weight: 1 },
+);
+
+const widgetBackgroundArbitrary: fc.Arbitrary<WidgetBackground> = fc.oneof(
+  fc.record({ type: fc.constantFrom('system', 'transparent') }),
+  fc.record({ type: fc.constantFrom('solid', 'gradient'), ...fillArbitraries }),
+);
+
+const columnCountArbitrary = fc.integer(COLUMN_COUNT_RANGE);
+
+export const settingsArbitrary: fc.Arbitrary<Partial<LayoutSettings>> =
+  fc.record(
+    {
+      columnsBySize: fc.record({
+        small: columnCountArbitrary,
+        medium: columnCountArbitrary,
+        large: columnCountArbitrary,
+        extraLarge: columnCountArbitrary,
+      }),
+      rowsBySize: fc.record({
+        small: fc.integer(ROW_COUNT_RANGE_BY_SIZE.small),
+        medium: fc.integer(ROW_COUNT_RANGE_BY_SIZE.medium),
+        large: fc.integer(ROW_COUNT_RANGE_BY_SIZE.large),
+        extraLarge: fc.integer(ROW_COUNT_RANGE_BY_SIZE.extraLarge),
+      }),
+      iconSize: fc.integer(ICON_SIZE_RANGE),
+      cornerRadius: fc.integer(CORNER_RADIUS_RANGE),
+      showLabels: fc.boolean(),
+      presetId: fc.constantFrom(
+        CUSTOM_PRESET_ID,
+        ...STYLE_PRESETS.map(preset => preset.id),
+      ),
+      customPreset: fc.option(iconColorsArbitrary),
+      widgetBackground: widgetBackgroundArbitrary,
+    },
+    { requiredKeys: [] },
+  );
+
+export const recordArbitrary = fc
   .tuple(
     fc.oneof(fc.constantFrom('Home', 'home', 'Home copy'), inputArbitrary),
     settingsArbitrary,
-    fc.array(draftArbitrary, { maxLength: 6 }),
+    fc.array(cellArbitrary, { maxLength: 6 }),
   )
   .map(([name, settings, drafts]) => {
     const { layout } = createLayoutRecord(
@@ -154,107 +201,3 @@ const recordArbitrary = fc
 export const libraryArbitrary = fc
   .array(recordArbitrary, { minLength: 1, maxLength: 4 })
   .map(resolveCollisions);
-
-const LAYOUT_EDIT_TYPES = [
-  'addItem',
-  'updateItem',
-  'recolorItem',
-  'moveItem',
-  'duplicateItem',
-  'deleteItem',
-  'updateSettings',
-  'applyUniformStyle',
-  'undoUniformStyle',
-  'renameLayout',
-] as const;
-
-type EditType =
-  | (typeof LAYOUT_EDIT_TYPES)[number]
-  | 'createLayout'
-  | 'duplicateLayout'
-  | 'deleteLayout';
-
-/** Indexes are reduced modulo the number of layouts or items. */
-interface Edit {
-  type: EditType;
-  layoutIndex: number;
-  itemIndex: number;
-  toIndex: number;
-  name: string;
-  draft: ItemDraft;
-  settings: Partial<LayoutSettings>;
-}
-
-function createEditsArbitrary(
-  types: readonly EditType[],
-): fc.Arbitrary<Edit[]> {
-  const editArbitrary = fc.record({
-    type: fc.constantFrom(...types),
-    layoutIndex: fc.nat(),
-    itemIndex: fc.nat(),
-    toIndex: fc.nat(),
-    name: inputArbitrary,
-    draft: draftArbitrary,
-    settings: settingsArbitrary,
-  });
-  return fc.array(editArbitrary, { minLength: 1, maxLength: 20, size: 'max' });
-}
-
-/** Edits within one layout. */
-export const layoutEditsArbitrary = createEditsArbitrary(LAYOUT_EDIT_TYPES);
-
-/** Edits that can also add and delete layouts. */
-export const libraryEditsArbitrary = createEditsArbitrary([
-  ...LAYOUT_EDIT_TYPES,
-  'createLayout',
-  'duplicateLayout',
-  'deleteLayout',
-]);
-
-function applyRecordEdit(
-  { layouts, items }: Stores,
-  record: LayoutRecord,
-  { type, itemIndex, toIndex, name, draft, settings }: Edit,
-): unknown {
-  const layoutId = record.layout.id;
-  const item = record.items[itemIndex % record.items.length];
-  const { symbolColor, background } = draft;
-  switch (type) {
-    case 'addItem':
-      return items.addItem(layoutId, draft);
-    case 'updateItem':
-      return item && items.updateItem(layoutId, { ...draft, id: item.id });
-    case 'recolorItem':
-      return (
-        item && items.updateItem(layoutId, { ...item, symbolColor, background })
-      );
-    case 'moveItem':
-      return (
-        item && items.moveItem(layoutId, item.id, toIndex % record.items.length)
-      );
-    case 'duplicateItem':
-      return item && items.duplicateItem(layoutId, item);
-    case 'deleteItem':
-      return item && items.deleteItem(layoutId, item.id);
-    case 'applyUniformStyle':
-    case 'undoUniformStyle':
-      return items[type](layoutId);
-    case 'updateSettings':
-      return layouts.updateSettings(layoutId, settings);
-    case 'renameLayout':
-      return layouts.renameLayout(layoutId, name);
-    case 'createLayout':
-      return layouts.createLayout(name);
-    case 'duplicateLayout':
-    case 'deleteLayout':
-      return layouts[type](layoutId);
-  }
-}
-
-export function applyEdit(stores: Stores, edit: Edit): void {
-  const { records } = stores.layouts.getState();
-  const record = records[edit.layoutIndex % records.length];
-  if (record) {
-    applyRecordEdit(stores, record, edit);
-  }
-}

@@ -3,7 +3,6 @@ import type { Layout, LayoutRecord } from '../../src/domain/layouts/layout';
 import type { WidgetSnapshot } from '../../src/domain/widgets/snapshotFormat';
 import { loadStores, type Stores } from '../../src/stores/loadStores';
 import { startSynchronization } from '../../src/stores/startSynchronization';
-import type { Result } from '../../src/types/result';
 import type { Services } from '../../src/types/services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { DeviceState } from '../fakes/deviceState';
@@ -13,6 +12,7 @@ import {
   type FakeDevice,
 } from '../fakes/fakeDevice';
 import { createLayoutEntries, createTrialEntry } from '../sampleData';
+import { getValue } from './resultValue';
 import { TEST_TIMESTAMP } from './testTime';
 
 /** One run of the app without its screens. Tests that use it need Jest's fake timers. */
@@ -44,8 +44,10 @@ export async function runPendingTasks(durationMs = 0): Promise<void> {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-export async function startStores(device: FakeDevice): Promise<RunningApp> {
-  const services = createFakeServices(device);
+export async function startStores(
+  device: FakeDevice,
+  services = createFakeServices(device),
+): Promise<RunningApp> {
   const stores = await loadStores(services);
   const stopSynchronization = startSynchronization(services, stores);
   await runPendingTasks();
@@ -147,9 +149,4 @@ export function serializeEntries(
   );
 }
 
-export function getValue<T>(result: Result<T>): T {
-  if (!result.ok) {
-    throw new Error(`expected a success, received reason "${result.reason}"`);
-  }
-  return result.value;
-}
+export { getValue };

@@ -1,4 +1,5 @@
 import { ADD_ITEM_SCENARIOS } from './addItemScenarios';
+import { BACKUP_SCENARIOS } from './backupScenarios';
 import { EDITOR_SCENARIOS } from './editorScenarios';
 import { HELP_SCENARIOS } from './helpScenarios';
 import { ITEM_EDITOR_SCENARIOS } from './itemEditorScenarios';
@@ -11,5 +12,6 @@ export const SCENARIOS = [
   ...ADD_ITEM_SCENARIOS,
   ...ITEM_EDITOR_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...BACKUP_SCENARIOS,
   ...HELP_SCENARIOS,
 ];

@@ -40,40 +40,11 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   },
   {
     name: 'settings',
-    getDeviceState: platform => ({
-      ...createStateWithWidget(platform),
-      documentName: 'Pegboard backup.json',
-    }),
-    async runSteps(preview, captureState, isIos) {
+    getDeviceState: createStateWithWidget,
+    async runSteps(preview, captureState) {
       await preview.pressControl('Settings');
-      await preview.pressControl(/^Back up now/);
-      await captureState('backed-up');
-      await preview.controls.getByLabel('Airplane mode').check();
-      await preview.pressControl(/^Back up now/);
-      await captureState('offline');
-      await preview.controls.getByLabel('Airplane mode').uncheck();
-      await preview.pressPreviewControl('Backup from another device');
-      await preview.pressControl('Cloud backup', 'switch');
-      await captureState('paused');
-      await preview.pressControl('Overwrite it');
-      await captureState('overwrite');
-      await preview.pressControl('Cancel');
-      await preview.pressControl('Restore it');
-      await captureState('restore');
-      await preview.pressControl(/^Replace/);
-      await preview.selectPreviewOption(
-        'Cloud drive',
-        isIos ? 'driveUnavailable' : 'accessLost',
-      );
-      await preview.pressControl(/^Back up now/);
-      await captureState('drive-unavailable');
-      await preview.selectPreviewOption('Cloud drive', 'working');
-      await preview.pressPreviewControl('Truncated backup');
-      await preview.pressControl(/^Restore Replace/);
-      await captureState('invalid-backup');
-      await preview.pressControl(isIos ? 'Credits' : /^Backup file/);
-      await captureState(isIos ? 'credits' : 'document');
+      await preview.pressControl('Credits');
+      await captureState('credits');
     },
   },
-
 ];

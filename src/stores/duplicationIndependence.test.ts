@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { advanceClock } from '../../dev/fakes/fakeClock';
 import { createSampleRecords } from '../../dev/sampleData';
+import { libraryArbitrary } from '../../dev/testing/arbitraries';
 import {
   applyEdit,
   layoutEditsArbitrary,
-  libraryArbitrary,
-} from '../../dev/testing/arbitraries';
+} from '../../dev/testing/editArbitraries';
 import {
   getPublishedSnapshot,
   getRecords,

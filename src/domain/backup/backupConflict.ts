@@ -2,7 +2,12 @@ import type { Result } from '../../types/result';
 import type { LayoutRecord } from '../layouts/layout';
 import { findRecord } from '../layouts/library';
 import type { BackupSnapshot } from './backupSchema';
+import { isBackupFrom } from './backupSerialization';
 import type { BackupSettings } from './backupSettings';
+import { parseBackupSnapshot } from './backupSnapshot';
+
+/** The file's text, a failure when it is too large to read, or null when there is none. */
+export type CloudFile = Result<string> | null;
 
 /** A state of the library in which a backup would hold less than the cloud file does. */
 export type LibraryProblem = 'emptyLibrary' | 'unreadableLayouts';
@@ -25,6 +30,52 @@ export function findLibraryProblem(
   return records.length === 0 ? 'emptyLibrary' : null;
 }
 
+export function isCloudFileFrom(
+  cloudFile: CloudFile,
+  createdAt: string | null,
+): boolean {
+  return (
+    createdAt !== null &&
+    cloudFile?.ok === true &&
+    isBackupFrom(cloudFile.value, createdAt)
+  );
+}
+
+/** While a conflict lasts, each edit finds the same file, which is validated only once. */
+function parseCloudFile(
+  cloudFile: Result<string>,
+  previousConflict: BackupConflict | null,
+): Result<BackupSnapshot> {
+  if (
+    previousConflict?.cause === 'unknownBackup' &&
+    previousConflict.cloudBackup.ok &&
+    isCloudFileFrom(cloudFile, previousConflict.cloudBackup.value.createdAt)
+  ) {
+    return previousConflict.cloudBackup;
+  }
+  return cloudFile.ok ? parseBackupSnapshot(cloudFile.value) : cloudFile;
+}
+
+/** Returns why `cloudFile` must not be overwritten without asking, or null. */
+export function findFileConflict(
+  cloudFile: CloudFile,
+  knownCreatedAt: string | null,
+  libraryProblem: LibraryProblem | null,
+  previousConflict: BackupConflict | null,
+): BackupConflict | null {
+  const hasKnownHeader = isCloudFileFrom(cloudFile, knownCreatedAt);
+  if (cloudFile === null || (hasKnownHeader && libraryProblem === null)) {
+    return null;
+  }
+  const cloudBackup = parseCloudFile(cloudFile, previousConflict);
+  // A known file that another program has reformatted has another header.
+  const isKnown =
+    hasKnownHeader ||
+    (cloudBackup.ok && cloudBackup.value.createdAt === knownCreatedAt);
+  const cause = isKnown ? libraryProblem : 'unknownBackup';
+  return cause && { cause, cloudBackup };
+}
+
 /** With automatic backup off, the user expects the layouts that existed at the time of the request. */
 export function findDeletionConflict(
   { isAutomatic, requestedLayouts }: BackupSettings,
@@ -38,8 +89,7 @@ export function findDeletionConflict(
     : { cause: 'deletedLayouts', layoutNames };
 }
 
-/** Returns a key that is equal for conflicts that one answer of the user covers. */
-export function getConflictKey(conflict: BackupConflict): string {
+function getConflictKey(conflict: BackupConflict): string {
   if (conflict.cause === 'deletedLayouts') {
     return [conflict.cause, ...conflict.layoutNames].join();
   }
@@ -48,4 +98,14 @@ export function getConflictKey(conflict: BackupConflict): string {
     cause,
     cloudBackup.ok ? cloudBackup.value.createdAt : cloudBackup.reason,
   ].join();
+}
+
+/** The user's approval covers only the conflict and the file that were shown. */
+export function isApproved(
+  conflict: BackupConflict,
+  approval: BackupConflict | null,
+): boolean {
+  return (
+    approval !== null && getConflictKey(approval) === getConflictKey(conflict)
+  );
 }

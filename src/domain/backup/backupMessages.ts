@@ -54,7 +54,7 @@ export function describeConflict(conflict: BackupConflict): string {
       return 'Some layouts on this device can’t be opened, so a new backup would lack them.';
     case 'deletedLayouts':
       return conflict.layoutNames.length === 1
-        ? `“${conflict.layoutNames[0]}” was deleted after you asked, so the backup would lack it.`
-        : `${conflict.layoutNames.length} layouts were deleted after you asked, so the backup would lack them.`;
+        ? `“${conflict.layoutNames[0]}” was deleted after you tapped Back up now, so the backup would lack it.`
+        : `${conflict.layoutNames.length} layouts were deleted after you tapped Back up now, so the backup would lack them.`;
   }
 }

@@ -24,10 +24,17 @@ export function serializeBackup(
   createdAt: string,
 ): string {
   const layoutsJson = JSON.stringify(records.map(record => record.layout));
-  const itemsJson = records
+  const itemParts = records
     .map(record => serializeItems(record.items))
     .filter(Boolean)
-    .join();
-  const header = serializeHeader(BACKUP_VERSION, createdAt);
-  return `${header},"layouts":${layoutsJson},"items":[${itemsJson}]}`;
+    .flatMap((itemsJson, index) =>
+      index === 0 ? itemsJson : [',', itemsJson],
+    );
+  // One join copies the megabytes of a large library once.
+  return [
+    serializeHeader(BACKUP_VERSION, createdAt),
+    `,"layouts":${layoutsJson},"items":[`,
+    ...itemParts,
+    ']}',
+  ].join('');
 }

@@ -27,3 +27,31 @@ export const DEFAULT_BACKUP_SETTINGS: BackupSettings = {
   knownCreatedAt: null,
   attemptedCreatedAt: null,
 };
+
+interface CompletedWrite extends Pick<BackupSettings, 'requestedLayouts'> {
+  createdAt: string;
+  /** The library changed during the write. */
+  isOutdated: boolean;
+}
+
+export function confirmWrite(
+  settings: BackupSettings,
+  { createdAt, requestedLayouts, isOutdated }: CompletedWrite,
+): BackupSettings {
+  // A restore, its undo or another document clears the attempt, and so overrules the write.
+  if (settings.attemptedCreatedAt !== createdAt) {
+    return settings;
+  }
+  const laterRequest =
+    settings.requestedLayouts === requestedLayouts
+      ? null
+      : settings.requestedLayouts;
+  return {
+    ...settings,
+    isPending: laterRequest !== null || (settings.isAutomatic && isOutdated),
+    requestedLayouts: laterRequest,
+    lastBackupAt: createdAt,
+    knownCreatedAt: createdAt,
+    attemptedCreatedAt: null,
+  };
+}

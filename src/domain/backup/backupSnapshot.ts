@@ -22,7 +22,9 @@ const JSON_LIMITS = {
   maxTokenCount: 1_500_000,
   maxStringLength: 8 * MAX_TARGET_LENGTH,
 };
-const NOT_A_BACKUP = createFailure('This file isn’t a Pegboard backup.');
+const NOT_A_BACKUP = createFailure(
+  'This file isn’t a Pegboard backup, or it is damaged.',
+);
 const CUT_SHORT = createFailure('The backup file is cut short or damaged.');
 const FAILURE_BY_SHAPE_ERROR: Record<JsonShapeError, Result<never>> = {
   tooManyTokens: createDamageFailure('it has far more parts than any backup'),

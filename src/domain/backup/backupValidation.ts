@@ -19,6 +19,25 @@ import {
   type BackupSnapshot,
 } from './backupSchema';
 
+/** The user's words for the fields of layouts and items. Damage to any other field names no part. */
+const PART_NAME_BY_FIELD: Record<string, string> = {
+  name: 'the name',
+  columnsBySize: 'the number of columns',
+  rowsBySize: 'the number of rows',
+  iconSize: 'the icon size',
+  cornerRadius: 'the corner radius',
+  widgetBackground: 'the background',
+  createdAt: 'the date',
+  updatedAt: 'the date',
+  kind: 'the type',
+  title: 'the title',
+  symbol: 'the symbol',
+  symbolColor: 'the color',
+  background: 'the background',
+  cityId: 'the city',
+  countdownDate: 'the date',
+} satisfies Partial<Record<keyof Layout | keyof Item, string>>;
+
 export function createDamageFailure(cause: string): Result<never> {
   return createFailure(`The backup is damaged: ${cause}.`);
 }
@@ -62,10 +81,15 @@ function findReferenceError(snapshot: BackupSnapshot): string | null {
     : 'an item belongs to no layout';
 }
 
+function describeUnreadable(subject: string, field: unknown): string {
+  const partName = PART_NAME_BY_FIELD[String(field)];
+  return `${partName ? `${partName} of ` : ''}${subject} can’t be read`;
+}
+
 function describeBackupIssue({ path }: v.BaseIssue<unknown>): string {
-  const [field, index] = path?.map(entry => entry.key) ?? [];
+  const [field, index, layoutField] = path?.map(entry => entry.key) ?? [];
   if (typeof index === 'number') {
-    return `layout ${index + 1} can’t be read`;
+    return describeUnreadable(`layout ${index + 1}`, layoutField);
   }
   return field === 'createdAt'
     ? 'its date can’t be read'
@@ -83,9 +107,10 @@ function describeItemIssue(
   const subject = layout
     ? `item ${layout.itemIds.indexOf(itemId) + 1} of “${layout.name}”`
     : 'an item';
-  return path?.[0].key === 'target'
+  const field = path?.[0].key;
+  return field === 'target'
     ? `${subject} has a link that Pegboard can’t open`
-    : `${subject} can’t be read`;
+    : describeUnreadable(subject, field);
 }
 
 function parseItems(

@@ -157,3 +157,12 @@ test.each([
     expected,
   );
 });
+
+test('update times are compared as instants, whatever their offsets', () => {
+  const updatedAt = '2027-01-12T15:00:00+05:30';
+  const backupRecord = {
+    ...work,
+    layout: { ...work.layout, name: 'Office', updatedAt },
+  };
+  expect(mergeBackup([work], [backupRecord]).value.keptNames).toEqual(['Work']);
+});

@@ -26,14 +26,14 @@ export function BackupPausedNotice({
   }
   const problem = settings.isAutomatic
     ? 'Your layouts aren’t being backed up.'
-    : 'The backup you asked for hasn’t been made.';
+    : 'Your backup is on hold.';
   return (
     <Callout
       tone="warning"
       message={`${problem} ${cause}`}
       actions={[
         {
-          label: conflict ? 'Decide what to do' : 'Open Settings',
+          label: conflict ? 'Decide what to do' : 'See options',
           onPress: onOpenSettings,
         },
       ]}

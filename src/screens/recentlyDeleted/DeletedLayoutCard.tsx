@@ -9,8 +9,10 @@ import { RADII } from '../../constants/theme';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useColors } from '../../hooks/useTheme';
 import { formatCount } from '../../utils/text';
+import { CARD_PADDING, getPreviewSize } from '../layouts/cardGeometry';
 
 const WARNING_DAY_COUNT = 3;
 const MAX_FONT_SCALE = 1.4;
@@ -25,6 +27,10 @@ interface DeletedLayoutCardProps {
 export const DeletedLayoutCard = memo(
   ({ entryId, record, remainingDayCount, onPress }: DeletedLayoutCardProps) => {
     const colors = useColors();
+    const boardSize = getPreviewSize(
+      { columnCount: 1, cardWidth: useColumnWidth(), isStacked: false },
+      'medium',
+    );
     const { name } = record.layout;
     const itemSummary = formatCount(countItems(record.items), 'item');
     const expirySummary = `${formatCount(remainingDayCount, 'day')} left`;
@@ -42,10 +48,11 @@ export const DeletedLayoutCard = memo(
         >
           <LayoutPreview
             layout={resolveWidgetLayout(record)}
+            boardSize={boardSize}
             style={styles.preview}
           />
           <View style={sharedStyles.fill}>
-            <AppText variant="header" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {name}
             </AppText>
             <AppText
@@ -76,11 +83,6 @@ export const DeletedLayoutCard = memo(
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, borderWidth: 1, overflow: 'hidden' },
-  content: { padding: 8 },
-  preview: {
-    width: '44%',
-    maxWidth: 170,
-    height: 86,
-    borderRadius: RADII.card - 8,
-  },
+  content: { padding: CARD_PADDING },
+  preview: { borderRadius: RADII.card - CARD_PADDING },
 });

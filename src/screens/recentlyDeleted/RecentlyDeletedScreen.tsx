@@ -1,26 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { AppText } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
-import { EmptyMessage } from '../../components/ui/EmptyMessage';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { MAX_DELETED_LAYOUT_COUNT } from '../../constants/limits';
 import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
 import { useColors } from '../../hooks/useTheme';
 import { DeletedLayoutActions } from './DeletedLayoutActions';
 import { DeletedLayoutCard } from './DeletedLayoutCard';
+import { NoDeletedLayouts } from './NoDeletedLayouts';
 import { useEntryPages } from './useEntryPages';
 
 const NOTICE_CLEARANCE = 72;
-const RETENTION_NOTE = `Layouts you delete or replace stay here for ${RECENTLY_DELETED_DAY_COUNT} days`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const colors = useColors();
@@ -60,13 +54,7 @@ export function RecentlyDeletedScreen(): ReactElement {
       }
     >
       {entries.length === 0 && status === 'loaded' ? (
-        <ScrollView contentContainerStyle={[sharedStyles.column, styles.empty]}>
-          <EmptyMessage
-            icon="delete-restore"
-            title="Nothing deleted"
-            message={`${RETENTION_NOTE}, so you can bring them back.`}
-          />
-        </ScrollView>
+        <NoDeletedLayouts />
       ) : (
         <FlatList
           data={entries}
@@ -85,7 +73,7 @@ export function RecentlyDeletedScreen(): ReactElement {
               color="onSurfaceVariant"
               style={styles.note}
             >
-              {`${RETENTION_NOTE}, the latest ${MAX_DELETED_LAYOUT_COUNT} at most.`}
+              {`Your last ${MAX_DELETED_LAYOUT_COUNT} deleted or replaced layouts stay here for ${RECENTLY_DELETED_DAY_COUNT}\u00A0days.`}
             </AppText>
           }
           ListFooterComponent={footerByStatus[status]}
@@ -107,5 +95,4 @@ const styles = StyleSheet.create({
   list: { gap: 10 },
   note: { marginHorizontal: 4, marginBottom: 4 },
   spinner: { padding: 32 },
-  empty: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
 });

@@ -71,9 +71,7 @@ test('the layouts list says why a requested backup cannot run', async () => {
   await openSettings({ cloudMode: 'full' });
   await pressBackUpNow();
   await pressControl('Back');
-  expect(
-    screen.getByText(/hasn’t been made. There’s no room/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/on hold. There’s no room/)).toBeOnTheScreen();
 });
 
 test('a failure message is cleared when Restore reaches the cloud', async () => {
@@ -152,7 +150,7 @@ describe('a deferred backup a week after Home was deleted, with automatic backup
 
   test('asks before the backup loses Home', () => {
     expect(
-      screen.getByText(/“Home” was deleted after you asked/),
+      screen.getByText(/“Home” was deleted after you tapped/),
     ).toBeOnTheScreen();
     expect(getCloudNames(device)).toEqual(SAMPLE_NAMES);
   });
@@ -160,7 +158,7 @@ describe('a deferred backup a week after Home was deleted, with automatic backup
   test('runs without Home once the user confirms', async () => {
     await pressControl('Decide what to do');
     await pressControl('Back up anyway');
-    await pressControl('Overwrite');
+    await pressControl('Back up');
     expect(getCloudNames(device)).toEqual(['Work', 'Travel']);
   });
 

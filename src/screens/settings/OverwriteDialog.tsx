@@ -17,9 +17,10 @@ export function OverwriteDialog({
   onCancel,
 }: OverwriteDialogProps): ReactElement {
   const formatTimestamp = useTimestampFormatter();
+  const isAboutDeletion = conflict.cause === 'deletedLayouts';
 
   function getMessage(): string {
-    if (conflict.cause === 'deletedLayouts') {
+    if (isAboutDeletion) {
       return `${describeConflict(
         conflict,
       )} To keep what was deleted, cancel and restore it from Recently deleted.`;
@@ -40,9 +41,9 @@ export function OverwriteDialog({
 
   return (
     <ConfirmDialog
-      title="Overwrite the backup?"
+      title={isAboutDeletion ? 'Back up anyway?' : 'Overwrite the backup?'}
       message={getMessage()}
-      confirmLabel="Overwrite"
+      confirmLabel={isAboutDeletion ? 'Back up' : 'Overwrite'}
       onConfirm={onConfirm}
       onCancel={onCancel}
     />

@@ -22,6 +22,7 @@ import {
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
 import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
+import { CLOUD_TIMEOUT_MS } from './cloudFile';
 import { BACKUP_DEBOUNCE_MS } from './startBackupScheduling';
 
 jest.useFakeTimers();
@@ -82,6 +83,16 @@ describe('automatic backup keeps the cloud file', () => {
       .spyOn(app.services.backupStore, methodName)
       .mockRejectedValue(new Error('cloud failed'));
     await app.backup.setAutomatic(true);
+    expect(getCloudFile(app)).toBe(foreignFile);
+  });
+
+  test('when a second device writes it while storage is slow', async () => {
+    const app = await startWithAutomaticBackup([home]);
+    app.device.setState({ storageMode: 'slowWrites' });
+    app.layouts.createLayout('Desk');
+    await runPendingTasks(BACKUP_DEBOUNCE_MS);
+    app.device.setState({ cloudFile: foreignFile });
+    await runPendingTasks(CLOUD_TIMEOUT_MS);
     expect(getCloudFile(app)).toBe(foreignFile);
   });
 

@@ -1,10 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import {
   findDeletionConflict,
+  findFileConflict,
   findLibraryProblem,
-  getConflictKey,
+  isApproved,
+  isCloudFileFrom,
   type BackupConflict,
+  type CloudFile,
   type LibraryProblem,
 } from '../../domain/backup/backupConflict';
 import {
@@ -12,12 +16,10 @@ import {
   type BackupFailureCode,
 } from '../../domain/backup/backupMessages';
 import type { BackupSnapshot } from '../../domain/backup/backupSchema';
-import {
-  isBackupFrom,
-  serializeBackup,
-} from '../../domain/backup/backupSerialization';
+import { serializeBackup } from '../../domain/backup/backupSerialization';
 import {
   backupSettingsSchema,
+  confirmWrite,
   DEFAULT_BACKUP_SETTINGS,
   type BackupSettings,
 } from '../../domain/backup/backupSettings';
@@ -25,6 +27,7 @@ import { parseBackupSnapshot } from '../../domain/backup/backupSnapshot';
 import type { Result } from '../../types/result';
 import type { Services } from '../../types/services';
 import { createSerialTask } from '../../utils/serialTask';
+import { rejectAfterTimeout } from '../../utils/timeout';
 import { getIsoTimestamp } from '../isoTimestamp';
 import type { LayoutStore } from '../layoutStore';
 import { getUnreadableLayoutIds } from '../persistence/libraryPersistence';
@@ -33,6 +36,7 @@ import { readCloudFile, writeCloudFile } from './cloudFile';
 
 const SETTINGS_KEY = 'backupSettings';
 const SETTINGS_FORMAT = { version: 1, schema: backupSettingsSchema };
+const ATTEMPT_RECORD_TIMEOUT_MS = 250;
 
 /** What stopped the latest backup. Both are null after a success. */
 interface BackupOutcome {
@@ -114,102 +118,69 @@ export function createCloudBackupStore(
     );
   }
 
-  /** While a conflict lasts, each edit finds the same file, which is validated only once. */
-  function parseCloudFile(textResult: Result<string>): Result<BackupSnapshot> {
-    if (!textResult.ok) {
-      return textResult;
-    }
-    const { conflict } = store.getState();
-    return conflict?.cause === 'unknownBackup' &&
-      conflict.cloudBackup.ok &&
-      isBackupFrom(textResult.value, conflict.cloudBackup.value.createdAt)
-      ? conflict.cloudBackup
-      : parseBackupSnapshot(textResult.value);
-  }
-
-  function findFileConflict(textResult: Result<string>): BackupConflict | null {
-    const isFrom = (createdAt: string | null): boolean =>
-      createdAt !== null &&
-      textResult.ok &&
-      isBackupFrom(textResult.value, createdAt);
+  function findConflict(cloudFile: CloudFile): BackupConflict | null {
     const { attemptedCreatedAt } = getSettings();
-    // The write reached the cloud, whole or in part, although it failed or the process ended.
-    if (isFrom(attemptedCreatedAt)) {
+    // That write reached the cloud, whole or in part, although it failed or the process ended.
+    if (isCloudFileFrom(cloudFile, attemptedCreatedAt)) {
       saveSettings({
         knownCreatedAt: attemptedCreatedAt,
         attemptedCreatedAt: null,
       });
     }
-    const { knownCreatedAt } = getSettings();
-    const libraryProblem = getLibraryProblem();
-    if (isFrom(knownCreatedAt)) {
-      return (
-        libraryProblem && {
-          cause: libraryProblem,
-          cloudBackup: parseCloudFile(textResult),
-        }
-      );
-    }
-    // A file that another program has reformatted starts differently.
-    const cloudBackup = parseCloudFile(textResult);
-    const isKnown =
-      cloudBackup.ok && cloudBackup.value.createdAt === knownCreatedAt;
-    const cause = isKnown ? libraryProblem : 'unknownBackup';
-    return cause && { cause, cloudBackup };
+    const { settings, conflict } = store.getState();
+    return (
+      findFileConflict(
+        cloudFile,
+        settings.knownCreatedAt,
+        getLibraryProblem(),
+        conflict,
+      ) ?? findDeletionConflict(settings, layouts.getState().records)
+    );
   }
 
-  async function writeBackup(): Promise<void> {
-    const { records } = layouts.getState();
-    const { requestedLayouts } = getSettings();
-    const createdAt = getIsoTimestamp(clock);
+  /** Resolves false when storage was slow and another device has replaced `cloudFile` meanwhile. */
+  async function recordAttempt(
+    createdAt: string,
+    cloudFile: CloudFile,
+  ): Promise<boolean> {
     saveSettings({ attemptedCreatedAt: createdAt });
     // A storage failure does not stop the backup, which may then be the only copy of an edit.
-    await recordStorage.flushWrites();
-    await writeCloudFile(backupStore, serializeBackup(records, createdAt));
-
-    // A restore, its undo or another document clears the attempt, and so overrules this write.
-    if (getSettings().attemptedCreatedAt !== createdAt) {
-      return;
-    }
-    const settings = getSettings();
-    const laterRequest =
-      settings.requestedLayouts === requestedLayouts
-        ? null
-        : settings.requestedLayouts;
-    const isOutdated =
-      settings.isAutomatic && records !== layouts.getState().records;
-    saveSettings({
-      lastBackupAt: createdAt,
-      knownCreatedAt: createdAt,
-      attemptedCreatedAt: null,
-      requestedLayouts: laterRequest,
-      isPending: laterRequest !== null || isOutdated,
-    });
+    return rejectAfterTimeout(
+      recordStorage.flushWrites(),
+      ATTEMPT_RECORD_TIMEOUT_MS,
+    ).then(
+      () => true,
+      async () => shallow(await readCloudFile(backupStore), cloudFile),
+    );
   }
 
   async function attemptBackup(
     approval: BackupConflict | null,
   ): Promise<BackupOutcome> {
-    const textResult = await readCloudFile(backupStore);
+    const cloudFile = await readCloudFile(backupStore);
     // The read takes seconds, during which the user can turn backup off or empty the library.
     if (!isBackupDue()) {
       return NO_PROBLEM;
     }
-    const { records } = layouts.getState();
-    const conflict =
-      (textResult && findFileConflict(textResult)) ??
-      findDeletionConflict(getSettings(), records);
-    if (
-      conflict &&
-      (!approval || getConflictKey(approval) !== getConflictKey(conflict))
-    ) {
+    const conflict = findConflict(cloudFile);
+    if (conflict && !isApproved(conflict, approval)) {
       return { ...NO_PROBLEM, conflict };
     }
+    const { records } = layouts.getState();
     // Records that become readable after an update can exceed the limit, and Restore would refuse them.
     if (records.length > MAX_LAYOUT_COUNT) {
       return { ...NO_PROBLEM, failureCode: 'too_many_layouts' };
     }
-    await writeBackup();
+    const { requestedLayouts } = getSettings();
+    const createdAt = getIsoTimestamp(clock);
+    if (!(await recordAttempt(createdAt, cloudFile))) {
+      return attemptBackup(approval);
+    }
+    await writeCloudFile(backupStore, serializeBackup(records, createdAt));
+    const isOutdated = records !== layouts.getState().records;
+    saveSettings(
+      confirmWrite(getSettings(), { createdAt, requestedLayouts, isOutdated }),
+    );
     return NO_PROBLEM;
   }
 
@@ -275,12 +246,10 @@ export function createCloudBackupStore(
     },
 
     async readCloudBackup() {
-      const textResult = await readCloudFile(backupStore);
+      const cloudFile = await readCloudFile(backupStore);
       // The cloud has answered. A failure that still holds returns with the next retry.
       store.setState({ failureCode: null });
-      return textResult?.ok
-        ? parseBackupSnapshot(textResult.value)
-        : textResult;
+      return cloudFile?.ok ? parseBackupSnapshot(cloudFile.value) : cloudFile;
     },
   };
 }

@@ -1,16 +1,16 @@
+import type { CloudFile } from '../../domain/backup/backupConflict';
 import { getBackupFailureCode } from '../../domain/backup/backupMessages';
 import { BACKUP_TOO_LARGE_MESSAGE } from '../../domain/backup/backupSnapshot';
-import type { Result } from '../../types/result';
 import type { BackupStore } from '../../types/services';
 import { createFailure, createSuccess } from '../../utils/result';
 import { rejectAfterTimeout } from '../../utils/timeout';
 
 export const CLOUD_TIMEOUT_MS = 60_000;
 
-/** Resolves null when there is no file, and a failure when it is too large. Rejects when the cloud cannot be read. */
+/** Rejects when the cloud cannot be read. */
 export async function readCloudFile(
   backupStore: BackupStore,
-): Promise<Result<string> | null> {
+): Promise<CloudFile> {
   if (!(await rejectAfterTimeout(backupStore.exists(), CLOUD_TIMEOUT_MS))) {
     return null;
   }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { createBackupJson, createSampleRecords } from '../../../dev/sampleData';
+import { libraryArbitrary } from '../../../dev/testing/arbitraries';
 import {
   applyEdit,
-  libraryArbitrary,
   libraryEditsArbitrary,
-} from '../../../dev/testing/arbitraries';
+} from '../../../dev/testing/editArbitraries';
 import {
   getPublishedSnapshot,
   getRecords,

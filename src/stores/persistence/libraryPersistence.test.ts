@@ -6,11 +6,11 @@ import {
   createLayoutEntries,
   createSampleRecords,
 } from '../../../dev/sampleData';
+import { libraryArbitrary } from '../../../dev/testing/arbitraries';
 import {
   applyEdit,
-  libraryArbitrary,
   libraryEditsArbitrary,
-} from '../../../dev/testing/arbitraries';
+} from '../../../dev/testing/editArbitraries';
 import {
   getNames,
   getRecords,

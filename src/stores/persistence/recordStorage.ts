@@ -75,7 +75,12 @@ export async function loadRecordStorage(
     text: string | null,
     format: RecordFormat<T>,
   ): T | null {
-    if (text === null || text === TOMBSTONE) {
+    if (text === null) {
+      return null;
+    }
+    // The process ended between a transaction and the removal of its tombstones.
+    if (text === TOMBSTONE) {
+      queueWrite(key, null);
       return null;
     }
     try {
@@ -99,11 +104,6 @@ export async function loadRecordStorage(
       queueWrite(key, record);
     }
   }
-
-  // The process can end between a transaction and the removal of its tombstones.
-  initialKeys
-    .filter(key => initialTexts[key] === TOMBSTONE)
-    .forEach(key => queueWrite(key, null));
 
   return {
     ...store,
