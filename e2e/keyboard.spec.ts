@@ -72,3 +72,22 @@ for (const name of ['Garmin', 'Ring', 'Zara', 'Ford']) {
     });
   });
 }
+
+test('scrolling a list closes the keyboard', async ({ preview, page }) => {
+  await preview.pressControl('Add item');
+  const field = await focusField(preview, 'Search apps');
+  await preview.app.getByRole('checkbox').first().hover();
+  await page.mouse.wheel(0, 300);
+  await expect(field).not.toBeFocused();
+});
+
+test('a query that returns a list to its top keeps the keyboard open', async ({
+  preview,
+  page,
+}) => {
+  await preview.pressControl('Add item');
+  await preview.app.getByRole('checkbox').nth(6).scrollIntoViewIfNeeded();
+  const field = await focusField(preview, 'Search apps');
+  await page.keyboard.type('spot', { delay: 200 });
+  await expect(field).toHaveValue('spot');
+});
