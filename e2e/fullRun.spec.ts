@@ -81,7 +81,7 @@ test('the symbol picker mounts only the results near the screen', async ({
   await preview.getTile('Spotify').click();
   await preview.pressControl('Symbol');
   // About 2,000 symbols have this word in their name.
-  await preview.fillField('Search symbols', 'outline');
+  await preview.fillField('Search symbols and logos', 'outline');
   await page.waitForTimeout(2000);
   const symbolCount = await preview
     .getControl('dialog', 'Symbol')
