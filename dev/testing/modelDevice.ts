@@ -50,8 +50,8 @@ export class ModelDevice {
   /** From the last state that was reported as saved to the current one. A restart must find one of them. */
   private checkpoints: Checkpoint[] = [];
   /** Contents that the user allowed a backup to overwrite. */
-  readonly releasedContents = new Set<string>();
-  /** Contents that a backup overwrote although this device had neither seen nor released them. */
+  readonly approvedContents = new Set<string>();
+  /** Contents that a backup overwrote although this device had neither seen nor approved them. */
   readonly lostContents: string[] = [];
 
   constructor(readonly device: FakeDevice) {}
@@ -121,7 +121,7 @@ export class ModelDevice {
     const allowedContents = new Set([
       ...getContents(snapshotJson),
       ...this.checkpoint.seenContents,
-      ...this.releasedContents,
+      ...this.approvedContents,
     ]);
     this.lostContents.push(
       ...getContents(this.device.getState().cloudFile).filter(

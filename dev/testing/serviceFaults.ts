@@ -16,41 +16,45 @@ export function failWritesAfter(
   storage.removeMany = keys => countCall().then(() => removeMany(keys));
 }
 
-function createGate(): { gate: Promise<void>; openGate(): void } {
-  let openGate = (): void => {};
-  const gate = new Promise<void>(resolve => {
-    openGate = resolve;
+type AsyncMethod = (...parameters: any[]) => Promise<any>;
+
+/** Passes the next call of a service method to `handleCall`, with a promise that the returned function resolves. */
+function interceptNextCall<Name extends string>(
+  service: Record<Name, AsyncMethod>,
+  methodName: Name,
+  handleCall: (
+    runCall: () => Promise<unknown>,
+    delay: Promise<void>,
+  ) => Promise<unknown>,
+): () => void {
+  const method = service[methodName];
+  let endDelay = (): void => {};
+  const delay = new Promise<void>(resolve => {
+    endDelay = resolve;
   });
-  return { gate, openGate };
+  service[methodName] = (...parameters) => {
+    service[methodName] = method;
+    return handleCall(() => method(...parameters), delay);
+  };
+  return endDelay;
 }
 
-/** Runs the next call of a service method at once, and withholds its result until the returned function is called. */
+/** Runs the next call at once, and withholds its result until the returned function is called. */
 export function delayNextResult<Name extends string>(
-  service: Record<Name, (...parameters: any[]) => Promise<any>>,
+  service: Record<Name, AsyncMethod>,
   methodName: Name,
 ): () => void {
-  const method = service[methodName];
-  const { gate, openGate } = createGate();
-  service[methodName] = async (...parameters) => {
-    service[methodName] = method;
-    const result = await method(...parameters);
-    await gate;
-    return result;
-  };
-  return openGate;
+  return interceptNextCall(service, methodName, (runCall, delay) =>
+    runCall().finally(() => delay),
+  );
 }
 
-/** Holds the next call of a service method before it has any effect, until the returned function is called. */
+/** Starts the next call only when the returned function is called. */
 export function delayNextCall<Name extends string>(
-  service: Record<Name, (...parameters: any[]) => Promise<any>>,
+  service: Record<Name, AsyncMethod>,
   methodName: Name,
 ): () => void {
-  const method = service[methodName];
-  const { gate, openGate } = createGate();
-  service[methodName] = async (...parameters) => {
-    service[methodName] = method;
-    await gate;
-    return method(...parameters);
-  };
-  return openGate;
+  return interceptNextCall(service, methodName, (runCall, delay) =>
+    delay.then(runCall),
+  );
 }

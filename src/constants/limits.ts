@@ -1,6 +1,6 @@
 export const MAX_LAYOUT_COUNT = 100;
-/** Recently deleted holds a whole library, so that Replace can be undone. */
-export const MAX_DELETED_LAYOUT_COUNT = MAX_LAYOUT_COUNT;
+/** At least MAX_LAYOUT_COUNT, so that the Replace of a full library can be undone. */
+export const MAX_DELETED_LAYOUT_COUNT = 100;
 /** Per layout, not counting gaps. */
 export const MAX_ITEM_COUNT = 100;
 /** Per layout, counting gaps. */

@@ -74,7 +74,7 @@ const getLayoutId = (app, index) =>
   pickElement(getRecords(app), index)?.layout.id;
 
 const ACTION_BY_NAME = {
-  edit(model, { edit }) {
+  editLayout(model, { edit }) {
     applyEdit(model.app, edit);
     model.addCheckpoint();
   },
@@ -87,11 +87,11 @@ const ACTION_BY_NAME = {
       records.map(getLayoutContentKey),
     );
   },
-  duplicate: (model, { index }) =>
+  duplicateLayout: (model, { index }) =>
     changeLibrary(model, app => {
       app.layouts.duplicateLayout(getLayoutId(app, index));
     }),
-  delete: (model, { index }) =>
+  deleteLayout: (model, { index }) =>
     changeLibrary(model, app => {
       app.layouts.deleteLayout(getLayoutId(app, index));
     }),
@@ -101,11 +101,11 @@ const ACTION_BY_NAME = {
         pickElement(app.recentlyDeleted.getState().entries, index)?.id,
       );
     }),
-  merge: model =>
+  mergeBackup: model =>
     restoreBackup(model, (app, snapshot) => {
       app.restore.mergeBackup(snapshot);
     }),
-  replace: model =>
+  replaceWithBackup: model =>
     restoreBackup(model, (app, snapshot) => {
       const beforeReplace = {
         records: getRecords(app),
@@ -130,11 +130,11 @@ const ACTION_BY_NAME = {
   toggleAutomatic({ app }) {
     app.backup.setAutomatic(!app.backup.getState().settings.isAutomatic);
   },
-  overwrite({ app, releasedContents }) {
+  overwriteBackup({ app, approvedContents }) {
     const { conflict } = app.backup.getState();
     if (conflict?.cloudBackup?.ok) {
       getBackupRecords(conflict.cloudBackup.value).forEach(record =>
-        releasedContents.add(getLayoutContentKey(record)),
+        approvedContents.add(getLayoutContentKey(record)),
       );
     }
     app.backup.overwriteBackup();
@@ -153,8 +153,8 @@ const ACTION_BY_NAME = {
         index,
       ),
     }),
-  goOffline: ({ device }) => device.setState({ isAirplaneMode: true }),
-  repairServices: ({ device }) => device.setState(WORKING_SERVICES),
+  enableAirplaneMode: ({ device }) => device.setState({ isAirplaneMode: true }),
+  clearFaults: ({ device }) => device.setState(WORKING_SERVICES),
   failAfterOneWrite: ({ app }) => failWritesAfter(app.services.storage, 1),
   withholdStorageResult({ app }) {
     delayNextResult(app.services.storage, 'setMany');
@@ -165,39 +165,39 @@ const ACTION_BY_NAME = {
       pickElement(['read', 'write'], index),
     );
   },
-  async landWriteLate(model, step) {
+  async completeWriteLate(model, step) {
     const startWrite = delayNextCall(model.app.services.storage, 'setMany');
-    ACTION_BY_NAME.edit(model, step);
+    ACTION_BY_NAME.editLayout(model, step);
     await runPendingTasks(WRITE_TIMEOUT_MS);
-    await ACTION_BY_NAME.delete(model, step);
+    await ACTION_BY_NAME.deleteLayout(model, step);
     await runPendingTasks();
     startWrite();
   },
-  wait: (_model, { index }) =>
+  advanceTimers: (_model, { index }) =>
     runPendingTasks(
       pickElement(
         [BACKUP_DEBOUNCE_MS, WRITE_TIMEOUT_MS, CLOUD_TIMEOUT_MS],
         index,
       ),
     ),
-  restart: model => model.restartApp(),
+  restartApp: model => model.restartApp(),
 };
 
 /** These occur more often, so that a run spends most of its time with working services. */
 const FREQUENT_ACTIONS = [
-  'edit',
-  'edit',
-  'repairServices',
-  'repairServices',
-  'repairServices',
-  'restart',
-  'wait',
-  'wait',
+  'editLayout',
+  'editLayout',
+  'clearFaults',
+  'clearFaults',
+  'clearFaults',
+  'restartApp',
+  'advanceTimers',
+  'advanceTimers',
   'backUpNow',
-  'merge',
-  'replace',
+  'mergeBackup',
+  'replaceWithBackup',
   'undoReplace',
-  'overwrite',
+  'overwriteBackup',
 ];
 
 const stepArbitrary = fc.record({

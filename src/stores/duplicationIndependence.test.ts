@@ -80,11 +80,10 @@ describe.each([
       const app = await startWithCopy(home);
       const originals = cloneRecords(app);
       getValue(EDIT_BY_NAME[editName](app, getRecords(app)[editedIndex]));
+      const storedRecords = getRecords(await restartStores(app));
       expect(getRecords(app)).not.toContainEqual(originals[editedIndex]);
       expect(getRecords(app)).toContainEqual(originals[1 - editedIndex]);
-      expect(getRecords(await restartStores(app))).toContainEqual(
-        originals[1 - editedIndex],
-      );
+      expect(storedRecords).toContainEqual(originals[1 - editedIndex]);
     });
   },
 );

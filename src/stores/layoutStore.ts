@@ -213,13 +213,16 @@ export function createLayoutStore(
     clearHighlight: () => store.setState({ highlightedLayoutId: null }),
 
     createLayout(nameInput) {
-      const name = normalizeLayoutName(nameInput, getLayoutNames(getRecords()));
-      return name.ok
+      const nameResult = normalizeLayoutName(
+        nameInput,
+        getLayoutNames(getRecords()),
+      );
+      return nameResult.ok
         ? addRecord(
-            createLayoutRecord(name.value, getIsoTimestamp(clock)),
+            createLayoutRecord(nameResult.value, getIsoTimestamp(clock)),
             getRecords().length,
           )
-        : name;
+        : nameResult;
     },
 
     duplicateLayout(layoutId) {

@@ -78,7 +78,7 @@ describe('a failed publish', () => {
   });
 });
 
-describe('a publish that lands after its timeout', () => {
+describe('a publish that completes after its timeout', () => {
   let app;
   let startPublish;
 

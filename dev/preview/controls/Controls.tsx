@@ -75,7 +75,7 @@ export function Controls({ device, appProcess }: ControlsProps) {
   function loadRecords(records: LayoutRecord[]): void {
     const otherEntries = Object.entries(
       device.getState().storageEntries,
-    ).filter(([key]) => !key.startsWith('layout'));
+    ).filter(([key]) => !key.startsWith('layout') && key !== 'replaceUndo');
     restartWithEntries({
       ...Object.fromEntries(otherEntries),
       ...createLayoutEntries(records),

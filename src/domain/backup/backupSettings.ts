@@ -38,7 +38,7 @@ export function confirmWrite(
   settings: BackupSettings,
   { createdAt, requestedLayouts, isOutdated }: CompletedWrite,
 ): BackupSettings {
-  // A restore, its undo or another document clears the attempt, and so overrules the write.
+  // A restore, its undo or another document clears the attempt, and takes precedence over the write.
   if (settings.attemptedCreatedAt !== createdAt) {
     return settings;
   }

@@ -10,7 +10,7 @@ import { createWriteQueue, TOMBSTONE } from './writeQueue';
 
 export const READ_TIMEOUT_MS = 15_000;
 
-export interface RecordFormat<T> extends VersionedFormat<T> {
+interface RecordFormat<T> extends VersionedFormat<T> {
   /** An unreadable record of this format counts as missing, and can be overwritten or removed. */
   isDisposable?: boolean;
 }

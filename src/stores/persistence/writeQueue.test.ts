@@ -96,7 +96,7 @@ describe('a failed write', () => {
   });
 });
 
-describe('a write that lands after its timeout', () => {
+describe('a write that completes after its timeout', () => {
   let startWrite;
 
   beforeEach(async () => {
@@ -117,7 +117,7 @@ describe('a write that lands after its timeout', () => {
   });
 });
 
-test('a removal that lands after its timeout does not take a restored layout', async () => {
+test('a removal that completes after its timeout does not take a restored layout', async () => {
   const startRemoval = delayNextCall(app.services.storage, 'removeMany');
   const entryId = getValue(app.layouts.deleteLayout(home.layout.id));
   await runPendingTasks(WRITE_TIMEOUT_MS);
