@@ -15,7 +15,7 @@ import { ListBanners } from './ListBanners';
 /** The height of the two buttons and their spacing, which a notice must not cover. */
 export const EMPTY_LIBRARY_FOOTER_HEIGHT = 122;
 /** The height of everything but the picture, on a phone at the default font scale. */
-const OCCUPIED_HEIGHT = 470;
+const OCCUPIED_HEIGHT = 462;
 const PICTURE_HEIGHT_RANGE = { min: 110, max: 420 };
 
 interface EmptyLibraryProps {
@@ -56,7 +56,7 @@ export function EmptyLibrary({
           >
             {hasUnreadableLayouts ? 'No layouts to show' : 'No layouts yet'}
           </AppText>
-          <AppText color="onSurfaceVariant" isCentered>
+          <AppText color="onSurfaceVariant" isCentered style={styles.text}>
             Put your apps, websites and {thirdKind} one tap away on your Home
             Screen.
           </AppText>
@@ -78,5 +78,6 @@ export function EmptyLibrary({
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   message: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingBottom: 52 },
+  text: { alignSelf: 'center', maxWidth: 400 },
   title: { marginTop: 12 },
 });

@@ -57,6 +57,8 @@ export const LayoutCard = memo(
     const isCopy = splitCopySuffix(name).suffix !== '';
     // A copy's suffix can take the third line.
     const nameLineCount = isCopy ? 2 : 3;
+    const hasRoomForSummary =
+      size === 'large' || name.length <= SHORT_NAME_LENGTH;
     const highlightNote = isCopy ? ', new copy' : ', new';
 
     // Only a card that has been highlighted mounts the animation's hooks.
@@ -101,7 +103,7 @@ export const LayoutCard = memo(
             <AppText
               variant="secondary"
               color="onSurfaceVariant"
-              numberOfLines={name.length > SHORT_NAME_LENGTH ? 1 : 2}
+              numberOfLines={hasRoomForSummary ? 2 : 1}
               maxFontSizeMultiplier={CARD_FONT_SCALE}
             >
               {/* A count never wraps away from its noun. */}

@@ -101,15 +101,15 @@ describe('the trial banner', () => {
     'states the price when the trial is %i days old',
     async trialAgeDays => {
       await renderApp(createLibraryState([], trialAgeDays));
-      expect(
-        screen.getByText(/Unlock them forever for \$4\.99/),
-      ).toBeOnTheScreen();
+      expect(screen.getByText(/Unlock for \$4\.99/)).toBeOnTheScreen();
     },
   );
 
   test('states no price while the store is unreachable', async () => {
     await renderApp({ isAirplaneMode: true });
-    expect(screen.getByText(/One purchase unlocks them/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Then widgets and editing lock.'),
+    ).toBeOnTheScreen();
   });
 
   test('requests a missing price again on the next foreground entry', async () => {

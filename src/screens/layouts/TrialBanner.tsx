@@ -43,56 +43,59 @@ export function TrialBanner({
     <Surface
       elevation={0}
       style={[
-        sharedStyles.row,
         styles.banner,
         { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
-      <View accessible style={styles.text}>
-        <AppText variant="note" color="onSurfaceVariant">
-          <AppText variant="label">
-            {hasEnded ? 'Trial ended' : `${formatCount(dayCount, 'day')} left`}
+      <View style={sharedStyles.row}>
+        <View accessible style={styles.text}>
+          <AppText variant="note" color="onSurfaceVariant">
+            <AppText variant="label">
+              {hasEnded
+                ? 'Trial ended'
+                : `${formatCount(dayCount, 'day')} left`}
+            </AppText>
+            {hasEnded ? '\nYour layouts are safe.' : ' in your trial'}
           </AppText>
-          {!hasEnded && ' in your trial'}
-        </AppText>
-        {!hasEnded && (
-          <View style={styles.dots}>
-            {Array.from({ length: TRIAL_DAY_COUNT }, (_, index) => (
-              <View
-                key={index}
-                style={[
-                  styles.dot,
-                  {
-                    backgroundColor:
-                      index < dayCount ? colors.primary : colors.outline,
-                  },
-                ]}
-              />
-            ))}
-          </View>
-        )}
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {hasEnded
-            ? 'Your layouts are safe, but widgets and editing are locked.'
-            : 'Then widgets and editing lock.'}
-          {price === null
-            ? '\nOne purchase unlocks them.'
-            : `\nUnlock them forever for ${price}.`}
-        </AppText>
+          {!hasEnded && (
+            <View style={styles.dots}>
+              {Array.from({ length: TRIAL_DAY_COUNT }, (_, index) => (
+                <View
+                  key={index}
+                  style={[
+                    styles.dot,
+                    {
+                      backgroundColor:
+                        index < dayCount ? colors.primary : colors.outline,
+                    },
+                  ]}
+                />
+              ))}
+            </View>
+          )}
+        </View>
+        <Button
+          label="Unlock"
+          variant={hasEnded ? 'primary' : 'tonal'}
+          isSmall
+          onPress={onUnlock}
+        />
       </View>
-      <Button
-        label="Unlock"
-        variant={hasEnded ? 'primary' : 'tonal'}
-        isSmall
-        onPress={onUnlock}
-      />
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {hasEnded
+          ? 'Widgets and editing are locked.'
+          : 'Then widgets and editing lock.'}
+        {price !== null && ` Unlock for\u00A0${price}.`}
+      </AppText>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
+    gap: 2,
     padding: 12,
+    paddingTop: 10,
     paddingLeft: 16,
     borderRadius: RADII.button,
     borderWidth: 1,
