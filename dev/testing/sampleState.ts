@@ -6,18 +6,18 @@ import {
 import { TEST_TIMESTAMP } from './testTime';
 
 /** The state of a device that holds the sample layouts and has no widget. */
-export function createSampleState(platform = 'ios', trialAge = 6) {
+export function createSampleState(platform = 'ios', trialAgeDays = 6) {
   return createLibraryState(
     createSampleRecords(TEST_TIMESTAMP, platform),
-    trialAge,
+    trialAgeDays,
   );
 }
 
-export function createLibraryState(records, trialAge = 6) {
+export function createLibraryState(records, trialAgeDays = 6) {
   return {
     storageEntries: {
       ...createLayoutEntries(records),
-      ...createTrialEntry(TEST_TIMESTAMP, trialAge),
+      ...createTrialEntry(TEST_TIMESTAMP, trialAgeDays),
     },
   };
 }

@@ -15,29 +15,32 @@ const LAYOUT_LINK = `pegboard://layout/${records[1].layout.id}`;
 const ITEM_LINK = `pegboard://item/${records[0].items[1].id}`;
 
 const OPENERS = {
-  cold: (url, trialAge) =>
-    renderApp(createLibraryState(records, trialAge), { initialUrl: url }),
-  async warm(url, trialAge) {
-    const device = await renderApp(createLibraryState(records, trialAge));
+  cold: (url, trialAgeDays) =>
+    renderApp(createLibraryState(records, trialAgeDays), { initialUrl: url }),
+  async warm(url, trialAgeDays) {
+    const device = await renderApp(createLibraryState(records, trialAgeDays));
     await pressControl('Settings');
     await changeDevice(() => device.events.url.emit(url));
   },
 };
 
 describe.each(Object.entries(OPENERS))('on a %s start', (_, openLink) => {
-  test.each([
+  describe.each([
     ['layout', LAYOUT_LINK, 'Work', 'Back'],
     ['item', ITEM_LINK, 'Edit item', 'Back'],
     ['paywall', 'pegboard://paywall', 'Yours forever', 'Close'],
-  ])(
-    'the %s link opens its screen above the layouts list',
-    async (__, url, expectedHeading, backLabel) => {
+  ])('the %s link', (__, url, expectedHeading, backLabel) => {
+    test('opens its screen', async () => {
       await openLink(url, 0);
       expect(getControl(expectedHeading, 'heading')).toBeOnTheScreen();
+    });
+
+    test('leaves the layouts list beneath that screen', async () => {
+      await openLink(url, 0);
       await pressControl(backLabel);
       expect(getControl('New layout')).toBeOnTheScreen();
-    },
-  );
+    });
+  });
 
   test.each([
     'pegboard://layout/unknown',
@@ -48,18 +51,21 @@ describe.each(Object.entries(OPENERS))('on a %s start', (_, openLink) => {
     expect(getControl('New layout')).toBeOnTheScreen();
   });
 
-  test.each([
+  describe.each([
     ['layout', LAYOUT_LINK],
     ['item', ITEM_LINK],
-  ])(
-    'after the trial, the %s link opens one paywall above the layouts list',
-    async (__, url) => {
+  ])('after the trial, the %s link', (__, url) => {
+    test('opens the paywall', async () => {
       await openLink(url, 31);
       expect(screen.getByText('Yours forever')).toBeOnTheScreen();
+    });
+
+    test('leaves only the layouts list beneath the paywall', async () => {
+      await openLink(url, 31);
       await pressControl('Close');
       expect(getControl('New layout')).toBeOnTheScreen();
-    },
-  );
+    });
+  });
 });
 
 describe('when a link arrives while a sheet holds typed text', () => {

@@ -221,3 +221,11 @@ test('a backup truncated at any position is refused as cut short', () => {
     }),
   );
 });
+
+test('a version 1 backup with names that differ only in the kind of space is valid', () => {
+  const parseResult = parseEdited(({ layouts }) => {
+    layouts[0].name = 'My home';
+    layouts[1].name = 'My\u00A0home';
+  });
+  expect(parseResult.ok).toBe(true);
+});

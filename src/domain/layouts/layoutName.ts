@@ -16,7 +16,7 @@ export function getStoredNameKey(name: string): string {
 }
 
 /** Returns a key that is equal for names that differ only in case, normalization form or the kind of space. */
-export function getNameKey(name: string): string {
+function getNameKey(name: string): string {
   return getStoredNameKey(name).replace(BLANK_CHARACTERS, ' ').trim();
 }
 
