@@ -14,6 +14,7 @@ import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useStores } from '../../hooks/useStores';
 import type { AppNavigation } from '../../types/navigation';
 import { AddItemSheet } from '../addItem/AddItemSheet';
+import { useAddItemPreload } from '../addItem/useAddItemPreload';
 import { LayoutStyleSheet } from '../layoutStyle/LayoutStyleSheet';
 import { BoardSection } from './BoardSection';
 import type { CellActions } from './cellActions';
@@ -37,6 +38,7 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const { layouts, items, notices, entitlement } = useStores();
   const hasSidePanel = useHasSidePanel();
+  useAddItemPreload();
   const { layout } = record;
   const layoutId = layout.id;
   const size = useEditorSize(layoutId);
