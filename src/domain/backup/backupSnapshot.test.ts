@@ -99,6 +99,7 @@ describe('targets that were edited by hand are validated like typed ones', () =>
   test.each([
     [0, ' Spotify://Album ', 'spotify://Album'],
     [1, 'Example.org/café', 'https://example.org/caf%C3%A9'],
+    [1, 'HTTP://nas.local:5000?q=é', 'http://nas.local:5000/?q=%C3%A9'],
     [1, 'example.org/my menu', 'https://example.org/my%20menu'],
     [2, ' Lights off ', 'Lights off'],
   ])('item %i with %p is accepted as %p', (index, target, expected) => {
@@ -114,6 +115,8 @@ describe('targets that were edited by hand are validated like typed ones', () =>
     [0, null],
     [1, 'javascript:alert(1)'],
     [1, 'ftp://example.org'],
+    [1, 'mailto:a@example.org'],
+    [1, 'https://example.org/\uD83D'],
     [1, 'https://['],
     [1, 'https://example.org:99999'],
     [2, ' '],
