@@ -1,4 +1,7 @@
+import { klona } from 'klona/json';
+import { DEFAULT_PRESET } from '../src/constants/presets';
 import { DAY_MS } from '../src/constants/time';
+import { BACKGROUND_SWATCHES } from '../src/constants/widgetBackgrounds';
 import { createBackupSnapshot } from '../src/domain/backup/backupSchema';
 import { resolvePreset } from '../src/domain/icons/presets';
 import { getCatalogTarget } from '../src/domain/items/catalog';
@@ -11,7 +14,10 @@ import {
   createDateDraft,
   createWebDraft,
 } from '../src/domain/items/itemDrafts';
-import type { LayoutRecord } from '../src/domain/layouts/layout';
+import type {
+  LayoutRecord,
+  LayoutSettings,
+} from '../src/domain/layouts/layout';
 import {
   createItem,
   createLayoutRecord,
@@ -22,15 +28,21 @@ import { searchCatalog } from '../src/domain/search/catalogSearch';
 import { searchCities } from '../src/domain/search/citySearch';
 import { getIsoDate } from '../src/domain/widgets/liveTiles';
 import type { CatalogApp } from '../src/types/catalog';
+import type { WidgetBackground } from '../src/types/icon';
 import type { PlatformName } from '../src/types/services';
 
 function createRecord(
   name: string,
   drafts: ItemDraft[],
   timestamp: number,
+  settings: Partial<LayoutSettings> = {},
 ): LayoutRecord {
+  const { layout } = createLayoutRecord(
+    name,
+    new Date(timestamp).toISOString(),
+  );
   return replaceItems(
-    createLayoutRecord(name, new Date(timestamp).toISOString()),
+    { layout: { ...layout, ...settings }, items: [] },
     drafts.map(createItem),
   );
 }
@@ -42,6 +54,12 @@ function createCatalogDraft(
   return createAppDraft(app.title, getCatalogTarget(app, platform) ?? '', app);
 }
 
+function findBackground(swatchName: string): WidgetBackground {
+  return klona(
+    BACKGROUND_SWATCHES.find(({ name }) => name === swatchName)!.background,
+  );
+}
+
 function createClock(cityName: string): ItemDraft {
   return createClockDraft(
     searchCities(cityName)[0]!,
@@ -49,7 +67,7 @@ function createClock(cityName: string): ItemDraft {
   );
 }
 
-/** Three everyday layouts. On iOS, "Home" has ten items of all six kinds. */
+/** Three everyday layouts. On iOS, "Home" has ten items of six kinds. */
 export function createSampleRecords(
   timestamp: number,
   platform: PlatformName = 'ios',
@@ -64,14 +82,11 @@ export function createSampleRecords(
     getIsoDate(timestamp + 23 * DAY_MS, 0),
     resolvePreset('sunset'),
   );
-  const website = {
-    ...createWebDraft(
-      'Wikipedia',
-      'https://en.wikipedia.org/',
-      resolvePreset('paper'),
-    ),
-    symbol: 'wikipedia',
-  };
+  const website = createWebDraft(
+    '',
+    'https://en.wikipedia.org/',
+    DEFAULT_PRESET,
+  );
   const automation = {
     ...createAutomationDraft('Lights off', resolvePreset('violet')),
     symbol: 'lightbulb-off',
@@ -94,11 +109,17 @@ export function createSampleRecords(
   ];
   return [
     createRecord('Home', homeDrafts, timestamp),
-    applyUniformStyle(createRecord('Work', workDrafts, timestamp)),
+    applyUniformStyle(
+      createRecord('Work', workDrafts, timestamp, {
+        presetId: 'plain',
+        widgetBackground: findBackground('Navy'),
+      }),
+    ),
     createRecord(
       'Travel',
       [createClock('Lisbon'), countdown, ...createApps('Google Maps', 'Uber')],
       timestamp,
+      { widgetBackground: findBackground('Blush') },
     ),
   ];
 }
@@ -111,7 +132,7 @@ const LONG_NAMES = [
   'Family 👨‍👩‍👧‍👦 and friends',
 ];
 
-/** A generated library with long and non-Latin names, and items of all six kinds. */
+/** A generated library with long and non-Latin names, and items of six kinds. */
 export function createLargeRecords(
   layoutCount: number,
   itemCount: number,

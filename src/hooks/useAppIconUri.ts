@@ -10,22 +10,27 @@ const getUriCache = memoizeByIdentity(
 
 /** Returns the installed app's icon: undefined while it loads, and null when the app is missing. */
 export function useAppIconUri(target: string): string | null | undefined {
-  const { targetOpener, logger } = useServices();
+  const { targetOpener, appLifecycle, logger } = useServices();
   const uriCache = getUriCache(targetOpener);
   const [uri, setUri] = useState(uriCache.get(target));
 
   useEffect(() => {
-    targetOpener
-      .getAppIconUri(target)
-      .catch(cause => {
-        logger.logError('getAppIconUri', cause);
-        return null;
-      })
-      .then(loadedUri => {
-        uriCache.set(target, loadedUri);
-        setUri(loadedUri);
-      });
-  }, [logger, target, targetOpener, uriCache]);
+    function loadUri(): void {
+      targetOpener
+        .getAppIconUri(target)
+        .catch(cause => {
+          logger.logError('getAppIconUri', cause);
+          return null;
+        })
+        .then(loadedUri => {
+          uriCache.set(target, loadedUri);
+          setUri(loadedUri);
+        });
+    }
+    loadUri();
+    // The user can install, update or remove the app while away.
+    return appLifecycle.subscribeToForeground(loadUri);
+  }, [appLifecycle, logger, target, targetOpener, uriCache]);
 
   return uri;
 }

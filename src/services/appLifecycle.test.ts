@@ -63,3 +63,11 @@ test('only the background state counts as a background entry', () => {
   ['inactive', 'background', 'active'].forEach(state => emitState(state));
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('the dismissal of a system sheet is no foreground entry', () => {
+  const listener = jest.fn();
+  lifecycle.subscribeToForeground(listener);
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  ['inactive', 'active'].forEach(state => emitState(state));
+  expect(listener).not.toHaveBeenCalled();
+});

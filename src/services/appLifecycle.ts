@@ -1,13 +1,20 @@
-import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import type { AppLifecycle, Unsubscribe } from '../types/services';
 
+/** Calls `listener` when the app enters `expectedState` from the other one. */
 function subscribeToAppState(
-  expectedState: AppStateStatus,
+  expectedState: 'active' | 'background',
   listener: () => void,
 ): Unsubscribe {
+  let previousState =
+    AppState.currentState === 'background' ? 'background' : 'active';
   const subscription = AppState.addEventListener('change', state => {
-    if (state === expectedState) {
-      listener();
+    // iOS is only "inactive" under a system sheet, such as the store's, so its dismissal is no entry.
+    if (state !== 'inactive' && state !== previousState) {
+      previousState = state;
+      if (state === expectedState) {
+        listener();
+      }
     }
   });
   return () => subscription.remove();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Gradient } from '../../domain/icons/color';
 import { useServices } from '../../hooks/useServices';
@@ -8,7 +8,7 @@ interface GradientFillProps {
 }
 
 /** Fills its parent, which must clip it. */
-export function GradientFill({ gradient }: GradientFillProps): ReactElement {
+export const GradientFill = memo(({ gradient }: GradientFillProps) => {
   const { LinearGradient } = useServices();
   return (
     <LinearGradient
@@ -18,4 +18,4 @@ export function GradientFill({ gradient }: GradientFillProps): ReactElement {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

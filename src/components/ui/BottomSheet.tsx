@@ -28,6 +28,8 @@ import { useSheetFrame } from './useSheetFrame';
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const FADE_DURATION_MS = 180;
+const SCRIM_EXIT = FadeOut.duration(FADE_DURATION_MS);
+const SHEET_EXIT = SlideOutDown.duration(FADE_DURATION_MS);
 const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true };
 
 interface BottomSheetProps {
@@ -101,10 +103,7 @@ export function BottomSheet({
       style={[StyleSheet.absoluteFill, styles.overlay]}
       onAccessibilityEscape={onClose}
     >
-      <Animated.View
-        exiting={FadeOut.duration(FADE_DURATION_MS)}
-        style={StyleSheet.absoluteFill}
-      >
+      <Animated.View exiting={SCRIM_EXIT} style={StyleSheet.absoluteFill}>
         <Animated.View
           style={[
             styles.scrim,
@@ -143,10 +142,7 @@ export function BottomSheet({
           )}
         </Animated.View>
       </Animated.View>
-      <Animated.View
-        exiting={SlideOutDown.duration(FADE_DURATION_MS)}
-        style={frame.frameStyle}
-      >
+      <Animated.View exiting={SHEET_EXIT} style={frame.frameStyle}>
         <Animated.View
           role="dialog"
           aria-label={title}

@@ -1,3 +1,4 @@
+import { DEFAULT_PRESET } from '../../constants/presets';
 import type { IconColors } from '../../types/icon';
 import { copyIconColors, resolvePreset } from '../icons/presets';
 import { createInitialSymbol } from '../icons/symbols';
@@ -12,8 +13,11 @@ export function getDefaultIcon(
   preset: IconColors,
 ): ItemIcon {
   const brand = target === null ? undefined : findTargetBrand(kind, target);
-  const { defaultSymbol, defaultPresetId } = RULES_BY_KIND[kind];
-  const kindPreset = defaultPresetId ? resolvePreset(defaultPresetId) : preset;
+  const { defaultSymbol, defaultPresetId, isLive } = RULES_BY_KIND[kind];
+  // An action is recognized by its color. A live tile follows any preset that the user has chosen.
+  const hasKindColors =
+    defaultPresetId && (!isLive || preset === DEFAULT_PRESET);
+  const kindPreset = hasKindColors ? resolvePreset(defaultPresetId) : preset;
   return {
     symbol: brand?.symbol ?? defaultSymbol ?? createInitialSymbol(title),
     ...copyIconColors(brand ?? kindPreset),

@@ -5,6 +5,7 @@ import {
   createAppDraft,
   createAutomationDraft,
   createClockDraft,
+  createDateDraft,
   createWebDraft,
 } from './itemDrafts';
 
@@ -78,3 +79,15 @@ test('a link into a catalog app takes that app’s title and logo', () => {
     { title: 'Spotify', symbol: 'logo:spotify' },
   );
 });
+
+test.each([
+  ['carbon', 'graphite'],
+  ['ocean', 'ocean'],
+])(
+  'in a layout with the preset %s, a date tile takes the colors of %s',
+  (presetId, expectedPresetId) => {
+    expect(createDateDraft(resolvePreset(presetId))).toMatchObject(
+      copyIconColors(resolvePreset(expectedPresetId)),
+    );
+  },
+);

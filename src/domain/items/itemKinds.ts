@@ -76,7 +76,7 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
   message: {
     name: 'Message',
     defaultSymbol: 'message',
-    defaultPresetId: 'lagoon',
+    defaultPresetId: 'ocean',
     isLive: false,
     target: {
       normalizeInput: normalizeMessageNumber,
@@ -86,7 +86,7 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
   email: {
     name: 'Email',
     defaultSymbol: 'email',
-    defaultPresetId: 'ocean',
+    defaultPresetId: 'sunset',
     isLive: false,
     target: {
       normalizeInput: normalizeEmailAddress,
@@ -96,7 +96,7 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
   directions: {
     name: 'Directions',
     defaultSymbol: 'navigation-variant',
-    defaultPresetId: 'sunset',
+    defaultPresetId: 'lagoon',
     isLive: false,
     target: {
       normalizeInput: normalizeDestination,
@@ -106,18 +106,21 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
   dateTile: {
     name: 'Date and week',
     defaultSymbol: 'calendar',
+    defaultPresetId: 'graphite',
     isLive: true,
     target: null,
   },
   clockTile: {
     name: 'World clock',
     defaultSymbol: 'clock-outline',
+    defaultPresetId: 'midnight',
     isLive: true,
     target: null,
   },
   countdownTile: {
     name: 'Countdown',
     defaultSymbol: 'timer-sand',
+    defaultPresetId: 'sunset',
     isLive: true,
     target: null,
   },

@@ -16,7 +16,7 @@ const MAX_SCALE = 1.7;
 /** A widget shrinks by up to this factor if it then fits the board's height. */
 const MIN_FIT_RATIO = 0.8;
 /** Overflow cells stay large enough to hold, however small the widget's cells are. */
-const OVERFLOW_CELL = { minWidth: 56, height: 76 };
+const OVERFLOW_CELL = { minWidth: 66, height: 76 };
 /** The gap between the widget and the overflow items. The divider runs through its middle. */
 export const DIVIDER_HEIGHT = 56;
 
@@ -24,6 +24,8 @@ export const DIVIDER_HEIGHT = 56;
 export interface CellBlock extends Point {
   metrics: GridMetrics;
   scale: number;
+  /** Constant for overflow cells, whose tiles then need no render when the column count changes. */
+  labelWidth: number;
 }
 
 /** Positions on the editor's board, in points. */
@@ -104,12 +106,14 @@ export function createEditorGrid(
       y: BOARD_PADDING_Y + padding,
       metrics,
       scale,
+      labelWidth: metrics.cellWidth,
     },
     overflowBlock: {
       x: (board.width - rowWidth) / 2,
       y: BOARD_PADDING_Y + height + DIVIDER_HEIGHT,
       metrics: getOverflowMetrics(style, size, rowWidth),
       scale: 1,
+      labelWidth: OVERFLOW_CELL.minWidth,
     },
   };
 }

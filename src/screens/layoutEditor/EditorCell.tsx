@@ -111,6 +111,9 @@ export const EditorCell = memo(
         <Tile
           tile={resolveTile(item)}
           {...getTileProps(block.metrics, block.scale, paint)}
+          labelWidth={
+            block.metrics.isLabelVisible ? block.labelWidth : undefined
+          }
         />
       </AnimatedPressable>
     );
