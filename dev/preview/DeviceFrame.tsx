@@ -1,5 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { App } from '../../src/App';
@@ -66,6 +70,12 @@ export function DeviceFrame({
     () => ({ top, bottom, left: 0, right: 0 }),
     [top, bottom],
   );
+  const windowSize = useWindowDimensions();
+  const frameSize = isFullPage ? windowSize : DEVICE_MODELS[model];
+  const frame = useMemo(
+    () => ({ x: 0, y: 0, width: frameSize.width, height: frameSize.height }),
+    [frameSize],
+  );
   const { run } = appProcess;
   const app = useMemo(
     () => run && <App key={run.id} services={run.services} />,
@@ -96,7 +106,9 @@ export function DeviceFrame({
       style={isFullPage ? undefined : { width, height }}
     >
       <div ref={appRef} className="app">
-        <SafeAreaInsetsContext value={insets}>{app}</SafeAreaInsetsContext>
+        <SafeAreaFrameContext value={frame}>
+          <SafeAreaInsetsContext value={insets}>{app}</SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
         {!run && (
           <div className="app-closed">
             <p>Pegboard is closed.</p>

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
@@ -51,10 +51,10 @@ export async function renderApp(
     ...deviceState,
   });
   const { width, height } = DEVICE_MODELS[device.getState().model];
-  Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
+  const frame = { ...FRAME, width, height };
   const services = createFakeServices(device, TEST_VIEWS, initialUrl);
   render(
-    <SafeAreaProvider initialMetrics={{ frame: FRAME, insets: INSETS }}>
+    <SafeAreaProvider initialMetrics={{ frame, insets: INSETS }}>
       <App services={{ ...services, ...overrideServices(services) }} />
     </SafeAreaProvider>,
   );

@@ -1,5 +1,9 @@
+import {
+  createFullRecords,
+  createLayoutEntries,
+  createSampleRecords,
+} from '../../dev/sampleData';
 import { createLibraryState } from '../../dev/testing/sampleState';
-import { createFullRecords, createLayoutEntries, createSampleRecords } from '../../dev/sampleData';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { createStateWithWidget, type Scenario } from './scenario';
 
@@ -68,7 +72,9 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
   {
     name: 'last-layout',
     getDeviceState: platform =>
-      createLibraryState(createSampleRecords(TEST_TIMESTAMP, platform).slice(0, 1)),
+      createLibraryState(
+        createSampleRecords(TEST_TIMESTAMP, platform).slice(0, 1),
+      ),
     async runSteps(preview, captureState) {
       await preview.deleteLayout('Home');
       await captureState('deleted');

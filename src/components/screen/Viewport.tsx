@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Dimensions, KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
+  useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
@@ -17,9 +18,7 @@ interface ViewportProps {
 export function Viewport({ children }: ViewportProps): ReactElement {
   const colors = useColors();
   const windowInsets = useSafeAreaInsets();
-  const [windowSize, handleWindowLayout] = useMeasuredSize(
-    Dimensions.get('window'),
-  );
+  const [windowSize, handleWindowLayout] = useMeasuredSize(useSafeAreaFrame());
   const [size, handleLayout] = useMeasuredSize(windowSize);
   // An open keyboard covers the home indicator, so the bottom inset no longer applies.
   const isKeyboardOpen = windowSize.height - size.height > windowInsets.bottom;
