@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { Gradient } from '../domain/icons/color';
 import type { WidgetColors } from '../domain/widgets/snapshotFormat';
+import { useColors } from './ui/useTheme';
 import { useServices } from './useServices';
-import { useColors } from './useTheme';
 
 /** A widget's colors on this platform, in the current appearance. */
 export interface WidgetPaint {

@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useAppearance, useColors } from '../hooks/ui/useTheme';
 import { useServices } from '../hooks/useServices';
 import { useStores } from '../hooks/useStores';
-import { useAppearance, useColors } from '../hooks/useTheme';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { LayoutsScreen } from '../screens/layouts/LayoutsScreen';

@@ -6,7 +6,7 @@ const PRELOAD_DELAY_MS = 400;
 function preloadModules(): void {
   require('react-native-reanimated');
   require('uuid');
-  require('../components/ui/BottomSheet');
+  require('../components/ui/overlays/BottomSheet');
   require('../screens/layoutEditor/LayoutEditor');
   require('../screens/layoutEditor/EditorBoard');
   require('../screens/layoutEditor/EditorCell');

@@ -14,7 +14,7 @@ import type {
   WidgetLayout,
   WidgetTile,
 } from '../../../src/domain/widgets/snapshotFormat';
-import { useColors } from '../../../src/hooks/useTheme';
+import { useColors } from '../../../src/hooks/ui/useTheme';
 import type { WidgetSize } from '../../../src/types/geometry';
 import type { PlatformName } from '../../../src/types/services';
 

@@ -9,8 +9,8 @@ import {
 import { useServices } from '../../hooks/useServices';
 import type { Background } from '../../types/icon';
 import { LabeledSlider } from '../ui/LabeledSlider';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
+import { Row } from '../ui/rows/Row';
+import { RowGroup } from '../ui/rows/RowGroup';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { sharedStyles } from '../ui/sharedStyles';
 import { SpringPressable } from '../ui/SpringPressable';

@@ -10,8 +10,8 @@ import { useTime } from '../../hooks/useTime';
 import type { City } from '../../types/catalog';
 import { AppText } from '../ui/AppText';
 import { EmptyMessage } from '../ui/EmptyMessage';
-import { ListRow } from '../ui/ListRow';
-import { SearchList } from '../ui/SearchList';
+import { ListRow } from '../ui/rows/ListRow';
+import { SearchList } from '../ui/rows/SearchList';
 import { sharedStyles } from '../ui/sharedStyles';
 
 interface CityTimeProps {

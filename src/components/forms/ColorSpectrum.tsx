@@ -11,8 +11,8 @@ import {
   toHsvColor,
   type HsvColor,
 } from '../../domain/icons/color';
+import { useIsShortScreen } from '../../hooks/ui/useViewport';
 import { useServices } from '../../hooks/useServices';
-import { useIsShortScreen } from '../../hooks/useViewport';
 import type { Point } from '../../types/geometry';
 import { sharedStyles } from '../ui/sharedStyles';
 import { ColorTrack } from './ColorTrack';

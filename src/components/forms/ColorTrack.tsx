@@ -13,7 +13,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { THUMB_COLOR } from '../../constants/theme';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import type { Point } from '../../types/geometry';
 
 const THUMB_DIAMETER = 28;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useAppearance } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
-import { useAppearance } from '../../hooks/useTheme';
-import { Row } from '../ui/Row';
+import { Row } from '../ui/rows/Row';
 
 interface DateRowProps {
   isoDate: string;

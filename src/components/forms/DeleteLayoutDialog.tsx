@@ -5,7 +5,7 @@ import { countItems } from '../../domain/layouts/layoutRecord';
 import { useStores } from '../../hooks/useStores';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
 import { formatCount } from '../../utils/text';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 
 function getWidgetWarning(widgetCount: number | null): string {
   if (widgetCount === null) {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Result } from '../../types/result';
 import { getFailureReason } from '../../utils/result';
 import { Button } from '../ui/Button';
-import { FormSheet } from '../ui/FormSheet';
+import { FormSheet } from '../ui/overlays/FormSheet';
 import { ScrollColumn } from '../ui/ScrollColumn';
 import { TextField } from '../ui/TextField';
 

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { resolveSymbolTile } from '../../domain/icons/symbolTile';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { StylePreset } from '../../types/catalog';
 import { Tile } from '../tiles/Tile';
 import { AppText } from '../ui/AppText';

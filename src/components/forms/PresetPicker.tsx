@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
 import type { StylePreset } from '../../types/catalog';
 import { PresetGridToggle, PresetOption } from './PresetOption';
 

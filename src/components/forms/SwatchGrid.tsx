@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SWATCHES } from '../../constants/swatches';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../constants/theme';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { useColors } from '../../hooks/useTheme';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
+import { useColors } from '../../hooks/ui/useTheme';
 import { HighlightPressable } from '../ui/HighlightPressable';
 import { ColorDot } from './ColorDot';
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useTapGuard } from '../../hooks/ui/useTapGuard';
 import { useStores } from '../../hooks/useStores';
-import { useTapGuard } from '../../hooks/useTapGuard';
 
 const MAX_FONT_SCALE = 1.5;
 

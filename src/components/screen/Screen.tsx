@@ -2,9 +2,12 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ModalCountsContext } from '../../hooks/useModal';
-import { SIDE_PANEL_WIDTH, SidePanelContext } from '../../hooks/useSidePanel';
-import { useColors } from '../../hooks/useTheme';
+import { ModalCountsContext } from '../../hooks/ui/useModal';
+import {
+  SIDE_PANEL_WIDTH,
+  SidePanelContext,
+} from '../../hooks/ui/useSidePanel';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { AppNavigation } from '../../types/navigation';
 import { sharedStyles } from '../ui/sharedStyles';
 import { NoticeSnackbar } from './NoticeSnackbar';

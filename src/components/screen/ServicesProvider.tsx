@@ -1,6 +1,6 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { AppearanceContext } from '../../hooks/ui/useTheme';
 import { ServicesContext } from '../../hooks/useServices';
-import { AppearanceContext } from '../../hooks/useTheme';
 import type { Services } from '../../types/services';
 
 interface ServicesProviderProps {

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { TapGuardContext } from '../../hooks/useTapGuard';
+import { TapGuardContext } from '../../hooks/ui/useTapGuard';
 import { sharedStyles } from '../ui/sharedStyles';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;

@@ -7,7 +7,7 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import { COLORS_BY_APPEARANCE, FONTS } from '../../constants/theme';
-import { useAppearance } from '../../hooks/useTheme';
+import { useAppearance } from '../../hooks/ui/useTheme';
 import type { Appearance } from '../../types/services';
 
 /** Paper's Babel plugin has no mapping for MD3DarkTheme and MD3LightTheme, so importing either bundles all of Paper. */

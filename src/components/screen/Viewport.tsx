@@ -5,9 +5,9 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useColors } from '../../hooks/useTheme';
-import { ViewportContext } from '../../hooks/useViewport';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { useColors } from '../../hooks/ui/useTheme';
+import { ViewportContext } from '../../hooks/ui/useViewport';
 import { sharedStyles } from '../ui/sharedStyles';
 
 interface ViewportProps {

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemDraft } from '../../domain/items/item';
 import { resolveTile } from '../../domain/widgets/tileContent';
-import { useIsShortScreen } from '../../hooks/useViewport';
+import { useIsShortScreen } from '../../hooks/ui/useViewport';
+import { DotBoard } from '../ui/DotBoard';
 import { sharedStyles } from '../ui/sharedStyles';
-import { DotBoard } from './DotBoard';
 import { Tile } from './Tile';
 
 interface ItemPreviewProps {

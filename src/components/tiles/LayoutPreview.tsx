@@ -3,8 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
 import type { Size, WidgetSize } from '../../types/geometry';
+import { DotBoard } from '../ui/DotBoard';
 import { sharedStyles } from '../ui/sharedStyles';
-import { DotBoard } from './DotBoard';
 import { WidgetGrid } from './WidgetGrid';
 
 /** The widget's share of the board's width or height, whichever is reached first. */

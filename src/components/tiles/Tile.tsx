@@ -9,8 +9,8 @@ import {
   type LiveTileContent,
 } from '../../domain/widgets/liveTiles';
 import type { TileContent } from '../../domain/widgets/snapshotFormat';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../hooks/useTheme';
 import { useTime } from '../../hooks/useTime';
 import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import { AppIcon, TileIcon } from './TileIcon';

@@ -5,7 +5,7 @@ import {
   DIMENSIONS_BY_SIZE,
   WIDGET_CORNER_RADIUS,
 } from '../../constants/widgetSizes';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import type { WidgetSize } from '../../types/geometry';
 import { GradientFill } from './GradientFill';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS, type ColorToken } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 
 /** The font scale limit for text in bars and controls that cannot grow or scroll. */
 export const CONTROL_FONT_SCALE = 1.3;

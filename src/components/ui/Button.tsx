@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type ColorToken } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';

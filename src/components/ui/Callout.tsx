@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useColors } from '../../hooks/useTheme';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useColors } from '../../hooks/ui/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';

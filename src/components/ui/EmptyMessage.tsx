@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useIsCompactHeight } from '../../hooks/useViewport';
+import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 

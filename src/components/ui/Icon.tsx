@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import type { ReactElement } from 'react';
 import type { ColorToken } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 
 interface IconProps {
   name: SymbolName;

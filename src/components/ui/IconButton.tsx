@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
 

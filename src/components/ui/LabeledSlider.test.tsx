@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AppearanceContext } from '../../hooks/useTheme';
+import { AppearanceContext } from '../../hooks/ui/useTheme';
 import { LabeledSlider } from './LabeledSlider';
 
 function AngleSlider({ isRefused, onComplete }) {

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { AppText } from './AppText';
 import { sharedStyles } from './sharedStyles';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Animated, Pressable } from 'react-native';
 import { PRESSED_ICON_SCALE } from '../../constants/theme';
-import { useSpringValue } from '../../hooks/useSpringValue';
+import { useSpringValue } from '../../hooks/ui/useSpringValue';
 import { useGuardedPress, type GuardedPressableProps } from './useGuardedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);

@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADII } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppearance, useColors } from '../../hooks/useTheme';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useAppearance, useColors } from '../../hooks/ui/useTheme';
 import { checkInputLength } from '../../utils/text';
 import { AppText } from './AppText';
 import { FocusedFieldContext } from './ScrollColumn';

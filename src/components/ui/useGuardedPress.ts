@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { useTapGuard } from '../../hooks/useTapGuard';
+import { useTapGuard } from '../../hooks/ui/useTapGuard';
 
 export interface GuardedPressableProps
   extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {

@@ -6,8 +6,8 @@ import { Icon } from '../../components/ui/Icon';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import type { ActionKind } from '../../domain/items/actions';
 import { RULES_BY_KIND } from '../../domain/items/itemKinds';
-import { useColors } from '../../hooks/useTheme';
-import { useViewport } from '../../hooks/useViewport';
+import { useColors } from '../../hooks/ui/useTheme';
+import { useViewport } from '../../hooks/ui/useViewport';
 
 /** On a narrower screen, the chips fit in one row only without their icons. */
 const MIN_WIDTH_PER_CHIP_WITH_ICON = 93;

@@ -7,7 +7,7 @@ import { sharedStyles } from '../../components/ui/sharedStyles';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
 import { getCapacity } from '../../domain/widgets/gridMetrics';
-import { useIsCompactHeight } from '../../hooks/useViewport';
+import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { WidgetSize } from '../../types/geometry';
 import { getTab, PAGE_BY_TAB, type Page } from './addItemPage';
 import type { Feedback } from './useItemInsertion';

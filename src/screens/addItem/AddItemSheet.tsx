@@ -7,11 +7,11 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { FormSheet } from '../../components/ui/FormSheet';
+import { FormSheet } from '../../components/ui/overlays/FormSheet';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutPreset } from '../../domain/icons/presets';
 import type { LayoutRecord } from '../../domain/layouts/layout';
-import { useIsCompactHeight } from '../../hooks/useViewport';
+import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { Size, WidgetSize } from '../../types/geometry';
 import { AddItemFooter } from './AddItemFooter';
 import { EMPTY_FORM, hasUnsavedInput, type AddItemForm } from './addItemForm';

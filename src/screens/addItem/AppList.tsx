@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyMessage } from '../../components/ui/EmptyMessage';
-import { SearchList } from '../../components/ui/SearchList';
+import { SearchList } from '../../components/ui/rows/SearchList';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import {
   getSubstituteKind,

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { AppResultIcon } from '../../components/forms/targets/AppResultIcon';
 import { Icon } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
+import { ListRow } from '../../components/ui/rows/ListRow';
 import { getSubstituteKind } from '../../domain/items/actions';
 import type { LaunchKind } from '../../domain/items/item';
 import { createAppDraft } from '../../domain/items/itemDrafts';

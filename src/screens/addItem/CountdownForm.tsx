@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DateRow } from '../../components/forms/DateRow';
 import { Button } from '../../components/ui/Button';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { DAY_MS } from '../../constants/time';
 import { getLayoutPreset } from '../../domain/icons/presets';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { Tile } from '../../components/tiles/Tile';
+import { DotBoard } from '../../components/ui/DotBoard';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { TextField, type TextFieldProps } from '../../components/ui/TextField';
 import { RADII } from '../../constants/theme';

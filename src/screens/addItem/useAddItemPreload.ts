@@ -7,9 +7,9 @@ import { useServices } from '../../hooks/useServices';
 const PRELOAD_DELAY_MS = 500;
 
 function preloadModules(): void {
-  require('../../components/ui/FormSheet');
-  require('../../components/ui/ListRow');
-  require('../../components/ui/SearchList');
+  require('../../components/ui/overlays/FormSheet');
+  require('../../components/ui/rows/ListRow');
+  require('../../components/ui/rows/SearchList');
   require('../../components/ui/TextField');
   require('../../domain/items/actions');
   require('./ActionChips');

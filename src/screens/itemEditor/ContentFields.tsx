@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { DateRow } from '../../components/forms/DateRow';
 import { TargetField } from '../../components/forms/targets/TargetField';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { TextField } from '../../components/ui/TextField';
 import type { Item } from '../../domain/items/item';
 import { getCityLabel } from '../../domain/items/itemDescription';

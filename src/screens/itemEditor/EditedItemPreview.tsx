@@ -11,8 +11,8 @@ import { replaceItem } from '../../domain/layouts/uniformStyle';
 import { resolveTile } from '../../domain/widgets/tileContent';
 import { resolveWidgetColors } from '../../domain/widgets/widgetColors';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
+import { useHasSidePanel } from '../../hooks/ui/useSidePanel';
 import { useEditorSize } from '../../hooks/useEditorSize';
-import { useHasSidePanel } from '../../hooks/useSidePanel';
 import { useWidgetPaint } from '../../hooks/useWidgetPaint';
 import type { Size } from '../../types/geometry';
 

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { SIDE_PANEL_WIDTH } from '../../hooks/useSidePanel';
-import { useViewport, ViewportContext } from '../../hooks/useViewport';
+import { SIDE_PANEL_WIDTH } from '../../hooks/ui/useSidePanel';
+import { useViewport, ViewportContext } from '../../hooks/ui/useViewport';
 
 interface PanelViewportProps {
   children: ReactNode;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { getBackgroundColorLabel } from '../../components/forms/BackgroundFields';
 import { CityList } from '../../components/forms/CityList';
 import { ColorPickerSheet } from '../../components/forms/ColorPickerSheet';
-import { BottomSheet } from '../../components/ui/BottomSheet';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import {
   replaceBackgroundColor,
   resolveGradient,

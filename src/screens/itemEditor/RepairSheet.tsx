@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AutomationForm } from '../../components/forms/targets/AutomationForm';
 import { InstalledAppList } from '../../components/forms/targets/InstalledAppList';
 import { SchemeForm } from '../../components/forms/targets/SchemeForm';
-import { FormSheet } from '../../components/ui/FormSheet';
+import { FormSheet } from '../../components/ui/overlays/FormSheet';
 import type { Item, LaunchTarget } from '../../domain/items/item';
 import { suggestCatalogScheme } from '../../domain/items/itemRepair';
 import { useServices } from '../../hooks/useServices';

@@ -4,7 +4,7 @@ import { GlyphText } from '../../components/tiles/GlyphText';
 import { HighlightPressable } from '../../components/ui/HighlightPressable';
 import { RADII } from '../../constants/theme';
 import { getSymbolLabel, resolveGlyph } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 
 interface SymbolCellProps {
   symbol: string;

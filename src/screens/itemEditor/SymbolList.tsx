@@ -3,14 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/ui/Button';
 import { EmptyMessage } from '../../components/ui/EmptyMessage';
-import { SearchList } from '../../components/ui/SearchList';
+import { SearchList } from '../../components/ui/rows/SearchList';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import {
   listLogoSymbols,
   searchSymbols,
   SYMBOL_CATEGORIES,
 } from '../../domain/search/symbolSearch';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
 import { SymbolCell } from './SymbolCell';
 
 const MIN_COLUMN_COUNT = 5;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormSheet } from '../../components/ui/FormSheet';
+import { FormSheet } from '../../components/ui/overlays/FormSheet';
 import {
   SegmentedControl,
   type Segment,

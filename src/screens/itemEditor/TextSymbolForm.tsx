@@ -9,7 +9,7 @@ import { TextField } from '../../components/ui/TextField';
 import { normalizeTextSymbol } from '../../domain/icons/symbols';
 import type { Item } from '../../domain/items/item';
 import { resolveTile } from '../../domain/widgets/tileContent';
-import { useFormValidation } from '../../hooks/useFormValidation';
+import { useFormValidation } from '../../hooks/ui/useFormValidation';
 import { getFailureReason } from '../../utils/result';
 
 /** The height of the field and its label. */

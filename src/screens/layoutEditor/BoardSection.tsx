@@ -5,7 +5,7 @@ import {
   getEditorGridHeight,
 } from '../../domain/layouts/editorGrid';
 import type { GridStyle, LayoutRecord } from '../../domain/layouts/layout';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import type { WidgetSize } from '../../types/geometry';
 import { BoardHint } from './BoardHint';
 import type { CellActions } from './cellActions';

@@ -4,8 +4,8 @@ import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../hooks/useTheme';
 import { formatCount } from '../../utils/text';
 
 interface CountStepperProps {

@@ -2,8 +2,8 @@ import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { WidgetSurface } from '../../components/tiles/WidgetSurface';
+import { DotBoard } from '../../components/ui/DotBoard';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import { getCells } from '../../domain/layouts/arrangement';
 import {

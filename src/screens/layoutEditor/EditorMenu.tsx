@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LayoutActions } from '../../components/forms/LayoutActions';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { hasGaps } from '../../domain/layouts/arrangement';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { canUndoUniformStyle } from '../../domain/layouts/uniformStyle';

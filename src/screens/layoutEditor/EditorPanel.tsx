@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
+import { SwitchRow } from '../../components/ui/rows/SwitchRow';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
-import { SwitchRow } from '../../components/ui/SwitchRow';
 import type { EditorToolbarProps } from './EditorToolbar';
 import { useEditorTools } from './useEditorTools';
 

@@ -6,8 +6,8 @@ import { Icon } from '../../components/ui/Icon';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
-import { useViewport } from '../../hooks/useViewport';
+import { useColors } from '../../hooks/ui/useTheme';
+import { useViewport } from '../../hooks/ui/useViewport';
 import { useEditorTools } from './useEditorTools';
 
 interface ToolbarButtonProps {

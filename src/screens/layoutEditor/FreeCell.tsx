@@ -10,7 +10,7 @@ import {
   getCellCenter,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { WidgetPaint } from '../../hooks/useWidgetPaint';
 import type { CellActions } from './cellActions';
 

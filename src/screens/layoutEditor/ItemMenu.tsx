@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ItemPreview } from '../../components/tiles/ItemPreview';
-import { BottomSheet } from '../../components/ui/BottomSheet';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import type { Item } from '../../domain/items/item';
 import { getItemName } from '../../domain/items/itemDescription';

@@ -5,7 +5,7 @@ import {
   DIVIDER_HEIGHT,
   type EditorGrid,
 } from '../../domain/layouts/editorGrid';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 
 interface OverflowDividerProps {
   grid: EditorGrid;

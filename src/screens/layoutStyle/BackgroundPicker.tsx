@@ -12,9 +12,9 @@ import {
   type BackgroundSwatch,
 } from '../../constants/widgetBackgrounds';
 import { resolveGradient } from '../../domain/icons/color';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
-import { useColors } from '../../hooks/useTheme';
 import type { WidgetBackground } from '../../types/icon';
 import type { PlatformName } from '../../types/services';
 

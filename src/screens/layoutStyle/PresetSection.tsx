@@ -4,8 +4,8 @@ import { ColorDot } from '../../components/forms/ColorDot';
 import { PresetPicker } from '../../components/forms/PresetPicker';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import {
   CUSTOM_PRESET_ID,

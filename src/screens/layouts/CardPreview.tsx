@@ -4,7 +4,7 @@ import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { RADII } from '../../constants/theme';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { WidgetSize } from '../../types/geometry';
 import { CARD_PADDING, getPreviewSize, type CardColumns } from './cardGeometry';
 

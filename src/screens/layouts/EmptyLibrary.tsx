@@ -5,10 +5,10 @@ import { Footer } from '../../components/screen/Footer';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
+import { useViewport } from '../../hooks/ui/useViewport';
 import { useServices } from '../../hooks/useServices';
 import { useUnreadableLayoutCount } from '../../hooks/useUnreadableLayoutCount';
-import { useViewport } from '../../hooks/useViewport';
 import { FirstRunPicture } from './FirstRunPicture';
 import { ListBanners } from './ListBanners';
 

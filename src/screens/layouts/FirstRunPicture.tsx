@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { WidgetGrid } from '../../components/tiles/WidgetGrid';
+import { DotBoard } from '../../components/ui/DotBoard';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { DIMENSIONS_BY_SIZE } from '../../constants/widgetSizes';
 import {

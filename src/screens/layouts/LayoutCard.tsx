@@ -12,8 +12,8 @@ import {
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { splitCopySuffix } from '../../domain/layouts/layoutName';
 import { countItems } from '../../domain/layouts/layoutRecord';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useEditorSize } from '../../hooks/useEditorSize';
-import { useColors } from '../../hooks/useTheme';
 import { useWidgetCount } from '../../hooks/useWidgetCount';
 import { formatCount } from '../../utils/text';
 import {

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { RADII } from '../../constants/theme';
-import { useSpringValue } from '../../hooks/useSpringValue';
-import { useColors } from '../../hooks/useTheme';
+import { useSpringValue } from '../../hooks/ui/useSpringValue';
+import { useColors } from '../../hooks/ui/useTheme';
 
 const SLIDE_DISTANCE = 52;
 

@@ -7,9 +7,9 @@ import { Button } from '../../components/ui/Button';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import { TRIAL_DAY_COUNT } from '../../constants/time';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useColors } from '../../hooks/useTheme';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
 import { formatCount } from '../../utils/text';
 

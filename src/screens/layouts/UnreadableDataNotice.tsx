@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Callout } from '../../components/ui/Callout';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
 import { useStores } from '../../hooks/useStores';
 import { useUnreadableLayoutCount } from '../../hooks/useUnreadableLayoutCount';
 import { formatCount } from '../../utils/text';

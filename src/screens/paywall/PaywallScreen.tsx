@@ -10,10 +10,10 @@ import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import type { SymbolName } from '../../domain/icons/symbols';
 import { getIllustrationLayout } from '../../domain/widgets/illustrationLayout';
+import { useIsShortScreen, useViewport } from '../../hooks/ui/useViewport';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
-import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
 import type { ScreenProps } from '../../types/navigation';
 import { PurchaseControls } from './PurchaseControls';
 

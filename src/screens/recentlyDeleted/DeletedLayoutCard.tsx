@@ -9,8 +9,8 @@ import { RADII } from '../../constants/theme';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
-import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { useColors } from '../../hooks/useTheme';
+import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
+import { useColors } from '../../hooks/ui/useTheme';
 import { formatCount } from '../../utils/text';
 import { CARD_PADDING, getPreviewSize } from '../layouts/cardGeometry';
 

@@ -8,7 +8,7 @@ import { Callout } from '../../components/ui/Callout';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { MAX_DELETED_LAYOUT_COUNT } from '../../constants/limits';
 import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { DeletedLayoutActions } from './DeletedLayoutActions';
 import { DeletedLayoutCard } from './DeletedLayoutCard';
 import { NoDeletedLayouts } from './NoDeletedLayouts';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/ui/AppText';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { APP_VERSION } from '../../constants/appIdentity';
 import { useServices } from '../../hooks/useServices';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
+import { SwitchRow } from '../../components/ui/rows/SwitchRow';
 import { SectionLabel } from '../../components/ui/SectionLabel';
-import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { BottomSheet } from '../../components/ui/BottomSheet';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { CREDITS } from '../../constants/credits';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
 import type { BackupConflict } from '../../domain/backup/backupConflict';
 import { describeConflict } from '../../domain/backup/backupMessages';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';

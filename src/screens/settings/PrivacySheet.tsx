@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import privacyPolicy from '../../assets/privacyPolicy.json';
 import { AppText } from '../../components/ui/AppText';
-import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Callout } from '../../components/ui/Callout';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 
 interface PrivacySheetProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { useDeletedEntries } from '../../hooks/useDeletedEntries';
 import { formatCount } from '../../utils/text';
 

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { AppText } from '../../components/ui/AppText';
-import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Callout } from '../../components/ui/Callout';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { Row } from '../../components/ui/Row';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
+import { ConfirmDialog } from '../../components/ui/overlays/ConfirmDialog';
+import { Row } from '../../components/ui/rows/Row';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
 import {

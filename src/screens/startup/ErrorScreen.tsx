@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from '../../components/screen/Footer';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { DotBoard } from '../../components/ui/DotBoard';
 import { Icon } from '../../components/ui/Icon';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useColors } from '../../hooks/useTheme';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useColors } from '../../hooks/ui/useTheme';
 
 interface ErrorScreenProps {
   icon: SymbolName;

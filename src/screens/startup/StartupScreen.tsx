@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { ErrorScreen } from './ErrorScreen';
 
 interface StartupScreenProps {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DotBoard } from '../../components/tiles/DotBoard';
 import { AppText } from '../../components/ui/AppText';
+import { DotBoard } from '../../components/ui/DotBoard';
 import { Icon } from '../../components/ui/Icon';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 
 interface MenuIllustrationProps {
   /** The first entry is drawn as the one to tap. */

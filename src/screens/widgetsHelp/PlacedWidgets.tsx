@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { RowGroup } from '../../components/ui/RowGroup';
+import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import { findRecord } from '../../domain/layouts/library';

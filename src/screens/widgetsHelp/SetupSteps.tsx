@@ -8,9 +8,9 @@ import { NumberedStep } from '../../components/ui/NumberedStep';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutNames } from '../../domain/layouts/library';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
-import { useColors } from '../../hooks/useTheme';
 import { HELP_BY_PLATFORM } from './helpContent';
 import { MenuIllustration } from './MenuIllustration';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { BottomSheet } from '../../components/ui/BottomSheet';
+import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import type { Layout } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';

@@ -6,7 +6,7 @@ import type { AppResult } from '../../../domain/search/appSearch';
 import { resolveTile } from '../../../domain/widgets/tileContent';
 import type { IconColors } from '../../../types/icon';
 import { Tile } from '../../tiles/Tile';
-import { ROW_ICON_SIDE } from '../../ui/ListRow';
+import { ROW_ICON_SIDE } from '../../ui/rows/ListRow';
 
 interface AppResultIconProps {
   app: AppResult;

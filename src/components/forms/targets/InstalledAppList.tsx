@@ -9,8 +9,8 @@ import {
 } from '../../../hooks/useInstalledApps';
 import type { IconColors } from '../../../types/icon';
 import { EmptyMessage } from '../../ui/EmptyMessage';
-import { ListRow } from '../../ui/ListRow';
-import { SearchList } from '../../ui/SearchList';
+import { ListRow } from '../../ui/rows/ListRow';
+import { SearchList } from '../../ui/rows/SearchList';
 import { AppResultIcon } from './AppResultIcon';
 
 interface InstalledAppListProps {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 import { AppText, CONTROL_FONT_SCALE } from '../../ui/AppText';
 import { Button } from '../../ui/Button';

@@ -4,11 +4,11 @@ import {
   guessSchemes,
   normalizeAppUrl,
 } from '../../../domain/items/targets/appUrl';
+import { useFormValidation } from '../../../hooks/ui/useFormValidation';
 import { useAlternativeLabel } from '../../../hooks/useAlternativeLabel';
-import { useFormValidation } from '../../../hooks/useFormValidation';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
-import { RowGroup } from '../../ui/RowGroup';
+import { RowGroup } from '../../ui/rows/RowGroup';
 import { ScrollColumn } from '../../ui/ScrollColumn';
 import { TextField } from '../../ui/TextField';
 import { SchemeCandidate } from './SchemeCandidate';

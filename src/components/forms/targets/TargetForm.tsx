@@ -3,7 +3,7 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import type { LaunchKind, LaunchTarget } from '../../../domain/items/item';
 import { getLaunchUrl, normalizeTarget } from '../../../domain/items/itemKinds';
 import { getOpenFailureAdvice } from '../../../domain/items/targets/openFailure';
-import { useFormValidation } from '../../../hooks/useFormValidation';
+import { useFormValidation } from '../../../hooks/ui/useFormValidation';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
-import { COLORS_BY_APPEARANCE, type ThemeColors } from '../constants/theme';
-import type { Appearance } from '../types/services';
-import { useRequiredContext } from './useRequiredContext';
+import { COLORS_BY_APPEARANCE, type ThemeColors } from '../../constants/theme';
+import type { Appearance } from '../../types/services';
+import { useRequiredContext } from '../useRequiredContext';
 
 export const AppearanceContext = createContext<Appearance | null>(null);
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorToken } from '../../constants/theme';
-import type { SymbolName } from '../../domain/icons/symbols';
-import { AppText } from './AppText';
-import { HighlightPressable } from './HighlightPressable';
-import { Icon } from './Icon';
-import { sharedStyles } from './sharedStyles';
+import type { ColorToken } from '../../../constants/theme';
+import type { SymbolName } from '../../../domain/icons/symbols';
+import { AppText } from '../AppText';
+import { HighlightPressable } from '../HighlightPressable';
+import { Icon } from '../Icon';
+import { sharedStyles } from '../sharedStyles';
 
 interface RowProps {
   title: string;

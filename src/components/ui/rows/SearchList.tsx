@@ -1,12 +1,12 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Search } from '../../domain/search/searchIndex';
-import { useSearchIndexing } from '../../hooks/useSearchIndexing';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { sharedStyles } from './sharedStyles';
-import { TextField, VERBATIM_INPUT_PROPS } from './TextField';
+import type { Search } from '../../../domain/search/searchIndex';
+import { useSearchIndexing } from '../../../hooks/ui/useSearchIndexing';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { sharedStyles } from '../sharedStyles';
+import { TextField, VERBATIM_INPUT_PROPS } from '../TextField';
 
 /** The rows that a phone shows at first. A taller list adds the others in its next frame. */
 const INITIAL_ROW_COUNT = 5;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import type { Size } from '../../types/geometry';
+import { useLeaveGuard } from '../../../hooks/ui/useLeaveGuard';
+import type { Size } from '../../../types/geometry';
 import { BottomSheet } from './BottomSheet';
 import { DiscardDialog } from './DiscardDialog';
 

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { SPRING_CONFIG } from '../constants/theme';
+import { SPRING_CONFIG } from '../../constants/theme';
 
 /**
  * Returns an animated value and a function that springs it to a target, or sets it under Reduce

@@ -1,10 +1,13 @@
 import { useContext, useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, RADII } from '../../constants/theme';
-import { SIDE_PANEL_WIDTH, SidePanelContext } from '../../hooks/useSidePanel';
-import { useIsShortScreen, useViewport } from '../../hooks/useViewport';
-import type { Size } from '../../types/geometry';
+import { MAX_CONTENT_WIDTH, RADII } from '../../../constants/theme';
+import {
+  SIDE_PANEL_WIDTH,
+  SidePanelContext,
+} from '../../../hooks/ui/useSidePanel';
+import { useIsShortScreen, useViewport } from '../../../hooks/ui/useViewport';
+import type { Size } from '../../../types/geometry';
 
 const SCREEN_HEADER_HEIGHT = 64;
 const BOARD_MARGIN = 8;

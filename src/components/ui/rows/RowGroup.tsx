@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
+import { RADII } from '../../../constants/theme';
+import { useColors } from '../../../hooks/ui/useTheme';
 
 interface RowGroupProps {
   children: ReactNode;

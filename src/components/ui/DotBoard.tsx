@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { RADII } from '../../constants/theme';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useColors } from '../../hooks/useTheme';
+import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
+import { useColors } from '../../hooks/ui/useTheme';
 import type { Size } from '../../types/geometry';
 
 /** The pattern image holds 20 × 20 dots and is drawn at this size. */

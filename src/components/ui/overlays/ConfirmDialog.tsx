@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import { RADII } from '../../constants/theme';
-import { useModal } from '../../hooks/useModal';
-import { useColors } from '../../hooks/useTheme';
-import { useViewport } from '../../hooks/useViewport';
-import { AppText } from './AppText';
-import { Button } from './Button';
-import { useGuardedPress } from './useGuardedPress';
+import { RADII } from '../../../constants/theme';
+import { useModal } from '../../../hooks/ui/useModal';
+import { useColors } from '../../../hooks/ui/useTheme';
+import { useViewport } from '../../../hooks/ui/useViewport';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { useGuardedPress } from '../useGuardedPress';
 
 const MAX_WIDTH = 400;
 const WIDTH_RATIO = 0.88;

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
-import type { Size } from '../types/geometry';
-import { useRequiredContext } from './useRequiredContext';
+import type { Size } from '../../types/geometry';
+import { useRequiredContext } from '../useRequiredContext';
 
 export const ViewportContext = createContext<Size | null>(null);
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { Search } from '../domain/search/searchIndex';
+import type { Search } from '../../domain/search/searchIndex';
 
 /** The sheet that holds a search has opened by then. */
 const START_DELAY_MS = 300;

@@ -5,8 +5,8 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
+import { useRequiredContext } from '../useRequiredContext';
 import { useAnnouncement } from './useAnnouncement';
-import { useRequiredContext } from './useRequiredContext';
 
 /** The number of open sheets and dialogs on one screen. */
 export interface ModalCounts {

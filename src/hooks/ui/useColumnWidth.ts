@@ -1,4 +1,4 @@
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../constants/theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../constants/theme';
 import { useViewport } from './useViewport';
 
 /** Returns the width inside `sharedStyles.column`. */

@@ -10,19 +10,22 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADII, SCREEN_MARGIN, SPRING_CONFIG } from '../../constants/theme';
-import { useBackButton } from '../../hooks/useBackButton';
-import { useModal } from '../../hooks/useModal';
-import { useStores } from '../../hooks/useStores';
-import { useColors } from '../../hooks/useTheme';
-import { useIsCompactHeight, ViewportContext } from '../../hooks/useViewport';
-import type { Size } from '../../types/geometry';
-import { DotBoard } from '../tiles/DotBoard';
-import { CONTROL_FONT_SCALE } from './AppText';
-import { IconButton } from './IconButton';
-import { NameText } from './NameText';
-import { sharedStyles } from './sharedStyles';
-import { useGuardedPress } from './useGuardedPress';
+import { RADII, SCREEN_MARGIN, SPRING_CONFIG } from '../../../constants/theme';
+import { useBackButton } from '../../../hooks/ui/useBackButton';
+import { useModal } from '../../../hooks/ui/useModal';
+import { useColors } from '../../../hooks/ui/useTheme';
+import {
+  useIsCompactHeight,
+  ViewportContext,
+} from '../../../hooks/ui/useViewport';
+import { useStores } from '../../../hooks/useStores';
+import type { Size } from '../../../types/geometry';
+import { CONTROL_FONT_SCALE } from '../AppText';
+import { DotBoard } from '../DotBoard';
+import { IconButton } from '../IconButton';
+import { NameText } from '../NameText';
+import { sharedStyles } from '../sharedStyles';
+import { useGuardedPress } from '../useGuardedPress';
 import { useSheetFrame } from './useSheetFrame';
 
 const DISMISS_DISTANCE = 80;

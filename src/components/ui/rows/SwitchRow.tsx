@@ -4,10 +4,10 @@ import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
-import { SPRING_CONFIG, THUMB_COLOR } from '../../constants/theme';
-import type { SymbolName } from '../../domain/icons/symbols';
-import { useColors } from '../../hooks/useTheme';
-import { HighlightPressable } from './HighlightPressable';
+import { SPRING_CONFIG, THUMB_COLOR } from '../../../constants/theme';
+import type { SymbolName } from '../../../domain/icons/symbols';
+import { useColors } from '../../../hooks/ui/useTheme';
+import { HighlightPressable } from '../HighlightPressable';
 import { Row } from './Row';
 
 const THUMB_TRAVEL = 20;

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '../useRequiredContext';
 
 export const TapGuardContext = createContext<(() => void) | null>(null);
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCREEN_MARGIN } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
-import { AppText } from './AppText';
-import { HighlightPressable } from './HighlightPressable';
-import { Icon } from './Icon';
-import { sharedStyles } from './sharedStyles';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { useColors } from '../../../hooks/ui/useTheme';
+import { AppText } from '../AppText';
+import { HighlightPressable } from '../HighlightPressable';
+import { Icon } from '../Icon';
+import { sharedStyles } from '../sharedStyles';
 
 export const ROW_ICON_SIDE = 44;
 

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../types/geometry';
+import type { Size } from '../../types/geometry';
 
 /** Returns a view's size and its `onLayout` handler. */
 export function useMeasuredSize(

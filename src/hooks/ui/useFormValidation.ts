@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { Result } from '../types/result';
-import { getFailureReason } from '../utils/result';
+import type { Result } from '../../types/result';
+import { getFailureReason } from '../../utils/result';
 
 interface FormValidation {
   /** Returns the reason beside a field, but only after the first submit. */
