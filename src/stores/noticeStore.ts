@@ -7,8 +7,14 @@ interface NoticeAction {
   onPress(): void;
 }
 
+export interface Notice {
+  id: number;
+  message: string;
+  action?: NoticeAction;
+}
+
 interface NoticeState {
-  notice: { id: number; message: string; action?: NoticeAction } | null;
+  notice: Notice | null;
 }
 
 /** The one transient message at the bottom of the screen. */

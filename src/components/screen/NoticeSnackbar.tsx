@@ -1,33 +1,28 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTapGuard } from '../../hooks/ui/useTapGuard';
 import { useStores } from '../../hooks/useStores';
+import type { Notice } from '../../stores/noticeStore';
 
 const MAX_FONT_SCALE = 1.5;
 
 interface NoticeSnackbarProps {
+  notice: Notice;
   bottomOffset: number;
 }
 
 export function NoticeSnackbar({
+  notice: { id, message, action },
   bottomOffset,
-}: NoticeSnackbarProps): ReactElement | null {
+}: NoticeSnackbarProps): ReactElement {
   const { notices } = useStores();
-  // The snackbar fades in, so it renders after the change that it reports.
-  const notice = useDeferredValue(useStore(notices, state => state.notice));
   const blockSecondTap = useTapGuard();
-  useAnnouncement(notice?.message);
-  if (notice === null) {
-    return null;
-  }
-  const { id, message, action } = notice;
+  useAnnouncement(message);
   return (
     <Snackbar
-      key={id}
       visible
       accessibilityLiveRegion="none"
       duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}

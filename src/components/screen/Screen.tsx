@@ -10,7 +10,7 @@ import {
 import { useColors } from '../../hooks/ui/useTheme';
 import type { AppNavigation } from '../../types/navigation';
 import { sharedStyles } from '../ui/sharedStyles';
-import { NoticeSnackbar } from './NoticeSnackbar';
+import { CurrentNotice } from './CurrentNotice';
 import { SaveFailureBanner } from './SaveFailureBanner';
 
 interface ScreenProps {
@@ -70,7 +70,7 @@ export function Screen({
             {panel && <View style={styles.panel}>{panel}</View>}
           </View>
         </View>
-        {isFocused && <NoticeSnackbar bottomOffset={footerHeight} />}
+        {isFocused && <CurrentNotice bottomOffset={footerHeight} />}
         <SidePanelContext value={Boolean(panel)}>{overlay}</SidePanelContext>
       </View>
     </ModalCountsContext>

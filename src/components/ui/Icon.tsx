@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import type { ColorToken } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
 import { useColors } from '../../hooks/ui/useTheme';
@@ -11,17 +11,15 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({
-  name,
-  size = 22,
-  color = 'onSurface',
-}: IconProps): ReactElement {
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-    />
-  );
-}
+export const Icon = memo(
+  ({ name, size = 22, color = 'onSurface' }: IconProps) => {
+    return (
+      <MaterialDesignIcons
+        aria-hidden
+        name={name}
+        size={size}
+        color={useColors()[color]}
+      />
+    );
+  },
+);

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
-import { useTapGuard } from '../../hooks/ui/useTapGuard';
 import { useColors } from '../../hooks/ui/useTheme';
 import { useViewport } from '../../hooks/ui/useViewport';
 import { AppText } from './AppText';
+import { HighlightPressable } from './HighlightPressable';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
 
@@ -31,7 +30,6 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
-  const blockSecondTap = useTapGuard();
   const isNarrow = useViewport().width < 360;
   const hasIcons = segments.some(segment => segment.icon);
   const selectedStyle = {
@@ -51,16 +49,12 @@ export function SegmentedControl<Value extends string>({
         const isSelected = segment.value === value;
         const color = isSelected ? 'onSurface' : 'onSurfaceVariant';
         return (
-          <TouchableRipple
+          <HighlightPressable
             key={segment.value}
             role="tab"
             aria-label={segment.label}
             aria-selected={isSelected}
-            borderless
-            onPress={() => {
-              blockSecondTap();
-              onChange(segment.value);
-            }}
+            onPress={() => onChange(segment.value)}
             style={hasIcons ? styles.iconSegment : styles.segment}
           >
             <View
@@ -86,7 +80,7 @@ export function SegmentedControl<Value extends string>({
                 {segment.label}
               </AppText>
             </View>
-          </TouchableRipple>
+          </HighlightPressable>
         );
       })}
     </View>

@@ -1,8 +1,14 @@
-import { format } from 'date-fns/format';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type { TileContent } from './snapshotFormat';
+
+// date-fns's format would load its locale and formatters before the first tile can be drawn.
+const WEEKDAY_NAMES = 'SUN MON TUE WED THU FRI SAT'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 
 export interface TimeContext {
   timestamp: number;
@@ -76,10 +82,10 @@ function getDateContent(title: string, time: TimeContext): LiveTileContent {
   const isoDate = getIsoDate(time.timestamp, time.localUtcOffsetMinutes);
   const date = parseISO(isoDate);
   return {
-    header: format(date, 'EEE').toUpperCase(),
-    value: format(date, 'd'),
+    header: WEEKDAY_NAMES[date.getDay()]!,
+    value: String(date.getDate()),
     caption: `Week ${getIsoWeekNumber(isoDate)}`,
-    label: title || format(date, 'MMMM'),
+    label: title || MONTH_NAMES[date.getMonth()]!,
   };
 }
 

@@ -48,17 +48,32 @@ function describeMissingLabels(
   return `Labels don’t fit in ${LABEL_BY_SIZE[size]} with ${cause}.`;
 }
 
-interface GridControlsProps {
+interface SizeControlProps {
   layoutId: string;
-  gridStyle: GridStyle;
   size: WidgetSize;
+}
+
+const SizeControl = memo(({ layoutId, size }: SizeControlProps) => {
+  const { deviceInfo } = useServices();
+  const { editorSizes } = useStores();
+  return (
+    <SegmentedControl
+      label="Widget size"
+      segments={deviceInfo.isTablet ? TABLET_SEGMENTS : PHONE_SEGMENTS}
+      value={size}
+      onChange={nextSize => editorSizes.setSize(layoutId, nextSize)}
+    />
+  );
+});
+
+interface GridControlsProps extends SizeControlProps {
+  gridStyle: GridStyle;
 }
 
 /** The widget size to show, and the number of columns and rows at that size. */
 export const GridControls = memo(
   ({ layoutId, gridStyle, size }: GridControlsProps) => {
-    const { deviceInfo } = useServices();
-    const { layouts, editorSizes } = useStores();
+    const { layouts } = useStores();
     const { columnsBySize, rowsBySize } = gridStyle;
     const missingLabelsMessage = describeMissingLabels(gridStyle, size);
     const saveColumnCount = useCallback(
@@ -78,12 +93,7 @@ export const GridControls = memo(
 
     return (
       <View style={[sharedStyles.column, styles.controls]}>
-        <SegmentedControl
-          label="Widget size"
-          segments={deviceInfo.isTablet ? TABLET_SEGMENTS : PHONE_SEGMENTS}
-          value={size}
-          onChange={nextSize => editorSizes.setSize(layoutId, nextSize)}
-        />
+        <SizeControl layoutId={layoutId} size={size} />
         <View style={sharedStyles.row}>
           <CountStepper
             label="Columns"
