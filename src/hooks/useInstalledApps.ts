@@ -32,7 +32,12 @@ export function useInstalledApps(): readonly InstalledApp[] | null {
   const services = useServices();
   const [apps, setApps] = useState(appsByOpener.get(services.targetOpener));
   useEffect(() => {
-    loadInstalledApps(services).then(setApps);
+    function loadApps(): void {
+      loadInstalledApps(services).then(setApps);
+    }
+    loadApps();
+    // The user can install or remove an app while away.
+    return services.appLifecycle.subscribeToForeground(loadApps);
   }, [services]);
   return apps ?? null;
 }

@@ -4,6 +4,7 @@ import {
   openAddItemSheet,
 } from '../../../dev/testing/addItemSheet';
 import {
+  changeDevice,
   fillField,
   getControl,
   pressControl,
@@ -28,6 +29,15 @@ test('a second tap removes an app that was just added', async () => {
 test('an app that is not installed is listed after those that are', async () => {
   await openAddItemSheet('App', { missingTargets: ['whatsapp://'] });
   expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(/^Instagram/);
+});
+
+test('an app that was installed meanwhile moves up on the return to Pegboard', async () => {
+  const device = await openAddItemSheet('App', {
+    missingTargets: ['whatsapp://'],
+  });
+  device.setState({ missingTargets: [] });
+  await changeDevice(device.events.foreground.emit);
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(/^WhatsApp/);
 });
 
 test.each(['Garmin', 'Ring', 'Zara'])(
