@@ -200,4 +200,4 @@ export const recordArbitrary = fc
 
 export const libraryArbitrary = fc
   .array(recordArbitrary, { minLength: 1, maxLength: 4 })
-  .map(resolveCollisions);
+  .map(records => resolveCollisions(records, []));

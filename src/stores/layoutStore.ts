@@ -2,7 +2,10 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { itemSchema } from '../domain/items/item';
 import { areRecordsEqual } from '../domain/layouts/contentKey';
-import { prepareRestoredRecord } from '../domain/layouts/deletedLayout';
+import {
+  createDeletedLayout,
+  prepareRestoredRecord,
+} from '../domain/layouts/deletedLayout';
 import {
   layoutSchema,
   type Layout,
@@ -255,14 +258,12 @@ export function createLayoutStore(
       if (!record) {
         return LAYOUT_NOT_FOUND;
       }
-      const index = getRecords().indexOf(record);
+      const content = createDeletedLayout(record, getRecords(), 'delete');
       const editResult = editRecords(records =>
         createSuccess(records.filter(current => current !== record)),
       );
       return editResult.ok
-        ? createSuccess(
-            recentlyDeleted.addEntry({ ...record, index, cause: 'delete' }),
-          )
+        ? createSuccess(recentlyDeleted.addEntry(content))
         : editResult;
     },
 
@@ -271,14 +272,13 @@ export function createLayoutStore(
       if (!content) {
         return createFailure('This layout is no longer in Recently deleted.');
       }
-      const { layout, items, index } = content;
       const record = prepareRestoredRecord(
-        { layout, items },
+        content,
         getRecords(),
         getUnreadableLayoutIds(recordStorage.getState()),
         getIsoTimestamp(clock),
       );
-      const addResult = addRecord(record, index);
+      const addResult = addRecord(record, content.index);
       if (addResult.ok) {
         recentlyDeleted.removeEntries([entryId]);
       }

@@ -8,9 +8,10 @@ import { UNPRINTABLE_CHARACTER } from './schemas';
 const GRAPHEME =
   /\p{Regional_Indicator}{2}|[^](?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}\u1160-\u11FF]|\u200D[^]?)*/gu;
 
-/** Whitespace, and the zero-width and direction marks that surround text copied from other apps. */
-const INVISIBLE_CHARACTER =
-  /[\s\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/;
+/** The soft hyphen, zero-width spaces, direction marks and the placeholder of an attachment, which copied text often contains. */
+const INVISIBLE_MARK =
+  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF\uFFFC]/;
+const INVISIBLE_MARKS = new RegExp(INVISIBLE_MARK, 'g');
 
 /** Every field and every target normalizer calls this before it does any other work on `input`. */
 export function checkInputLength(input: string): Result<string> {
@@ -23,14 +24,22 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(INVISIBLE_MARKS, '');
+}
+
+function isInvisible(character: string): boolean {
+  return /\s/.test(character) || INVISIBLE_MARK.test(character);
+}
+
 /** A pattern anchored at the end, such as /\s+$/, would take quadratic time on inner spaces. */
 function trimInvisibleCharacters(text: string): string {
   let start = 0;
   let end = text.length;
-  while (start < end && INVISIBLE_CHARACTER.test(text.charAt(start))) {
+  while (start < end && isInvisible(text.charAt(start))) {
     start++;
   }
-  while (start < end && INVISIBLE_CHARACTER.test(text.charAt(end - 1))) {
+  while (start < end && isInvisible(text.charAt(end - 1))) {
     end--;
   }
   return text.slice(start, end);

@@ -3,9 +3,9 @@ import { URL } from 'whatwg-url-minimum';
 import type { Result } from '../../types/result';
 import { createFailure } from '../../utils/result';
 import { UNPRINTABLE_CHARACTER } from '../../utils/schemas';
+import { removeInvisibleMarks } from '../../utils/text';
 import { itemSchema, type Item, type ItemKind } from '../items/item';
 import { normalizeTarget, RULES_BY_KIND } from '../items/itemKinds';
-import { removeInvisibleMarks } from '../items/targets/targetInput';
 import { encodeUrl } from '../items/targets/urlEncoding';
 import { normalizeWebUrl } from '../items/targets/webUrl';
 

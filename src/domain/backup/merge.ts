@@ -8,6 +8,7 @@ import type { LayoutRecord } from '../layouts/layout';
 import {
   findRecord,
   getLayoutIds,
+  getLayoutNames,
   resolveCollisions,
 } from '../layouts/library';
 import type { RestoreInput } from './restore';
@@ -94,13 +95,16 @@ export function mergeRecords(
     isUpdatedLater(backupRecord, record),
   );
   // In a collision, the name goes to the layout that already had it.
-  const uniqueRecords = resolveCollisions([
-    ...records.filter(
-      record => !renames.some(rename => rename.record === record),
-    ),
-    ...renames.map(takeBackupName),
-    ...addedRecords,
-  ]);
+  const uniqueRecords = resolveCollisions(
+    [
+      ...records.filter(
+        record => !renames.some(rename => rename.record === record),
+      ),
+      ...renames.map(takeBackupName),
+      ...addedRecords,
+    ],
+    [records, input.backupRecords].map(getLayoutNames),
+  );
   const getMergedRecord = ({ layout }: LayoutRecord): LayoutRecord =>
     findRecord(uniqueRecords, layout.id)!;
 

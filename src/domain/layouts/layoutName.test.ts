@@ -115,6 +115,8 @@ describe('normalizeLayoutName', () => {
     ['My\u00A0home', 'My home'],
     ['My home', 'My\u3000home'],
     ['Home\u3164', 'Home'],
+    ['Ho\u200Bme', 'Home'],
+    ['My \u200Ehome', 'My home'],
   ])('refuses %p when %p exists', (input, existingName) => {
     expect(normalizeLayoutName(input, [existingName]).reason).toBe(
       'You already have a layout with this name.',

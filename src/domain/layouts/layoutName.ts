@@ -1,7 +1,12 @@
 import { MAX_LAYOUT_NAME_LENGTH } from '../../constants/limits';
 import type { Result } from '../../types/result';
 import { createFailure, createSuccess } from '../../utils/result';
-import { countCodePoints, sanitizeText, truncateText } from '../../utils/text';
+import {
+  countCodePoints,
+  removeInvisibleMarks,
+  sanitizeText,
+  truncateText,
+} from '../../utils/text';
 
 /** Whitespace of every kind, the Hangul fillers and the blank Braille pattern. */
 const BLANK_CHARACTERS = /[\s\u3164\uFFA0\u2800]/g;
@@ -15,9 +20,11 @@ export function getStoredNameKey(name: string): string {
   return name.toLowerCase().toUpperCase().normalize('NFD');
 }
 
-/** Returns a key that is equal for names that differ only in case, normalization form or the kind of space. */
-function getNameKey(name: string): string {
-  return getStoredNameKey(name).replace(BLANK_CHARACTERS, ' ').trim();
+/** Returns a key that is equal for names that differ only in case, normalization form or the kind of space, zero-width ones included. */
+export function getNameKey(name: string): string {
+  return getStoredNameKey(removeInvisibleMarks(name))
+    .replace(BLANK_CHARACTERS, ' ')
+    .trim();
 }
 
 export function normalizeLayoutName(

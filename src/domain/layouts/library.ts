@@ -2,7 +2,7 @@ import { MAX_LAYOUT_COUNT } from '../../constants/limits';
 import type { Result } from '../../types/result';
 import { createFailure, createSuccess } from '../../utils/result';
 import type { LayoutRecord } from './layout';
-import { createCopyName, getStoredNameKey } from './layoutName';
+import { createCopyName, getNameKey, getStoredNameKey } from './layoutName';
 import { createItem, replaceItems } from './layoutRecord';
 
 export function getLayoutNames(records: readonly LayoutRecord[]): string[] {
@@ -44,19 +44,41 @@ export function insertRecord(
   ]);
 }
 
+/** Lists of names, each from one stored library or backup. */
+type StoredNameLists = readonly (readonly string[])[];
+
+/** Names that differ only in the kind of space can stay together where version 1 stored them together. */
+function canCoexist(
+  name: string,
+  similarName: string,
+  storedNameLists: StoredNameLists,
+): boolean {
+  return (
+    getStoredNameKey(name) !== getStoredNameKey(similarName) &&
+    storedNameLists.some(
+      names => names.includes(name) && names.includes(similarName),
+    )
+  );
+}
+
 /** Gives the copy name to each record whose name an earlier record already has. */
-function renameCollisions(records: readonly LayoutRecord[]): LayoutRecord[] {
+function renameCollisions(
+  records: readonly LayoutRecord[],
+  storedNameLists: StoredNameLists,
+): LayoutRecord[] {
   const names = getLayoutNames(records);
-  const usedKeys = new Set<string>();
+  const keptNamesByKey = new Map<string, string[]>();
   return records.map(record => {
-    const key = getStoredNameKey(record.layout.name);
-    if (!usedKeys.has(key)) {
-      usedKeys.add(key);
+    const { name } = record.layout;
+    const key = getNameKey(name);
+    const similarNames = keptNamesByKey.get(key) ?? [];
+    if (similarNames.every(other => canCoexist(name, other, storedNameLists))) {
+      keptNamesByKey.set(key, [...similarNames, name]);
       return record;
     }
-    const name = createCopyName(record.layout.name, names);
-    names.push(name);
-    return { ...record, layout: { ...record.layout, name } };
+    const copyName = createCopyName(name, names);
+    names.push(copyName);
+    return { ...record, layout: { ...record.layout, name: copyName } };
   });
 }
 
@@ -83,8 +105,9 @@ function renewDuplicateItemIds(
 /** Makes layout names and item IDs unique, as a backup requires. The earlier record keeps its own. */
 export function resolveCollisions(
   records: readonly LayoutRecord[],
+  storedNameLists: StoredNameLists,
 ): LayoutRecord[] {
-  return renewDuplicateItemIds(renameCollisions(records));
+  return renewDuplicateItemIds(renameCollisions(records, storedNameLists));
 }
 
 /** Sorts by `layoutIds`. Records that it omits follow, oldest first. */

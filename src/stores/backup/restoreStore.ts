@@ -11,7 +11,10 @@ import {
 } from '../../domain/backup/backupSchema';
 import { mergeRecords, type MergeOutcome } from '../../domain/backup/merge';
 import { replaceRecords, type RestoreInput } from '../../domain/backup/restore';
-import type { DeletedLayout } from '../../domain/layouts/deletedLayout';
+import {
+  createDeletedLayout,
+  type DeletedLayout,
+} from '../../domain/layouts/deletedLayout';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { findRecord, getLayoutIds } from '../../domain/layouts/library';
 import type { Result } from '../../types/result';
@@ -105,9 +108,8 @@ export function createRestoreStore(
     cause: DeletedLayout['cause'],
   ): string[] {
     return previousRecords
-      .flatMap((record, index) =>
-        getRecords().includes(record) ? [] : { ...record, index, cause },
-      )
+      .filter(record => !getRecords().includes(record))
+      .map(record => createDeletedLayout(record, previousRecords, cause))
       .reverse()
       .map(recentlyDeleted.addEntry);
   }

@@ -5,6 +5,7 @@ import {
 } from '../../domain/layouts/layout';
 import {
   getLayoutIds,
+  getLayoutNames,
   resolveCollisions,
   sortRecords,
 } from '../../domain/layouts/library';
@@ -50,6 +51,7 @@ export function loadLibrary(recordStorage: RecordStorage): StoredLibrary {
   // A record that becomes readable after an update can have another layout's name or item IDs.
   const records = resolveCollisions(
     sortRecords(readableRecords, order?.layoutIds ?? []),
+    [getLayoutNames(readableRecords)],
   );
   if (order === null && records.length > 0) {
     saveOrder(recordStorage, getLayoutIds(records));

@@ -1,7 +1,8 @@
 import { FORBIDDEN_SCHEMES } from '../../../constants/limits';
 import { createFailure } from '../../../utils/result';
+import { removeInvisibleMarks } from '../../../utils/text';
 import { toSearchText } from '../../search/searchText';
-import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
+import { createTargetNormalizer } from './targetInput';
 import { encodeUrl } from './urlEncoding';
 
 /** A scheme alone may lack all or part of its "://". */

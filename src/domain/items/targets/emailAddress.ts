@@ -1,6 +1,6 @@
 import { createFailure } from '../../../utils/result';
-import { sanitizeText } from '../../../utils/text';
-import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
+import { removeInvisibleMarks, sanitizeText } from '../../../utils/text';
+import { createTargetNormalizer } from './targetInput';
 import { checkEncodedLength, decodeUrlComponent } from './urlEncoding';
 
 const MAILTO_URL = /^mailto:(?:\/\/)?([^?]*)/i;

@@ -1,9 +1,8 @@
 import type { PlatformName } from '../../../types/services';
-import { sanitizeText } from '../../../utils/text';
+import { removeInvisibleMarks, sanitizeText } from '../../../utils/text';
 import type { LaunchKind, LaunchTarget } from '../item';
 import { normalizeTarget } from '../itemKinds';
 import { findAutomationName } from './automation';
-import { removeInvisibleMarks } from './targetInput';
 
 /** The first pattern that matches decides. Its match is the input for that kind's field. */
 const LINK_PATTERNS: [LaunchKind, RegExp][] = [

@@ -1,6 +1,7 @@
 import type { Result } from '../../../types/result';
 import { createFailure } from '../../../utils/result';
-import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
+import { removeInvisibleMarks } from '../../../utils/text';
+import { createTargetNormalizer } from './targetInput';
 import { checkEncodedLength, decodeUrlComponent } from './urlEncoding';
 
 /** The number of a link, without the text that "sms:" can carry after "?" or "&". */

@@ -3,9 +3,6 @@ import { checkInputLength, sanitizeText } from '../../../utils/text';
 
 export type TargetNormalizer = (input: string) => Result<string>;
 
-/** The soft hyphen, zero-width spaces and direction marks, which copied text often contains. */
-const INVISIBLE_MARKS =
-  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 /** A colon alone, as in "Alarm: 7 am", does not make a link. */
 const LINK = /[a-z\d]:\/\/|^(?:tel|sms|mailto|geo):\S/i;
 
@@ -17,10 +14,6 @@ export function createTargetNormalizer(
     const lengthResult = checkInputLength(input);
     return lengthResult.ok ? parseText(sanitizeText(input)) : lengthResult;
   };
-}
-
-export function removeInvisibleMarks(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '');
 }
 
 export function containsLink(text: string): boolean {

@@ -3,8 +3,8 @@ import { toUnicode } from 'punycode/';
 import { URL } from 'whatwg-url-minimum';
 import type { Result } from '../../../types/result';
 import { createFailure, createSuccess } from '../../../utils/result';
-import { sanitizeText } from '../../../utils/text';
-import { createTargetNormalizer, removeInvisibleMarks } from './targetInput';
+import { removeInvisibleMarks, sanitizeText } from '../../../utils/text';
+import { createTargetNormalizer } from './targetInput';
 import { decodeUrlComponent, encodeUrl } from './urlEncoding';
 
 /** Matches "mailto:" and "https:", but not a host with a port, such as "nas.local:5000". */
