@@ -28,6 +28,13 @@ export function removeInvisibleMarks(text: string): string {
   return text.replace(INVISIBLE_MARKS, '');
 }
 
+/** Returns `text` with the ASCII form of each full-width character, which CJK keyboards type. */
+export function convertFullWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]/g, character =>
+    character.normalize('NFKC'),
+  );
+}
+
 function isInvisible(character: string): boolean {
   return /\s/.test(character) || INVISIBLE_MARK.test(character);
 }

@@ -1,4 +1,4 @@
-import { normalizeTextSymbol } from './symbols';
+import { createInitialSymbol, normalizeTextSymbol } from './symbols';
 
 describe('normalizeTextSymbol', () => {
   test.each([
@@ -31,4 +31,16 @@ describe('normalizeTextSymbol', () => {
   ])('refuses %p', (text, expectedReason) => {
     expect(normalizeTextSymbol(text).reason).toMatch(expectedReason);
   });
+});
+
+test.each([
+  ['wiki', 'text:W'],
+  ['e\u0301cole', 'text:E\u0301'],
+  ['🇯🇵 trip', 'text:🇯🇵'],
+  ['“Notes”', 'text:N'],
+  ['• List', 'text:L'],
+  ['【重要】', 'text:重'],
+  ['…', 'shape'],
+])('the title %p starts with the symbol %s', (title, expected) => {
+  expect(createInitialSymbol(title)).toBe(expected);
 });

@@ -23,8 +23,9 @@ const FALLBACK_SYMBOL: SymbolName = 'shape';
 const LOGO_PREFIX = 'logo:';
 const TEXT_PREFIX = 'text:';
 const MAX_TEXT_LENGTH = 2;
-/** Spaces, ASCII punctuation, and the punctuation that opens a quotation or a question. */
-const NON_INITIAL = /^[\s!-/:-@[-`{-~¡¿«»‘-‟「『（]/;
+/** Blank characters, and ASCII, general and CJK punctuation. */
+const NON_INITIAL =
+  /^[\s\u3164!-/:-@[-`{-~¡¿«»·\u2000-\u206F\u3008-\u3011！-／]/;
 const EMOJI = /[\p{Emoji_Presentation}\uFE0F]/u;
 
 export function parseSymbol(symbol: string): ParsedSymbol {

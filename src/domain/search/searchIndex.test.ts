@@ -66,6 +66,7 @@ describe('matching', () => {
     ['newyork', 'New York'],
     ['disney plus', 'Disney+'],
     ['you tube', 'YouTube'],
+    ['ｔｏｋｙｏ', 'Tokyo'],
   ])('%p equals the name %p', (query, name) => {
     const search = createNameSearch([`${query} two`], [name]);
     expect(search(query)[0]).toBe(name);

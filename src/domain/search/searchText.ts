@@ -1,3 +1,5 @@
+import { convertFullWidth } from '../../utils/text';
+
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 const WORDS = /[\p{L}\p{N}]+/gu;
@@ -21,7 +23,7 @@ export function toSearchText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   // Most text is ASCII, and Unicode normalization is a native call in Hermes.
   return NON_ASCII_CHARACTER.test(lowerCaseText)
-    ? lowerCaseText
+    ? convertFullWidth(lowerCaseText)
         .normalize('NFD')
         .replace(/[\u0300-\u036F]/g, '')
         .replace(/[ß-œ]/g, letter => ASCII_BY_LETTER[letter] ?? letter)

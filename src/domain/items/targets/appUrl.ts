@@ -2,15 +2,20 @@ import { FORBIDDEN_SCHEMES } from '../../../constants/limits';
 import { createFailure } from '../../../utils/result';
 import { removeInvisibleMarks } from '../../../utils/text';
 import { toSearchText } from '../../search/searchText';
+import { trimPunctuation } from './punctuation';
 import { createTargetNormalizer } from './targetInput';
 import { encodeUrl } from './urlEncoding';
 
 /** A scheme alone may lack all or part of its "://". */
 const SCHEME_AND_PATH = /^([a-z][a-z0-9+.-]*)(?::\/\/(.*)|:\/?)?$/i;
+/** Punctuation at its end, as in "notes://add?text=Hi!", belongs to the link. */
+const DEEP_LINK = /^[a-z][^:]*:\/\/.*\w/i;
 
 export const normalizeAppUrl = createTargetNormalizer(text => {
+  const url = removeInvisibleMarks(text);
   const [, typedScheme, path = ''] =
-    SCHEME_AND_PATH.exec(removeInvisibleMarks(text)) ?? [];
+    SCHEME_AND_PATH.exec(DEEP_LINK.test(url) ? url : trimPunctuation(url)) ??
+    [];
   if (typedScheme === undefined) {
     return createFailure(
       'A scheme starts with a letter and ends with ://, such as spotify://',

@@ -25,12 +25,15 @@ test.each([
   ['Shortcuts://run-shortcut?input=text&name=Log%20water&text=1', 'Log water'],
   ['shortcuts://x-callback-url/run-shortcut?name=Tea%20%26%201+1', 'Tea & 1+1'],
   ['shortcuts://run-shortcut?name=100% dark', '100% dark'],
+  ['shortcuts://run\u200B-shortcut?name=Log%20water', 'Log water'],
 ])('the runner link %s gives the name %p', (input, expected) => {
   expect(normalizeAutomationName(input).value).toBe(expected);
 });
 
 test.each([
   'https://www.icloud.com/shortcuts/0a1b2c',
+  'icloud.com/shortcuts/0a1b2c',
+  'www.example.org',
   'shortcuts://run-shortcut?name=',
   'obsidian://open',
   'tel:5550100',

@@ -1,5 +1,5 @@
 import { createFailure } from '../../../utils/result';
-import { sanitizeText } from '../../../utils/text';
+import { removeInvisibleMarks, sanitizeText } from '../../../utils/text';
 import { containsLink, createTargetNormalizer } from './targetInput';
 import { checkEncodedLength, decodeUrlComponent } from './urlEncoding';
 
@@ -9,7 +9,7 @@ const RUN_SHORTCUT_URL =
 
 /** Returns the name that a link to the automation runner holds, or undefined for other text. */
 export function findAutomationName(text: string): string | undefined {
-  const encodedName = RUN_SHORTCUT_URL.exec(text)?.[1];
+  const encodedName = RUN_SHORTCUT_URL.exec(removeInvisibleMarks(text))?.[1];
   return encodedName
     ? sanitizeText(decodeUrlComponent(encodedName))
     : undefined;

@@ -1,5 +1,6 @@
 import type { PlatformName } from '../../../types/services';
 import { createFailure } from '../../../utils/result';
+import { removeInvisibleMarks } from '../../../utils/text';
 import { containsLink, createTargetNormalizer } from './targetInput';
 import { checkEncodedLength } from './urlEncoding';
 
@@ -14,7 +15,7 @@ export const normalizeDestination = createTargetNormalizer(text => {
   }
   return containsLink(text)
     ? createFailure('This is a link. Enter an address or the name of a place.')
-    : checkEncodedLength(text);
+    : checkEncodedLength(removeInvisibleMarks(text));
 });
 
 export function buildDirectionsUrl(

@@ -4,6 +4,13 @@ import { findMisplacedLink } from './misplacedLink';
 test.each([
   ['web', 'obsidian://open?vault=Notes', 'app', 'obsidian://open?vault=Notes'],
   ['web', 'Open obsidian://open', 'app', 'obsidian://open'],
+  ['web', 'obsidian://open sent from my phone', 'app', 'obsidian://open'],
+  ['web', 'Try “obsidian://open”.', 'app', 'obsidian://open'],
+  ['web', 'Call tel:5550100', 'call', '5550100'],
+  ['web', '<mailto:a@example.org>', 'email', 'a@example.org'],
+  ['web', 'Anna <a@example.org>', 'email', 'a@example.org'],
+  ['web', 'Run shortcuts://run-shortcut?name=Nap now', 'automation', 'Nap'],
+  ['directions', 'maps.example/9K', 'web', 'https://maps.example/9K'],
   ['web', 'tel:+1-555-010-0123', 'call', '+15550100123'],
   ['web', 'sms:5550100', 'message', '5550100'],
   ['web', 'mailto:a@example.org', 'email', 'a@example.org'],
@@ -36,6 +43,7 @@ test.each([
   ['app', 'obsidian://open?url=https://example.org'],
   ['call', 'tel:5550100'],
   ['directions', '1 Main St'],
+  ['directions', '1 Main St, Tel: 555 0100'],
 ])('in the %s field, %p is offered as nothing else', (fieldKind, input) => {
   expect(findMisplacedLink(fieldKind, input, 'ios')).toBeNull();
 });

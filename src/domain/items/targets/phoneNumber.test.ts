@@ -18,6 +18,18 @@ test.each([
   ['٥٥٥ ٠١٠٠', '5550100'],
   ['۵۵۵ ۰۱۰۰', '5550100'],
   ['५५५ ०१००', '5550100'],
+  ['๕๕๕ ๐๑๐๐', '5550100'],
+  ['၅၅၅ ၀၁၀၀', '5550100'],
+  ['𝟝𝟝𝟝 𝟘𝟙𝟘𝟘', '5550100'],
+  ['０３ー５５５０ー０１００', '0355500100'],
+  ['555·010·0123', '5550100123'],
+  ['“555 0100”', '5550100'],
+  ['<tel:5550100>', '5550100'],
+  ['555 0100,', '5550100'],
+  ['+44 (020) 7946 0018', '+442079460018'],
+  ['+44 ( 0 ) 20 7946 0018', '+442079460018'],
+  ['+39 (06) 555 0100', '+39065550100'],
+  ['(030) / 23125 000', '03023125000'],
   ['112', '112'],
   ['*#06#', '*#06#'],
   ['**21*+15550100123#', '**21*+15550100123#'],
@@ -38,6 +50,7 @@ test.each([
   [',5550100', 'Enter a phone number'],
   ['555 0100 ext. 12', 'extension'],
   ['555 0100 x12', 'extension'],
+  ['555 0100 (12)', 'extension'],
   ['tel:5550100;ext=12', 'extension'],
   ['1-800-EXAMPLE', 'no letters'],
   ['555 O1OO', 'no letters'],
@@ -47,6 +60,8 @@ test.each([
   ['555 0100 / 555 0101', 'more than one number'],
   ['555-0100/01', 'more than one number'],
   ['110/112', 'more than one number'],
+  ['110\n112', 'more than one number'],
+  ['555 0100\t12', 'more than one number'],
   ['555 0100, 555 0101', 'more than one number'],
   ['555-0100,555-0101', 'more than one number'],
   ['555 0100\n555 0101', 'more than one number'],
@@ -63,15 +78,17 @@ test.each(['*101#', '555 0100,12'])('a message cannot go to %p', input => {
   );
 });
 
-test('an accepted number has exactly the digits and dial signs of its input', () => {
+test('an accepted number has exactly the digits and dial signs of its input, less a final pause', () => {
   const inputArbitrary = fc.string({
     unit: fc.constantFrom(...'01234567890123456789+*#,; -./()x\u202D'),
   });
   fc.assert(
     fc.property(inputArbitrary, input => {
       const numberResult = normalizeCallNumber(input);
-      fc.pre(numberResult.ok && !input.includes('(0)'));
-      expect(numberResult.value).toBe(input.replace(/[^\d+*#,;]/g, ''));
+      fc.pre(numberResult.ok && !/\(\W?0/.test(input));
+      expect(numberResult.value).toBe(
+        input.replace(/[^\d+*#,;]/g, '').replace(/[,;]+$/, ''),
+      );
     }),
     { seed: 13, numRuns: 2000 },
   );

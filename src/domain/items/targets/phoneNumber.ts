@@ -1,26 +1,29 @@
 import type { Result } from '../../../types/result';
 import { createFailure } from '../../../utils/result';
-import { removeInvisibleMarks } from '../../../utils/text';
+import { convertFullWidth, removeInvisibleMarks } from '../../../utils/text';
+import { trimPunctuation } from './punctuation';
 import { createTargetNormalizer } from './targetInput';
 import { checkEncodedLength, decodeUrlComponent } from './urlEncoding';
 
 /** The number of a link, without the text that "sms:" can carry after "?" or "&". */
 const PHONE_URL = /^(?:tel|sms):(?:\/\/)?([^?&]*)/i;
-/** Arabic-Indic, Persian, Devanagari and Bengali digits. */
-const NATIVE_DIGIT = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]/g;
-const ZERO_CODE_POINTS_DESCENDING = [0x09e6, 0x0966, 0x06f0, 0x0660];
-const FULL_WIDTH_CHARACTER = /[\uFF01-\uFF5E]/g;
-const SEPARATORS = /[\s().\-\u2010-\u2015\u2212]/g;
+const DECIMAL_DIGIT = /\p{Nd}/u;
+/** Also the dashes, dots and joiners of other scripts, and the long vowel mark that Japanese keyboards type for "-". */
+const SEPARATORS =
+  /[\s().\-·•\u200C\u200D\u2010-\u2015\u2212\u30FB\u30FC\uFF70]/g;
 /** A comma pauses the dialer, and a semicolon makes it wait for a tap. */
 const DIAL_PAUSE = /[,;]/;
-const EXTENSION = /\d[\s,;(]*(?:ext|x)[a-z.:=\s]*\d/i;
+/** "555 0100 ext. 12", "555 0100 x12" and "555 0100 (12)". */
+const EXTENSION = /\d[\s,;(]*(?:ext|x)[a-z.:=\s]*\d|\d\s*\(\d+\)$/i;
+/** Lines or table cells that each have digits. */
+const SEVERAL_LINES = /\d[^\d\t\n\r]*[\t\n\r]\D*\d/;
 
-/** "+44 (0)20": the trunk prefix, which is dialed only inside the country. */
-const OPTIONAL_TRUNK_PREFIX = /^(\(?(?:\+|00|011)\s?(\d{1,3})\)?[\s.-]*)\(0\)/;
+/** "+44 (0)20" and "+44 (020)": the trunk prefix, which is dialed only inside the country. */
+const OPTIONAL_TRUNK_PREFIX = /^(\(?(?:\+|00|011)\s?(\d{1,3})\)?[\s.-]*)\(\s?0/;
 /** Calling codes of the countries, such as Italy, whose leading 0 is part of the number. */
 const CODES_WITH_LEADING_ZERO = ['39', '225', '229', '241', '242', '378'];
 /** "030/123456" and "+49 30/123456". After more digits, a slash separates two numbers. */
-const AREA_CODE_SLASH = /^([+0](?:\s?\d){1,5}\s?)\//;
+const AREA_CODE_SLASH = /^([+0](?:\s?\)?\s?\d){1,5}\)?\s?)\//;
 /** "555 0100, 555 0101". As many digits after a pause are unformatted, or end with "#". */
 const LISTED_NUMBER = /[,;](?=\d*[\s().-])(?:[\s().-]*\d){7,}$/;
 /** A "+" starts a number, which a service code such as "**21*+1555…#" can contain. */
@@ -37,21 +40,30 @@ const SEVERAL_NUMBERS = createFailure(
   'This looks like more than one number. Enter only one.',
 );
 
+/** Unicode encodes each script's digits as ten consecutive code points, from zero. Two such runs can be adjacent. */
+function convertDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0)!;
+  let offset = 0;
+  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) {
+    offset++;
+  }
+  return String(offset % 10);
+}
+
 function convertToAscii(text: string): string {
-  return text
-    .replace(FULL_WIDTH_CHARACTER, character => character.normalize('NFKC'))
-    .replace(NATIVE_DIGIT, digit => {
-      const codePoint = digit.charCodeAt(0);
-      const zero = ZERO_CODE_POINTS_DESCENDING.find(code => code <= codePoint);
-      return String(codePoint - zero!);
-    });
+  return [...convertFullWidth(text)]
+    .map(character =>
+      DECIMAL_DIGIT.test(character) ? convertDigit(character) : character,
+    )
+    .join('');
 }
 
 /** Returns the number as it was written, in ASCII and without a link's scheme. */
 function unwrapNumber(text: string): string {
-  const linkNumber = PHONE_URL.exec(text)?.[1];
+  const content = trimPunctuation(removeInvisibleMarks(text));
+  const linkNumber = PHONE_URL.exec(content)?.[1];
   const number =
-    linkNumber === undefined ? text : decodeUrlComponent(linkNumber);
+    linkNumber === undefined ? content : decodeUrlComponent(linkNumber);
   return convertToAscii(removeInvisibleMarks(number)).trim();
 }
 
@@ -74,9 +86,9 @@ function hasTooManyDigits(dialedNumber: string): boolean {
 }
 
 /** Removes only formatting. Any other character is refused, since removing it changes the number. */
-function parsePhoneNumber(text: string): Result<string> {
+function parsePhoneNumber(text: string, input: string): Result<string> {
   const writtenNumber = resolveLocalNotation(unwrapNumber(text));
-  const number = writtenNumber.replace(SEPARATORS, '');
+  const number = trimPunctuation(writtenNumber.replace(SEPARATORS, ''));
   const [dialedNumber = ''] = number.split(DIAL_PAUSE);
   if (EXTENSION.test(writtenNumber)) {
     return createFailure(
@@ -94,6 +106,7 @@ function parsePhoneNumber(text: string): Result<string> {
   if (
     /\d[,;]*\+|\//.test(number) ||
     LISTED_NUMBER.test(writtenNumber) ||
+    SEVERAL_LINES.test(convertToAscii(input)) ||
     hasTooManyDigits(dialedNumber)
   ) {
     return SEVERAL_NUMBERS;
@@ -106,8 +119,8 @@ function parsePhoneNumber(text: string): Result<string> {
 
 export const normalizeCallNumber = createTargetNormalizer(parsePhoneNumber);
 
-export const normalizeMessageNumber = createTargetNormalizer(text => {
-  const numberResult = parsePhoneNumber(text);
+export const normalizeMessageNumber = createTargetNormalizer((text, input) => {
+  const numberResult = parsePhoneNumber(text, input);
   return numberResult.ok && /[*#,;]/.test(numberResult.value)
     ? createFailure('A message goes to one number, without *, # or a pause.')
     : numberResult;

@@ -25,8 +25,22 @@ describe('normalizeWebUrl', () => {
       'https://example.org/?next=https://example.com',
     ],
     ['http://anna:secret@nas.local', 'http://anna:secret@nas.local/'],
+    ['[::1]:8080', 'https://[::1]:8080/'],
+    ['example.org.', 'https://example.org/'],
+    ['https://example.org/https://example.org/', 'https://example.org/'],
   ])('accepts %j as %s', (input, expected) => {
     expect(normalizeWebUrl(input).value).toBe(expected);
+  });
+
+  test.each([
+    'https://example.org/wiki/Apple_Inc.',
+    'https://example.org/wiki/Yahoo!',
+    'https://example.org/wiki/Mercury_(planet)',
+    'https://example.org/web/2020/https://example.com/',
+    'https://example.org/?urls=https://a.example,https://b.example',
+    'https://example.org/See%20https://example.com/',
+  ])('leaves %s whole', input => {
+    expect(normalizeWebUrl(input).value).toBe(input);
   });
 
   test.each([
@@ -102,6 +116,31 @@ describe('a link in other text', () => {
   });
 
   test.each([
+    'https://example.org/a,',
+    'https://example.org/a).',
+    'https://example.org/a>',
+    'https://example.org/a"',
+    'https://example.org/a…',
+    'https://example.org/a\uFFFC',
+    '“https://example.org/a”',
+    '‘https://example.org/a’',
+    '„https://example.org/a“',
+    '«https://example.org/a»',
+    '`https://example.org/a`',
+    '**https://example.org/a**',
+    '_https://example.org/a_',
+    '[https://example.org/a](https://example.org/a)',
+    'https://example.org/a。よろしく',
+    '看 https://example.org/a，很好',
+    'Look https://example.org/a😀',
+    'Re:lunch https://example.org/a',
+  ])('%j gives the link without its punctuation', input => {
+    expect(normalizeWebUrl(input).value).toBe('https://example.org/a');
+  });
+
+  test.each([
+    'https://example.org/a,https://example.com/b',
+    'https://example.org/ahttps://example.com/b',
     'https://example.org/a or https://example.com/b',
     'https://example.org/a\nwww.example.com',
     'example.org example.com',
@@ -116,6 +155,8 @@ describe('a link in other text', () => {
     ],
     ['Read example.org/My notes.md', 'https://example.org/My%20notes.md'],
     ['example.org/?q=a b#top', 'https://example.org/?q=a%20b#top'],
+    ['See “example.org/My notes”.', 'https://example.org/My%20notes'],
+    ['example.org/a、b', 'https://example.org/a%E3%80%81b'],
   ])('%p can keep its following words as %s', (input, expected) => {
     expect(findPastedLink(input).extendedUrl).toBe(expected);
   });

@@ -4,6 +4,7 @@ import { URL } from 'whatwg-url-minimum';
 import type { Result } from '../../../types/result';
 import { createFailure, createSuccess } from '../../../utils/result';
 import { removeInvisibleMarks, sanitizeText } from '../../../utils/text';
+import { trimTrailingPunctuation } from './punctuation';
 import { createTargetNormalizer } from './targetInput';
 import { decodeUrlComponent, encodeUrl } from './urlEncoding';
 
@@ -19,6 +20,14 @@ const BARE_DOMAIN = /^(?!www\.)[^/:]+$/i;
 /** Captures the host and the path. A list shows many URLs, and the URL parser is slow. */
 const STORED_URL_PARTS =
   /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?(\[.*?\]|[^/:?#]*)[^/?#]*([^?#]*).*$/;
+/** What follows a link without a space: a quote, CJK punctuation, an emoji or the rest of a Markdown link. */
+const LINK_END =
+  /[`“”„«»、，！？；「」『』【】]|。(?![a-z])|\]\(|(?<=[a-z\d])\p{Extended_Pictographic}/u;
+/** Chat apps mark bold, italic and struck text with one of these on each side. */
+const EMPHASIS_MARKS = ['*', '_', '~'];
+const REPEATED_LINK = /^(https?:\/\/\S+?)\1+$/i;
+/** A link that was pasted directly after another. After "/", "=" or an escape, it is part of that one. */
+const ADJACENT_LINK = /^([^?#]*?[a-z\d,;])(?<!%..)(?=https?:\/\/)/i;
 const INVALID_WEB_URL = createFailure(
   'Enter a web address, such as example.org.',
 );
@@ -76,6 +85,31 @@ function parseWebUrl(text: string): Result<string> {
     : encodeUrl(url.href);
 }
 
+/** Returns the link at the start of `range`, without the punctuation that `text` has after it. */
+function trimLink(text: string, range: TextRange): TextRange {
+  const mark = text.charAt(range.start - 1);
+  const [link = ''] = range.text.split(LINK_END, 1);
+  const markIndex = EMPHASIS_MARKS.includes(mark)
+    ? link.search(`[${mark}]+$`)
+    : -1;
+  return {
+    text: trimTrailingPunctuation(
+      markIndex === -1 ? link : link.slice(0, markIndex),
+    ),
+    start: range.start,
+  };
+}
+
+/** Alone, a path keeps a final ".", "!" or "?", as in "example.org/wiki/Apple_Inc." from an address bar. */
+function trimLoneLink(text: string): TextRange {
+  const wholeText = { text, start: 0 };
+  const link = trimLink(text, wholeText);
+  const hasPath = /[^/]\/[^/]/.test(link.text);
+  return hasPath && /^[.!?]+$/.test(text.slice(link.text.length))
+    ? wholeText
+    : link;
+}
+
 function listLinks(text: string): TextRange[] {
   // A link in the query of another link, as in "app://open?url=https://…", is part of that one.
   const links = findLinks(text, 'url')
@@ -87,18 +121,18 @@ function listLinks(text: string): TextRange[] {
     !links.some(({ start }) => start < firstWord.length) &&
     parseWebUrl(firstWord).ok &&
     !BARE_DOMAIN.test(firstWord);
-  return startsWithUnknownLink
-    ? [{ text: firstWord, start: 0 }, ...links]
-    : links;
+  return (
+    startsWithUnknownLink ? [{ text: firstWord, start: 0 }, ...links] : links
+  ).map(range => trimLink(text, range));
 }
 
 /** Returns the one link in `text`. Text that has no link is returned whole, for `parseWebUrl` to refuse. */
 function findSingleLink(text: string): Result<TextRange> {
   const wholeText = { text, start: 0 };
   if (!/\s/.test(text) && parseWebUrl(text).ok) {
-    return createSuccess(wholeText);
+    return createSuccess(trimLoneLink(text));
   }
-  if (NON_WEB_SCHEME.test(text)) {
+  if (NON_WEB_SCHEME.test(text) && !/\shttps?:\/\//i.test(text)) {
     return createSchemeFailure(`${text.split(':', 1)[0]}:`.toLowerCase());
   }
   const links = listLinks(text);
@@ -110,23 +144,29 @@ function findSingleLink(text: string): Result<TextRange> {
     : createSuccess(link);
 }
 
+function prepareText(text: string): string {
+  return removeInvisibleMarks(text)
+    .replace(REPEATED_LINK, '$1')
+    .replace(ADJACENT_LINK, '$1 ');
+}
+
 export const normalizeWebUrl = createTargetNormalizer(text => {
-  const linkResult = findSingleLink(removeInvisibleMarks(text));
+  const linkResult = findSingleLink(prepareText(text));
   return linkResult.ok ? parseWebUrl(linkResult.value.text) : linkResult;
 });
 
 /** Returns the link that `normalizeWebUrl` takes from other text, or null when `input` has no other text. */
 export function findPastedLink(input: string): PastedLink | null {
-  const text = removeInvisibleMarks(sanitizeText(input));
+  const text = prepareText(sanitizeText(input));
   const linkResult = findSingleLink(text);
   if (!linkResult.ok || linkResult.value.text === text) {
     return null;
   }
   const link = linkResult.value;
-  const extendedText = text.slice(link.start);
+  const extendedText = trimTrailingPunctuation(text.slice(link.start));
   const urlResult = parseWebUrl(link.text);
   const extendedResult = parseWebUrl(extendedText);
-  const isExtensible = extendedResult.ok && /\s/.test(extendedText);
+  const isExtensible = extendedResult.ok && extendedText !== link.text;
   return urlResult.ok
     ? {
         url: urlResult.value,
