@@ -11,18 +11,15 @@ import { CITY_ROWS, createCity } from '../../src/domain/items/cities';
 import { deriveTitle } from '../../src/domain/items/defaultTitle';
 import type {
   ItemDraft,
-  ItemKind,
-  LaunchTarget,
+  LaunchKind,
+  LiveKind,
 } from '../../src/domain/items/item';
 import {
-  createAppDraft,
-  createAutomationDraft,
   createClockDraft,
   createCountdownDraft,
   createDateDraft,
   createGapDraft,
   createLaunchDraft,
-  createWebDraft,
 } from '../../src/domain/items/itemDrafts';
 import { normalizeTarget } from '../../src/domain/items/itemKinds';
 import type { LayoutSettings } from '../../src/domain/layouts/layout';
@@ -69,21 +66,24 @@ const iconColorsArbitrary: fc.Arbitrary<IconColors> = fc.record({
 });
 
 function createTargetArbitrary(
-  kind: ItemKind,
+  kind: LaunchKind,
   prefix: string,
 ): fc.Arbitrary<string> {
   return inputArbitrary
     .map(input => normalizeTarget(kind, prefix + input))
-    .map(target => (target.ok ? target.value : null))
-    .filter(target => target !== null);
+    .filter(targetResult => targetResult.ok)
+    .map(targetResult => targetResult.value);
 }
 
-const actionTargetArbitrary: fc.Arbitrary<LaunchTarget> = fc.constantFrom(
-  { kind: 'call', target: '5550100,,4821#' },
-  { kind: 'message', target: '+15550100123' },
-  { kind: 'email', target: 'help+app@example.org' },
-  { kind: 'directions', target: '1 Main St #4 & 5' },
-);
+const TARGET_ARBITRARY_BY_KIND: Record<LaunchKind, fc.Arbitrary<string>> = {
+  app: createTargetArbitrary('app', 'Notes://'),
+  web: createTargetArbitrary('web', 'example.org/'),
+  automation: createTargetArbitrary('automation', ''),
+  call: fc.constant('5550100,,4821#'),
+  message: fc.constant('+15550100123'),
+  email: fc.constant('help+app@example.org'),
+  directions: createTargetArbitrary('directions', '1 Main St'),
+};
 
 const isoDateArbitrary = fc
   .date({
@@ -93,28 +93,36 @@ const isoDateArbitrary = fc
   })
   .map(date => date.toISOString().slice(0, 10));
 
+function createLiveDraftArbitraries(
+  title: string,
+  colors: IconColors,
+): Record<LiveKind, fc.Arbitrary<ItemDraft>> {
+  return {
+    dateTile: fc.constant(createDateDraft(colors)),
+    clockTile: fc
+      .nat(CITY_ROWS.length - 1)
+      .map(index => createClockDraft(createCity(CITY_ROWS[index]!), colors)),
+    countdownTile: isoDateArbitrary.map(date =>
+      createCountdownDraft(title, date, colors),
+    ),
+  };
+}
+
 /** A draft of any kind, made by the functions that the Add item sheet calls. */
 const newDraftArbitrary: fc.Arbitrary<ItemDraft> = fc
   .tuple(inputArbitrary, iconColorsArbitrary)
   .chain(([title, colors]) =>
     fc.oneof(
-      createTargetArbitrary('app', 'Notes://').map(target =>
-        createAppDraft(title, target, colors),
+      ...Object.entries(TARGET_ARBITRARY_BY_KIND).map(([kind, targets]) =>
+        targets.map(target =>
+          createLaunchDraft(
+            { kind: kind as LaunchKind, target },
+            title,
+            colors,
+          ),
+        ),
       ),
-      createTargetArbitrary('web', 'example.org/').map(url =>
-        createWebDraft(title, url, colors),
-      ),
-      createTargetArbitrary('automation', '').map(name =>
-        createAutomationDraft(name, colors),
-      ),
-      actionTargetArbitrary.map(target =>
-        createLaunchDraft(target, title, colors),
-      ),
-      fc.constant(createDateDraft(colors)),
-      fc
-        .nat(CITY_ROWS.length - 1)
-        .map(index => createClockDraft(createCity(CITY_ROWS[index]!), colors)),
-      isoDateArbitrary.map(date => createCountdownDraft(title, date, colors)),
+      ...Object.values(createLiveDraftArbitraries(title, colors)),
     ),
   );
 

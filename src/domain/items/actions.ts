@@ -3,14 +3,8 @@ import { createSearch } from '../search/searchIndex';
 import type { LaunchKind } from './item';
 import { RULES_BY_KIND } from './itemKinds';
 
-export const ACTION_KINDS = [
-  'call',
-  'message',
-  'email',
-  'directions',
-] as const satisfies LaunchKind[];
-
-export type ActionKind = (typeof ACTION_KINDS)[number];
+/** The launchable kinds that have no tab of their own in Add item. */
+export type ActionKind = Exclude<LaunchKind, 'app' | 'web' | 'automation'>;
 
 const KEYWORDS_BY_KIND: Record<ActionKind, string[]> = {
   call: ['phone', 'telephone', 'dial'],
@@ -18,6 +12,8 @@ const KEYWORDS_BY_KIND: Record<ActionKind, string[]> = {
   email: ['mail', 'write', 'compose'],
   directions: ['navigate', 'navigation', 'route', 'maps', 'address'],
 };
+
+export const ACTION_KINDS = Object.keys(KEYWORDS_BY_KIND) as ActionKind[];
 
 const SUBSTITUTE_KIND_BY_APP_ID: Partial<Record<string, LaunchKind>> = {
   phone: 'call',

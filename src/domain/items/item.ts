@@ -94,6 +94,8 @@ export type ItemDraft = OmitId<Item>;
 
 /** The kinds that a tap opens. */
 export type LaunchKind = Extract<Item, { target: string }>['kind'];
+/** The kinds that show a value which changes with time. */
+export type LiveKind = Exclude<ItemKind, LaunchKind | 'spacer'>;
 export type ItemIcon = Pick<
   Item,
   'symbol' | 'symbolColor' | 'background' | 'usesAppIcon'

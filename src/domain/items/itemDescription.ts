@@ -15,12 +15,12 @@ export function getCityLabel(cityId: string): string {
   return city ? `${city.name}, ${city.country}` : 'Unknown city';
 }
 
-/** Returns what the item opens or shows, or undefined where its kind says it all. */
-function getContentLabel(item: ItemDraft): string | undefined {
+/** Returns what the item opens or shows, or null where the kind's name is sufficient. */
+function getContentLabel(item: ItemDraft): string | null {
   switch (item.kind) {
     case 'app':
       // A scheme or a package name says little to the user.
-      return findTargetBrand(item.kind, item.target)?.title;
+      return findTargetBrand(item.kind, item.target)?.title ?? null;
     case 'web':
       return getDisplayUrl(item.target);
     case 'automation':
@@ -35,7 +35,7 @@ function getContentLabel(item: ItemDraft): string | undefined {
       return formatDate(item.countdownDate);
     case 'dateTile':
     case 'spacer':
-      return undefined;
+      return null;
   }
 }
 
@@ -44,7 +44,7 @@ export function getItemDetail(item: ItemDraft): string {
   const kindName =
     item.kind === 'dateTile' ? 'Live tile' : RULES_BY_KIND[item.kind].name;
   const label = getContentLabel(item);
-  return label === undefined || label === item.title
+  return label === null || label === item.title
     ? kindName
     : `${kindName} · ${label}`;
 }

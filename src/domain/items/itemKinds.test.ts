@@ -7,7 +7,6 @@ import { itemSchema } from './item';
 import { createLaunchDraft } from './itemDrafts';
 import {
   getLaunchUrl,
-  isLaunchKind,
   normalizeChangedTarget,
   normalizeTarget,
   RULES_BY_KIND,
@@ -67,35 +66,50 @@ test.each(launchUrlExamples)(
   },
 );
 
-describe.each(Object.keys(RULES_BY_KIND).filter(isLaunchKind))(
+describe.each(['dateTile', 'clockTile', 'countdownTile', 'spacer'])(
   'the kind %s',
   kind => {
-    test('refuses overlong input for its length', () => {
-      expect(normalizeTarget(kind, `a${' '.repeat(40000)}b`).reason).toMatch(
-        'too long',
-      );
-    });
-
-    test('stores every target that it accepts', () => {
-      assertForAcceptedTargets(kind, target => {
-        const draft = createLaunchDraft({ kind, target }, '', DEFAULT_PRESET);
-        expect(v.is(itemSchema, { ...draft, id: 'a' })).toBe(true);
+    test('normalizes any input to no target', () => {
+      expect(normalizeTarget(kind, 'example.org')).toEqual({
+        ok: true,
+        value: null,
       });
     });
 
-    test('normalizes an accepted target to itself', () => {
-      assertForAcceptedTargets(kind, target => {
-        expect(normalizeTarget(kind, target).value).toBe(target);
-      });
-    });
-
-    test('builds a launch URL that RFC 3986 allows', () => {
-      assertForAcceptedTargets(kind, target => {
-        expect(getLaunchUrl({ kind, target }, 'ios')).toMatch(RFC_3986_URL);
-      });
+    test('has no launch URL', () => {
+      expect(getLaunchUrl({ kind, target: null }, 'ios')).toBeNull();
     });
   },
 );
+
+describe.each(
+  Object.keys(RULES_BY_KIND).filter(kind => RULES_BY_KIND[kind].target),
+)('the kind %s', kind => {
+  test('refuses overlong input for its length', () => {
+    expect(normalizeTarget(kind, `a${' '.repeat(40000)}b`).reason).toMatch(
+      'too long',
+    );
+  });
+
+  test('stores every target that it accepts', () => {
+    assertForAcceptedTargets(kind, target => {
+      const draft = createLaunchDraft({ kind, target }, '', DEFAULT_PRESET);
+      expect(v.is(itemSchema, { ...draft, id: 'a' })).toBe(true);
+    });
+  });
+
+  test('normalizes an accepted target to itself', () => {
+    assertForAcceptedTargets(kind, target => {
+      expect(normalizeTarget(kind, target).value).toBe(target);
+    });
+  });
+
+  test('builds a launch URL that RFC 3986 allows', () => {
+    assertForAcceptedTargets(kind, target => {
+      expect(getLaunchUrl({ kind, target }, 'ios')).toMatch(RFC_3986_URL);
+    });
+  });
+});
 
 describe.each(['ios', 'android'])('on %s', platform => {
   test.each(Object.keys(DECODER_BY_KIND))(

@@ -8,6 +8,7 @@ import type {
   ItemKind,
   LaunchKind,
   LaunchTarget,
+  LiveKind,
 } from './item';
 import { normalizeAppUrl } from './targets/appUrl';
 import {
@@ -37,7 +38,7 @@ interface KindRules<Kind extends ItemKind> {
   /** The preset of a new item. Without one, it takes its brand's colors or its layout's preset. */
   defaultPresetId?: string;
   /** A live tile shows a value that changes with time, in place of its symbol. */
-  isLive: boolean;
+  isLive: Kind extends LiveKind ? true : false;
   target: Kind extends LaunchKind ? TargetRules : null;
 }
 
@@ -127,13 +128,13 @@ export const RULES_BY_KIND: { [Kind in ItemKind]: KindRules<Kind> } = {
   spacer: { name: 'Gap', defaultSymbol: null, isLive: false, target: null },
 };
 
-export function isLiveTile(kind: ItemKind): boolean {
+export function isLiveTile(kind: ItemKind): kind is LiveKind {
   return RULES_BY_KIND[kind].isLive;
 }
 
-export function isLaunchKind(kind: ItemKind): kind is LaunchKind {
-  return RULES_BY_KIND[kind].target !== null;
-}
+export const LIVE_KINDS = (Object.keys(RULES_BY_KIND) as ItemKind[]).filter(
+  isLiveTile,
+);
 
 /** The value is null for a kind that has no target. */
 export function normalizeTarget(

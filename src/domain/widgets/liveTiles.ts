@@ -1,6 +1,7 @@
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
+import { isLiveTile } from '../items/itemKinds';
 import type { TileContent } from './snapshotFormat';
 
 // date-fns's format would load its locale and formatters before the first tile can be drawn.
@@ -89,7 +90,31 @@ function getDateContent(title: string, time: TimeContext): LiveTileContent {
   };
 }
 
-function getCountdownContent(title: string, dayCount: number): LiveTileContent {
+function getClockContent(
+  title: string,
+  time: TimeContext,
+  zoneUtcOffsetMinutes: number,
+): LiveTileContent {
+  return {
+    header: '',
+    value: formatClockTime(time, zoneUtcOffsetMinutes),
+    caption: formatOffsetFromLocalTime(
+      zoneUtcOffsetMinutes - time.localUtcOffsetMinutes,
+    ),
+    label: title,
+  };
+}
+
+function getCountdownContent(
+  title: string,
+  time: TimeContext,
+  countdownDate: string,
+): LiveTileContent {
+  const dayCount = getCountdownDayCount(
+    countdownDate,
+    time.timestamp,
+    time.localUtcOffsetMinutes,
+  );
   if (dayCount === 0) {
     return { header: '', value: 'Today', caption: '', label: title };
   }
@@ -112,26 +137,20 @@ export function getLiveTileContent(
   time: TimeContext,
   zoneUtcOffsetMinutes: number | null,
 ): LiveTileContent | null {
-  if (tile.kind === 'dateTile') {
-    return getDateContent(tile.title, time);
+  const { kind, title, countdownDate } = tile;
+  if (!isLiveTile(kind)) {
+    return null;
   }
-  if (tile.kind === 'clockTile' && zoneUtcOffsetMinutes !== null) {
-    return {
-      header: '',
-      value: formatClockTime(time, zoneUtcOffsetMinutes),
-      caption: formatOffsetFromLocalTime(
-        zoneUtcOffsetMinutes - time.localUtcOffsetMinutes,
-      ),
-      label: tile.title,
-    };
+  switch (kind) {
+    case 'dateTile':
+      return getDateContent(title, time);
+    case 'clockTile':
+      return zoneUtcOffsetMinutes === null
+        ? null
+        : getClockContent(title, time, zoneUtcOffsetMinutes);
+    case 'countdownTile':
+      return countdownDate === null
+        ? null
+        : getCountdownContent(title, time, countdownDate);
   }
-  if (tile.kind === 'countdownTile' && tile.countdownDate !== null) {
-    const dayCount = getCountdownDayCount(
-      tile.countdownDate,
-      time.timestamp,
-      time.localUtcOffsetMinutes,
-    );
-    return getCountdownContent(tile.title, dayCount);
-  }
-  return null;
 }

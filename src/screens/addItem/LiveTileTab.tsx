@@ -11,23 +11,22 @@ import {
 } from '../../components/ui/SegmentedControl';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutPreset } from '../../domain/icons/presets';
-import type { ItemDraft } from '../../domain/items/item';
+import type { ItemDraft, LiveKind } from '../../domain/items/item';
 import {
   createClockDraft,
   createDateDraft,
 } from '../../domain/items/itemDrafts';
+import { LIVE_KINDS, RULES_BY_KIND } from '../../domain/items/itemKinds';
 import { createItem } from '../../domain/layouts/layoutRecord';
 import { matchUniformStyle } from '../../domain/layouts/uniformStyle';
 import type { City } from '../../types/catalog';
-import type { LiveTileKind } from './addItemForm';
 import type { PageProps } from './addItemPage';
 import { CountdownForm } from './CountdownForm';
 
-const KINDS: Segment<LiveTileKind>[] = [
-  { value: 'dateTile', label: 'Date and week' },
-  { value: 'clockTile', label: 'World clock' },
-  { value: 'countdownTile', label: 'Countdown' },
-];
+const KINDS: Segment<LiveKind>[] = LIVE_KINDS.map(kind => ({
+  value: kind,
+  label: RULES_BY_KIND[kind].name,
+}));
 
 export function LiveTileTab(props: PageProps): ReactElement {
   const { record, insertion, form, onFormChange } = props;
@@ -77,6 +76,21 @@ export function LiveTileTab(props: PageProps): ReactElement {
     );
   }
 
+  function renderForm(): ReactElement {
+    switch (form.liveTileKind) {
+      case 'dateTile':
+        return renderDate();
+      case 'clockTile':
+        return form.city ? (
+          renderClock(form.city)
+        ) : (
+          <CityList onSelect={city => onFormChange({ city })} />
+        );
+      case 'countdownTile':
+        return <CountdownForm {...props} />;
+    }
+  }
+
   return (
     <View style={[sharedStyles.fill, sharedStyles.stack]}>
       <View style={sharedStyles.column}>
@@ -87,14 +101,7 @@ export function LiveTileTab(props: PageProps): ReactElement {
           onChange={liveTileKind => onFormChange({ liveTileKind })}
         />
       </View>
-      {form.liveTileKind === 'dateTile' && renderDate()}
-      {form.liveTileKind === 'clockTile' &&
-        (form.city ? (
-          renderClock(form.city)
-        ) : (
-          <CityList onSelect={city => onFormChange({ city })} />
-        ))}
-      {form.liveTileKind === 'countdownTile' && <CountdownForm {...props} />}
+      {renderForm()}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { LaunchKind } from '../../domain/items/item';
+import type { LaunchKind, LiveKind } from '../../domain/items/item';
 import type { City } from '../../types/catalog';
 
 export interface TargetInput {
@@ -6,15 +6,13 @@ export interface TargetInput {
   title: string;
 }
 
-export type LiveTileKind = 'dateTile' | 'clockTile' | 'countdownTile';
-
 /** The input of every page. The sheet holds it, so that switching tabs loses nothing. */
 export interface AddItemForm {
   appQuery: string;
   appName: string;
   scheme: string;
   inputByKind: Partial<Record<LaunchKind, TargetInput>>;
-  liveTileKind: LiveTileKind;
+  liveTileKind: LiveKind;
   city: City | null;
   countdownTitle: string;
   /** Null until the user picks a date. */
