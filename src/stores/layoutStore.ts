@@ -123,8 +123,8 @@ export function createLayoutStore(
     return result;
   };
 
-  /** The undo history: each edited record maps to the one that it replaced. */
-  const previousRecords = new WeakMap<LayoutRecord, LayoutRecord>();
+  /** The undo history: each edited layout maps to the record that it replaced. Recently deleted keeps the same `layout` object. */
+  const previousRecords = new WeakMap<Layout, LayoutRecord>();
 
   /** Returns the library with `next` in place of its layout's record. An undo returns to `previous`. */
   function replaceRecord(
@@ -134,7 +134,7 @@ export function createLayoutStore(
     const layout = { ...next.layout, updatedAt: getIsoTimestamp(clock) };
     const record = { ...next, layout };
     if (previous) {
-      previousRecords.set(record, previous);
+      previousRecords.set(layout, previous);
     }
     return createSuccess(
       getRecords().map(current =>
@@ -170,7 +170,7 @@ export function createLayoutStore(
   function undoEdit(layoutId: string): Result<unknown> {
     return editRecords(records => {
       const record = findRecord(records, layoutId);
-      const previous = record && previousRecords.get(record);
+      const previous = record && previousRecords.get(record.layout);
       if (!record || !previous) {
         return createFailure('There is nothing to undo.');
       }
@@ -183,7 +183,7 @@ export function createLayoutStore(
         : record.layout;
       return replaceRecord(
         { ...previous, layout: { ...previous.layout, name } },
-        previousRecords.get(previous),
+        previousRecords.get(previous.layout),
       );
     });
   }
@@ -211,7 +211,7 @@ export function createLayoutStore(
     editRecords,
     editRecord,
     undoEdit,
-    canUndoEdit: record => previousRecords.has(record),
+    canUndoEdit: record => previousRecords.has(record.layout),
     updateSettings: updateLayout,
     clearHighlight: () => store.setState({ highlightedLayoutId: null }),
 
