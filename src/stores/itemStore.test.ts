@@ -68,6 +68,17 @@ test('undoing a deletion restores the item at its index', () => {
   expect(getItems()).toEqual(home.items);
 });
 
+test.each([1, 2])(
+  'restoring a deleted item %i times puts it at its index once',
+  callCount => {
+    app.items.deleteItem(layoutId, second.id);
+    for (let count = 0; count < callCount; count++) {
+      app.items.restoreItem(layoutId, second, 1);
+    }
+    expect(getItems()).toEqual(home.items);
+  },
+);
+
 test('a reused item keeps its icon and survives the deletion of its source', async () => {
   const [source] = work.items;
   const { id } = getValue(

@@ -37,6 +37,8 @@ export interface ItemStore {
   updateItem(layoutId: string, item: Item): Result<unknown>;
   moveItem(layoutId: string, itemId: string, toIndex: number): Result<unknown>;
   deleteItem(layoutId: string, itemId: string): Result<unknown>;
+  /** Puts a deleted item back at `index`, and keeps the edits made since. */
+  restoreItem(layoutId: string, item: Item, index: number): Result<unknown>;
   /** Replaces the item with a gap, also in a layout that has none. */
   clearCell(layoutId: string, itemId: string): Result<unknown>;
   insertGap(layoutId: string, index: number): Result<unknown>;
@@ -89,6 +91,11 @@ export function createItemStore(layouts: LayoutStore): ItemStore {
 
     deleteItem: (layoutId, itemId) =>
       updateRecord(layoutId, record => deleteItem(record, itemId)),
+
+    restoreItem: (layoutId, item, index) =>
+      layouts.editRecord(layoutId, record =>
+        insertItem(deleteItem(record, item.id), item, index),
+      ),
 
     clearCell: (layoutId, itemId) =>
       updateRecord(layoutId, record => clearCell(record, itemId)),
