@@ -20,6 +20,7 @@ const LAYOUT_EDIT_TYPES = [
   'deleteItem',
   'clearCell',
   'insertGap',
+  'removeGap',
   'closeGaps',
   'updateSettings',
   'updateStyle',
@@ -107,6 +108,7 @@ function applyRecordEdit(
       return item && items.duplicateItem(layoutId, item);
     case 'deleteItem':
     case 'clearCell':
+    case 'removeGap':
       return item && items[type](layoutId, item.id);
     case 'insertGap':
       return items.insertGap(layoutId, toIndex % cellCount);

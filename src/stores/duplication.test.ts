@@ -207,10 +207,11 @@ describe('the layout limit', () => {
     const records = createLargeRecords(MAX_LAYOUT_COUNT, 1, TEST_TIMESTAMP);
     const app = await startWithRecords(records);
     const { storageEntries } = app.device.getState();
-    expect(app.layouts.duplicateLayout(records[0].layout.id).reason).toBe(
+    const copyResult = app.layouts.duplicateLayout(records[0].layout.id);
+    await runPendingTasks();
+    expect(copyResult.reason).toBe(
       'You can have up to 100 layouts. Delete one to add another.',
     );
-    await runPendingTasks();
     expect(app.layouts.getState()).toMatchObject({
       records,
       highlightedLayoutId: null,

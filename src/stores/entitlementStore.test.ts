@@ -68,6 +68,10 @@ describe('after the trial', () => {
     ['items', 'updateItem', [layoutId, { ...item, title: 'Today' }]],
     ['items', 'moveItem', [layoutId, item.id, 3]],
     ['items', 'deleteItem', [layoutId, item.id]],
+    ['items', 'clearCell', [layoutId, item.id]],
+    ['items', 'insertGap', [layoutId, 0]],
+    ['items', 'closeGaps', [layoutId]],
+    ['items', 'updateStyle', [layoutId, { presetId: 'ocean' }]],
     ['layouts', 'undoEdit', [layoutId]],
     ['items', 'applyUniformStyle', [layoutId]],
     ['items', 'undoUniformStyle', [layoutId]],
@@ -78,8 +82,9 @@ describe('after the trial', () => {
     '%s.%s requests the paywall and changes nothing',
     async (storeName, action, parameters) => {
       const { storageEntries } = app.device.getState();
-      expect((await app[storeName][action](...parameters)).ok).toBe(false);
+      const editResult = await app[storeName][action](...parameters);
       await runPendingTasks();
+      expect(editResult.ok).toBe(false);
       expect(app.entitlement.getState().paywallRequestCount).toBe(1);
       expect(getRecords(app)).toEqual([home, work]);
       expect(app.device.getState().storageEntries).toBe(storageEntries);

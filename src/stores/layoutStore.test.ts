@@ -23,6 +23,8 @@ test('a new layout has the default settings', () => {
   expect(getValue(app.layouts.createLayout('Desk'))).toMatchObject({
     itemIds: [],
     columnsBySize: { small: 2, medium: 4, large: 4, extraLarge: 8 },
+    rowsBySize: { small: 1, medium: 2, large: 4, extraLarge: 6 },
+    widgetBackground: { type: 'system' },
     iconSize: 90,
     cornerRadius: 24,
     showLabels: true,
@@ -75,6 +77,22 @@ test.each([{ iconSize: 72.5 }, { iconSize: 101 }, { cornerRadius: NaN }])(
     expect(getRecords(app)).toEqual([home, work]);
   },
 );
+
+test.each([
+  ['small', 4],
+  ['medium', 4],
+  ['large', 8],
+  ['extraLarge', 8],
+])('a %s widget takes 1 to %i rows', (size, maxRowCount) => {
+  const isAccepted = rowCount =>
+    app.layouts.updateSettings(home.layout.id, {
+      rowsBySize: { ...home.layout.rowsBySize, [size]: rowCount },
+    }).ok;
+  expect([0, 1, maxRowCount, maxRowCount + 1].filter(isAccepted)).toEqual([
+    1,
+    maxRowCount,
+  ]);
+});
 
 test.each([
   { symbolColor: '#FFFFFF80' },

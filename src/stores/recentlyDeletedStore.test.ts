@@ -120,7 +120,7 @@ describe('a deleted layout', () => {
     ]);
   });
 
-  test('whose record is unreadable leaves the list and pauses nothing', async () => {
+  test('whose record is unreadable leaves the list without counting as an unreadable layout', async () => {
     app.device.setState(state => ({
       storageEntries: {
         ...state.storageEntries,

@@ -64,11 +64,11 @@ describe('createCopyName', () => {
   test('always returns a name that could be typed', () => {
     fc.assert(
       fc.property(inputArbitrary, inputArbitrary, (start, end) => {
-        const name = normalizeLayoutName(start + end, []);
-        fc.pre(name.ok);
-        const names = [name.value];
+        const nameResult = normalizeLayoutName(start + end, []);
+        fc.pre(nameResult.ok);
+        const names = [nameResult.value];
         while (names.length < 12) {
-          const copyName = createCopyName(name.value, names);
+          const copyName = createCopyName(nameResult.value, names);
           expect(normalizeLayoutName(copyName, names).value).toBe(copyName);
           names.push(copyName);
         }

@@ -37,6 +37,12 @@ test.each(gridVectors)('vector: $name', vector => {
   });
 });
 
+test('the vectors cover every row count', () => {
+  expect(new Set(gridVectors.map(vector => vector.rowCount))).toEqual(
+    new Set([1, 2, 3, 4, 5, 6, 7, 8]),
+  );
+});
+
 test.each([
   ['small', 2],
   ['medium', 8],

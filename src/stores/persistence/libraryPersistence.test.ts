@@ -90,8 +90,9 @@ test.each([0, 1])(
           ? Promise.reject(new Error('read failed'))
           : method(key);
     }
-    await expect(loadStores(services)).rejects.toThrow('read failed');
+    const error = await loadStores(services).catch(cause => cause);
     await runPendingTasks();
+    expect(error.message).toBe('read failed');
     expect(device.getState().storageEntries).toBe(storageEntries);
   },
 );
