@@ -132,8 +132,8 @@ const ACTION_BY_NAME = {
   },
   overwriteBackup({ app, approvedContents }) {
     const { conflict } = app.backup.getState();
-    if (conflict?.cloudBackup?.ok) {
-      getBackupRecords(conflict.cloudBackup.value).forEach(record =>
+    if (conflict?.parseResult?.ok) {
+      getBackupRecords(conflict.parseResult.value).forEach(record =>
         approvedContents.add(getLayoutContentKey(record)),
       );
     }

@@ -72,14 +72,14 @@ export function splitGraphemes(text: string): string[] {
 
 /** Shortens `text` to at most `maxLength` code points without splitting a grapheme. */
 export function truncateText(text: string, maxLength: number): string {
-  let result = '';
+  let truncatedText = '';
   for (const grapheme of splitGraphemes(text)) {
-    if (countCodePoints(result + grapheme) > maxLength) {
+    if (countCodePoints(truncatedText + grapheme) > maxLength) {
       break;
     }
-    result += grapheme;
+    truncatedText += grapheme;
   }
-  return result.trimEnd();
+  return truncatedText.trimEnd();
 }
 
 /** Returns, for example, "1 item" or "3 items". */

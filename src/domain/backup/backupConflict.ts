@@ -7,7 +7,7 @@ import type { BackupSettings } from './backupSettings';
 import { parseBackupSnapshot } from './backupSnapshot';
 
 /** The file's text, a failure when it is too large to read, or null when there is none. */
-export type CloudFile = Result<string> | null;
+export type CloudReadResult = Result<string> | null;
 
 /** A state of the library in which a backup would hold less than the cloud file does. */
 export type LibraryProblem = 'emptyLibrary' | 'unreadableLayouts';
@@ -16,7 +16,7 @@ export type LibraryProblem = 'emptyLibrary' | 'unreadableLayouts';
 export type BackupConflict =
   | {
       cause: 'unknownBackup' | LibraryProblem;
-      cloudBackup: Result<BackupSnapshot>;
+      parseResult: Result<BackupSnapshot>;
     }
   | { cause: 'deletedLayouts'; layoutNames: string[] };
 
@@ -31,49 +31,49 @@ export function findLibraryProblem(
 }
 
 export function isCloudFileFrom(
-  cloudFile: CloudFile,
+  readResult: CloudReadResult,
   createdAt: string | null,
 ): boolean {
   return (
     createdAt !== null &&
-    cloudFile?.ok === true &&
-    isBackupFrom(cloudFile.value, createdAt)
+    readResult?.ok === true &&
+    isBackupFrom(readResult.value, createdAt)
   );
 }
 
 /** While a conflict lasts, each edit finds the same file, which is validated only once. */
 function parseCloudFile(
-  cloudFile: Result<string>,
+  readResult: Result<string>,
   previousConflict: BackupConflict | null,
 ): Result<BackupSnapshot> {
   if (
     previousConflict?.cause === 'unknownBackup' &&
-    previousConflict.cloudBackup.ok &&
-    isCloudFileFrom(cloudFile, previousConflict.cloudBackup.value.createdAt)
+    previousConflict.parseResult.ok &&
+    isCloudFileFrom(readResult, previousConflict.parseResult.value.createdAt)
   ) {
-    return previousConflict.cloudBackup;
+    return previousConflict.parseResult;
   }
-  return cloudFile.ok ? parseBackupSnapshot(cloudFile.value) : cloudFile;
+  return readResult.ok ? parseBackupSnapshot(readResult.value) : readResult;
 }
 
-/** Returns why `cloudFile` must not be overwritten without asking, or null. */
+/** Returns why the cloud file must not be overwritten without asking, or null. */
 export function findFileConflict(
-  cloudFile: CloudFile,
+  readResult: CloudReadResult,
   knownCreatedAt: string | null,
   libraryProblem: LibraryProblem | null,
   previousConflict: BackupConflict | null,
 ): BackupConflict | null {
-  const hasKnownHeader = isCloudFileFrom(cloudFile, knownCreatedAt);
-  if (cloudFile === null || (hasKnownHeader && libraryProblem === null)) {
+  const hasKnownHeader = isCloudFileFrom(readResult, knownCreatedAt);
+  if (readResult === null || (hasKnownHeader && libraryProblem === null)) {
     return null;
   }
-  const cloudBackup = parseCloudFile(cloudFile, previousConflict);
+  const parseResult = parseCloudFile(readResult, previousConflict);
   // A known file that another program has reformatted has another header.
   const isKnown =
     hasKnownHeader ||
-    (cloudBackup.ok && cloudBackup.value.createdAt === knownCreatedAt);
+    (parseResult.ok && parseResult.value.createdAt === knownCreatedAt);
   const cause = isKnown ? libraryProblem : 'unknownBackup';
-  return cause && { cause, cloudBackup };
+  return cause && { cause, parseResult };
 }
 
 /** With automatic backup off, the user expects the layouts that existed at the time of the request. */
@@ -93,10 +93,10 @@ function getConflictKey(conflict: BackupConflict): string {
   if (conflict.cause === 'deletedLayouts') {
     return [conflict.cause, ...conflict.layoutNames].join();
   }
-  const { cause, cloudBackup } = conflict;
+  const { cause, parseResult } = conflict;
   return [
     cause,
-    cloudBackup.ok ? cloudBackup.value.createdAt : cloudBackup.reason,
+    parseResult.ok ? parseResult.value.createdAt : parseResult.reason,
   ].join();
 }
 

@@ -11,7 +11,7 @@ import { normalizeWebUrl } from '../items/targets/webUrl';
 
 const editedItemSchema = v.object({
   kind: v.picklist(Object.keys(RULES_BY_KIND) as ItemKind[]),
-  target: v.nullable(v.string()),
+  target: v.string(),
 });
 
 // The URL parser is slow, and only the origin can make a URL unparsable, so it sees no more.
@@ -52,11 +52,10 @@ function normalizeEditedTarget(item: unknown): unknown {
   if (!v.is(editedItemSchema, item)) {
     return item;
   }
-  const input = item.target ?? '';
   const targetResult =
     item.kind === 'web'
-      ? normalizeEditedWebUrl(input)
-      : normalizeTarget(item.kind, input);
+      ? normalizeEditedWebUrl(item.target)
+      : normalizeTarget(item.kind, item.target);
   return { ...item, target: targetResult.ok ? targetResult.value : null };
 }
 

@@ -45,7 +45,7 @@ export function getBackupFailureCode(error: unknown): BackupFailureCode {
 export function describeConflict(conflict: BackupConflict): string {
   switch (conflict.cause) {
     case 'unknownBackup':
-      return conflict.cloudBackup.ok
+      return conflict.parseResult.ok
         ? 'Your cloud has a backup that may hold layouts this device doesn’t have.'
         : 'Your cloud has a file that Pegboard can’t open.';
     case 'emptyLibrary':

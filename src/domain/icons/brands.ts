@@ -15,7 +15,7 @@ export interface Brand extends IconColors {
 const WHITE = '#FFFFFF';
 const NEAR_BLACK = '#111113';
 const MIN_ICON_CONTRAST = 3;
-/** Below this contrast with white, darkening a brand color for a white logo would turn it muddy. */
+/** Below this contrast with white, darkening a brand color for a white logo would change it too much. */
 const MIN_WHITE_LOGO_CONTRAST = 2.3;
 /** Candidates for a gradient's start color, lightest first, as amounts for `shadeColor`. */
 const START_SHADES = [0.14, 0.08, 0, -0.04, -0.08, -0.12];

@@ -13,13 +13,12 @@ export function getCells(items: readonly Item[]): Cells {
   return items.map(item => (isGap(item) ? null : item.id));
 }
 
-/** Returns the cells after a drop. The editor's drag preview runs it on the UI thread. */
+/** Returns the cells after a drop. */
 export function moveCell(
   cells: Cells,
   fromIndex: number,
   toIndex: number,
 ): Cells {
-  'worklet';
   const itemId = cells[fromIndex] ?? null;
   const movedCells = [...cells];
   const isOntoItem = typeof cells[toIndex] === 'string';

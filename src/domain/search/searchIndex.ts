@@ -104,7 +104,7 @@ function findInfixGroup({ words }: SearchIndex, phrase: string): number[] {
 
 /**
  * Returns the matches with one typo per term: in whole words, then in the prefixes of name words.
- * A keyword's prefix is too distant: "garmin" would find the apps for "gaming".
+ * A keyword's prefix is excluded: "garmin" would find the apps for "gaming".
  */
 function findTypoGroups(
   { words, nameWords }: SearchIndex,
@@ -174,7 +174,7 @@ export function createSearch<Value>(
     return index;
   }
 
-  function search(query: string): Value[] {
+  function findMatches(query: string): Value[] {
     const documents = getDocuments();
     if (query.trim() === '') {
       return documents.map(({ value }) => value);
@@ -194,7 +194,7 @@ export function createSearch<Value>(
     );
   }
 
-  return Object.assign(search, {
+  return Object.assign(findMatches, {
     hasPrefixMatch,
     indexNextBatch: () => indexDocuments(BATCH_DOCUMENT_COUNT),
   });

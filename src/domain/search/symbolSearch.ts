@@ -17,7 +17,7 @@ type WordsBySymbol = Partial<Record<SymbolName, string>>;
 
 export const SYMBOL_CATEGORIES = symbolCategories as readonly SymbolCategory[];
 
-/** Everyday words that rank like the symbol's own name, such as "mail" for "email". */
+/** Synonyms that rank like the symbol's own name, such as "mail" for "email". */
 const SYNONYMS: WordsBySymbol = symbolSynonyms;
 const KEYWORDS: WordsBySymbol = symbolKeywords;
 

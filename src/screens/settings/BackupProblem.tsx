@@ -54,7 +54,7 @@ export function BackupProblem({
       return [{ label: 'Back up anyway', onPress }];
     }
     const overwriteAction = { label: 'Overwrite it', onPress };
-    return current.cloudBackup.ok
+    return current.parseResult.ok
       ? [{ label: 'Restore it', onPress: flow.startRestore }, overwriteAction]
       : [overwriteAction];
   }

@@ -25,11 +25,11 @@ export function OverwriteDialog({
         conflict,
       )} To keep what was deleted, cancel and restore it from Recently deleted.`;
     }
-    const { cause, cloudBackup } = conflict;
-    if (!cloudBackup.ok) {
-      return `${describeConflict(conflict)} ${cloudBackup.reason}`;
+    const { cause, parseResult } = conflict;
+    if (!parseResult.ok) {
+      return `${describeConflict(conflict)} ${parseResult.reason}`;
     }
-    const { createdAt, layouts } = cloudBackup.value;
+    const { createdAt, layouts } = parseResult.value;
     const explanation =
       cause === 'unknownBackup'
         ? 'It may hold layouts that aren’t on this device. To keep them, cancel and use Restore.'

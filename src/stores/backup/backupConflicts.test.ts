@@ -73,7 +73,7 @@ describe('automatic backup keeps the cloud file', () => {
     expect(getCloudFile(app)).toBe(state.cloudFile);
     expect(app.backup.getState().conflict).toMatchObject({
       cause: 'unknownBackup',
-      cloudBackup: { ok: false },
+      parseResult: { ok: false },
     });
   });
 
@@ -250,7 +250,7 @@ test('Overwrite asks again when the file changed after it was reported', async (
   });
   await app.backup.overwriteBackup();
   expect(getCloudNames(app.device)).toEqual(['Work']);
-  expect(app.backup.getState().conflict.cloudBackup.value.layouts).toEqual([
+  expect(app.backup.getState().conflict.parseResult.value.layouts).toEqual([
     work.layout,
   ]);
 });

@@ -8,7 +8,7 @@ import {
   isApproved,
   isCloudFileFrom,
   type BackupConflict,
-  type CloudFile,
+  type CloudReadResult,
   type LibraryProblem,
 } from '../../domain/backup/backupConflict';
 import {
@@ -118,10 +118,10 @@ export function createCloudBackupStore(
     );
   }
 
-  function findConflict(cloudFile: CloudFile): BackupConflict | null {
+  function findConflict(readResult: CloudReadResult): BackupConflict | null {
     const { attemptedCreatedAt } = getSettings();
     // That write reached the cloud, whole or in part, although it failed or the process ended.
-    if (isCloudFileFrom(cloudFile, attemptedCreatedAt)) {
+    if (isCloudFileFrom(readResult, attemptedCreatedAt)) {
       saveSettings({
         knownCreatedAt: attemptedCreatedAt,
         attemptedCreatedAt: null,
@@ -130,7 +130,7 @@ export function createCloudBackupStore(
     const { settings, conflict } = store.getState();
     return (
       findFileConflict(
-        cloudFile,
+        readResult,
         settings.knownCreatedAt,
         getLibraryProblem(),
         conflict,
@@ -138,10 +138,10 @@ export function createCloudBackupStore(
     );
   }
 
-  /** Resolves false when storage was slow and another device has replaced `cloudFile` meanwhile. */
+  /** Resolves false when storage was slow and another device has replaced the file of `readResult` meanwhile. */
   async function recordAttempt(
     createdAt: string,
-    cloudFile: CloudFile,
+    readResult: CloudReadResult,
   ): Promise<boolean> {
     saveSettings({ attemptedCreatedAt: createdAt });
     // A storage failure does not stop the backup, which may then be the only copy of an edit.
@@ -150,19 +150,19 @@ export function createCloudBackupStore(
       ATTEMPT_RECORD_TIMEOUT_MS,
     ).then(
       () => true,
-      async () => shallow(await readCloudFile(backupStore), cloudFile),
+      async () => shallow(await readCloudFile(backupStore), readResult),
     );
   }
 
   async function attemptBackup(
     approval: BackupConflict | null,
   ): Promise<BackupOutcome> {
-    const cloudFile = await readCloudFile(backupStore);
+    const readResult = await readCloudFile(backupStore);
     // The read takes seconds, during which the user can turn backup off or empty the library.
     if (!isBackupDue()) {
       return NO_PROBLEM;
     }
-    const conflict = findConflict(cloudFile);
+    const conflict = findConflict(readResult);
     if (conflict && !isApproved(conflict, approval)) {
       return { ...NO_PROBLEM, conflict };
     }
@@ -173,7 +173,7 @@ export function createCloudBackupStore(
     }
     const { requestedLayouts } = getSettings();
     const createdAt = getIsoTimestamp(clock);
-    if (!(await recordAttempt(createdAt, cloudFile))) {
+    if (!(await recordAttempt(createdAt, readResult))) {
       return attemptBackup(approval);
     }
     await writeCloudFile(backupStore, serializeBackup(records, createdAt));
@@ -246,10 +246,12 @@ export function createCloudBackupStore(
     },
 
     async readCloudBackup() {
-      const cloudFile = await readCloudFile(backupStore);
+      const readResult = await readCloudFile(backupStore);
       // The cloud has answered. A failure that still holds returns with the next retry.
       store.setState({ failureCode: null });
-      return cloudFile?.ok ? parseBackupSnapshot(cloudFile.value) : cloudFile;
+      return readResult?.ok
+        ? parseBackupSnapshot(readResult.value)
+        : readResult;
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { CloudFile } from '../../domain/backup/backupConflict';
+import type { CloudReadResult } from '../../domain/backup/backupConflict';
 import { getBackupFailureCode } from '../../domain/backup/backupMessages';
 import { BACKUP_TOO_LARGE_MESSAGE } from '../../domain/backup/backupSnapshot';
 import type { BackupStore } from '../../types/services';
@@ -10,7 +10,7 @@ export const CLOUD_TIMEOUT_MS = 60_000;
 /** Rejects when the cloud cannot be read. */
 export async function readCloudFile(
   backupStore: BackupStore,
-): Promise<CloudFile> {
+): Promise<CloudReadResult> {
   if (!(await rejectAfterTimeout(backupStore.exists(), CLOUD_TIMEOUT_MS))) {
     return null;
   }
