@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS, type ColorToken } from '../../constants/theme';
 import { useColors } from '../../hooks/ui/useTheme';
+import { useServices } from '../../hooks/useServices';
 
+const MAX_FONT_SCALE = 2;
 /** The font scale limit for text in bars and controls that cannot grow or scroll. */
 export const CONTROL_FONT_SCALE = 1.3;
 
@@ -10,23 +12,30 @@ interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorToken;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({
   variant = 'body',
   color = 'onSurface',
   isCentered,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  // Android applies `maxFontSizeMultiplier` to `fontSize` only, and scales `lineHeight` without a limit.
+  const usesFontLineHeight =
+    useServices().deviceInfo.platform === 'android' &&
+    PixelRatio.getFontScale() > maxFontSizeMultiplier;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         variants[variant],
         { color: colors[color] },
+        usesFontLineHeight && styles.fontLineHeight,
         isCentered && styles.centered,
         style,
       ]}
@@ -48,4 +57,5 @@ const variants = StyleSheet.create({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  fontLineHeight: { lineHeight: undefined },
 });

@@ -1,7 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AppearanceContext } from '../../hooks/ui/useTheme';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
+import { ServicesProvider } from '../screen/ServicesProvider';
 import { LabeledSlider } from './LabeledSlider';
+
+const services = createFakeServices(createFakeDevice());
 
 function AngleSlider({ isRefused, onComplete }) {
   const [angle, setAngle] = useState(90);
@@ -22,9 +26,9 @@ function AngleSlider({ isRefused, onComplete }) {
 function renderSlider({ isRefused = false } = {}) {
   const onComplete = jest.fn();
   render(
-    <AppearanceContext value="dark">
+    <ServicesProvider services={services}>
       <AngleSlider isRefused={isRefused} onComplete={onComplete} />
-    </AppearanceContext>,
+    </ServicesProvider>,
   );
   return onComplete;
 }
