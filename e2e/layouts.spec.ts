@@ -73,6 +73,23 @@ test('a 15th layout is in view after going back from its editor', async ({
   });
 });
 
+test('a copy that is already in view does not scroll the list', async ({
+  preview,
+  page,
+}) => {
+  await preview.startApp(
+    createLibraryState(createLargeRecords(14, 4, TEST_TIMESTAMP)),
+  );
+  await preview.duplicateLayout('毎日使うアプリとウェブサイト');
+  await page.getByRole('button', { name: /, new copy$/ }).waitFor();
+  await page
+    .getByRole('button', { name: /, new copy$/ })
+    .waitFor({ state: 'detached' });
+  await expect(preview.getControl('button', 'Unlock')).toBeInViewport({
+    ratio: 0.99,
+  });
+});
+
 test('on a tablet, the cards fill the width', async ({ preview }) => {
   await preview.startApp({
     ...createLibraryState(createSampleRecords(TEST_TIMESTAMP).slice(0, 2)),

@@ -8,6 +8,12 @@ import { DEVICE_STORAGE_KEY } from '../dev/preview/deviceStorageKey';
 import { TEST_TIMESTAMP } from '../dev/testing/testTime';
 
 const HOLD_DURATION_MS = 600;
+const EXPECTED_CONSOLE_ERRORS = [
+  // Sheets and dialogs listen for Android's Back, which react-native-web reports as an error.
+  'BackHandler is not supported',
+  // React reports each error that a boundary catches.
+  'isDatePickerFailing is true',
+];
 
 async function getCenter(locator: Locator) {
   // A trial hover waits until the element has stopped moving.
@@ -222,10 +228,9 @@ export const test = baseTest.extend<{ preview: Preview }>({
     const problems = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
-      // Sheets and dialogs listen for Android's Back, which react-native-web reports as an error.
       if (
         message.type() === 'error' &&
-        !message.text().startsWith('BackHandler is not supported')
+        !EXPECTED_CONSOLE_ERRORS.some(text => message.text().includes(text))
       ) {
         problems.push(message.text());
       }

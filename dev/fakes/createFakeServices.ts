@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import type { Services, WidgetHost } from '../../src/types/services';
 import { DEVICE_MODELS } from './deviceState';
 import { createFakeBackupStore } from './fakeBackupStore';
@@ -20,10 +21,13 @@ function createFakeConfigurator(
   device: FakeDevice,
 ): WidgetHost['configurator'] {
   return {
-    listWidgets: async () =>
-      device
-        .getState()
-        .widgets.map((widget, widgetId) => ({ ...widget, widgetId })),
+    async listWidgets() {
+      const { widgets, isWidgetListFailing } = device.getState();
+      if (isWidgetListFailing) {
+        throw new Error('query rejected because isWidgetListFailing is true');
+      }
+      return widgets.map((widget, widgetId) => ({ ...widget, widgetId }));
+    },
     async setWidgetLayout(widgetId, layoutId) {
       const { widgets } = device.getState();
       if (widgetId >= widgets.length) {
@@ -78,6 +82,12 @@ export function createFakeServices(
   const { platform, isTablet } = DEVICE_MODELS[device.getState().model];
   return {
     ...views,
+    DatePicker(props) {
+      if (device.getState().isDatePickerFailing) {
+        throw new Error('render failed because isDatePickerFailing is true');
+      }
+      return createElement(views.DatePicker, props);
+    },
     storage: createFakeStorage(device),
     widgetHost: createFakeWidgetHost(device, platform === 'android'),
     targetOpener: createFakeTargetOpener(device),

@@ -70,6 +70,8 @@ export interface DeviceState {
   /** Null follows the real clock. */
   fixedTimestamp: number | null;
   isAirplaneMode: boolean;
+  /** The date picker throws while it renders, which the error boundary catches. */
+  isDatePickerFailing: boolean;
 
   storageEntries: Record<string, string>;
   storageMode:
@@ -82,6 +84,8 @@ export interface DeviceState {
     | 'failingSnapshot';
   widgetSnapshotJson: string | null;
   widgets: PlacedWidget[];
+  /** Android: `listWidgets` rejects. */
+  isWidgetListFailing: boolean;
 
   /** Every catalog app is installed, except these. */
   missingTargets: string[];
@@ -129,10 +133,12 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   timeZone: 'Europe/Berlin',
   fixedTimestamp: null,
   isAirplaneMode: false,
+  isDatePickerFailing: false,
   storageEntries: {},
   storageMode: 'working',
   widgetSnapshotJson: null,
   widgets: [],
+  isWidgetListFailing: false,
   missingTargets: [],
   extraTargets: ['cafebarapp://', 'android-app://org.example.cafebar'],
   openedUrls: [],

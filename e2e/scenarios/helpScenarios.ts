@@ -19,6 +19,12 @@ export const HELP_SCENARIOS: Scenario[] = [
       }
       await preview.getText('A widget says').scrollIntoViewIfNeeded();
       await captureState('questions');
+      if (!isIos) {
+        await preview.controls.getByLabel('Widget list fails').check();
+        await preview.pressControl('Back');
+        await preview.pressControl('Widgets help');
+        await captureState('list-failed');
+      }
     },
   },
   {
@@ -29,6 +35,8 @@ export const HELP_SCENARIOS: Scenario[] = [
       await captureState('rows');
       await preview.pressControl(/^Privacy policy/);
       await captureState('privacy');
+      await preview.getText('Questions and changes').scrollIntoViewIfNeeded();
+      await captureState('privacy-end');
       await preview.closeSheet();
       await preview.pressControl(/^Widgets help/);
       await captureState('help-without-layouts');

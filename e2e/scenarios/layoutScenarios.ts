@@ -7,6 +7,12 @@ import { createLibraryState } from '../../dev/testing/sampleState';
 import { TEST_TIMESTAMP } from '../../dev/testing/testTime';
 import { createStateWithWidget, type Scenario } from './scenario';
 
+const NON_LATIN_NAMES = [
+  '毎日使うアプリとウェブサイトと仕事のツールとお気に入りの場所',
+  'تطبيقات العمل والسفر والعائلة',
+  'Family and friends 👨‍👩‍👧‍👦🎉🇯🇵',
+];
+
 export const LAYOUT_SCENARIOS: Scenario[] = [
   {
     name: 'first-run',
@@ -70,6 +76,28 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'non-latin-copies',
+    getDeviceState: platform =>
+      createLibraryState(
+        createSampleRecords(TEST_TIMESTAMP, platform).map((record, index) => ({
+          ...record,
+          layout: { ...record.layout, name: NON_LATIN_NAMES[index] },
+        })),
+      ),
+    async runSteps(preview, captureState) {
+      for (const name of NON_LATIN_NAMES) {
+        await preview.duplicateLayout(name);
+        await captureState('card');
+      }
+      await preview.pressControl('Open');
+      await captureState('editor');
+      await preview.pressControl('Back');
+      await preview.pressControl('Widgets help');
+      await preview.getText('Good to know').scrollIntoViewIfNeeded();
+      await captureState('help');
+    },
+  },
+  {
     name: 'last-layout',
     getDeviceState: platform =>
       createLibraryState(
@@ -113,10 +141,26 @@ export const LAYOUT_SCENARIOS: Scenario[] = [
       await preview.selectPreviewOption('Storage', 'working');
       await preview.pressPreviewControl('Add an unreadable record');
       await captureState('unreadable-record');
+      await preview.pressControl('Remove this data');
+      await captureState('remove-data');
+      await preview.pressControl('Cancel');
       await preview.openLayout('Home');
       await preview.selectPreviewOption('Storage', 'failingWrites');
       await preview.pressControl('Labels', 'switch');
       await captureState('write-failure');
+    },
+  },
+  {
+    name: 'render-error',
+    getDeviceState: platform => ({
+      ...createStateWithWidget(platform),
+      isDatePickerFailing: true,
+    }),
+    async runSteps(preview, captureState) {
+      await preview.openLayout('Home');
+      await preview.getTile('Lisbon').click();
+      await preview.getText('Something went wrong').waitFor();
+      await captureState('screen');
     },
   },
 ];

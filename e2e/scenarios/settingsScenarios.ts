@@ -1,3 +1,4 @@
+import { TRANSACTION_TIMEOUT_MS } from '../../src/stores/purchaseStore';
 import { createStateWithWidget, type Scenario } from './scenario';
 
 export const SETTINGS_SCENARIOS: Scenario[] = [
@@ -39,10 +40,29 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'purchase-timeout',
+    getDeviceState: platform => ({
+      ...createStateWithWidget(platform),
+      billingMode: 'slowPurchase',
+    }),
+    async runSteps(preview, captureState) {
+      await preview.pressControl('Unlock');
+      await captureState('during-trial');
+      await preview.page.clock.install();
+      await preview.pressControl(/^Buy for/);
+      await preview.page.clock.fastForward(TRANSACTION_TIMEOUT_MS);
+      await preview.getText('No answer from').waitFor();
+      await captureState('no-answer');
+    },
+  },
+  {
     name: 'settings',
-    getDeviceState: createStateWithWidget,
+    getDeviceState: platform => createStateWithWidget(platform, 31),
     async runSteps(preview, captureState) {
       await preview.pressControl('Settings');
+      await captureState('trial-ended');
+      await preview.pressPreviewControl('Approve purchase');
+      await captureState('unlocked');
       await preview.pressControl('Credits');
       await captureState('credits');
     },

@@ -8,14 +8,18 @@ const NEUTRAL_SURFACES = [
   'widgetBackground',
   'board',
 ];
-const CONTAINER_SURFACES = ['primaryContainer', 'errorContainer'];
+const CONTAINER_SURFACES = [
+  'primaryContainer',
+  'errorContainer',
+  'warningContainer',
+];
 
 const SURFACES_BY_TEXT_COLOR = {
   onSurface: [...NEUTRAL_SURFACES, ...CONTAINER_SURFACES],
   onSurfaceVariant: [...NEUTRAL_SURFACES, ...CONTAINER_SURFACES],
   primary: [...NEUTRAL_SURFACES, ...CONTAINER_SURFACES],
-  error: [...NEUTRAL_SURFACES, 'errorContainer'],
-  warning: NEUTRAL_SURFACES,
+  error: [...NEUTRAL_SURFACES, 'errorContainer', 'warningContainer'],
+  warning: [...NEUTRAL_SURFACES, 'warningContainer'],
   onPrimary: ['primary'],
 };
 

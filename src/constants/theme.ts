@@ -15,6 +15,7 @@ const DARK_COLORS = {
   error: '#FF6B6B',
   errorContainer: '#1D0B0B',
   warning: '#FFB547',
+  warningContainer: '#1F1708',
   widgetBackground: '#141414',
   board: '#080808',
   sliderThumb: '#FFFFFF',
@@ -39,6 +40,7 @@ const LIGHT_COLORS: ThemeColors = {
   error: '#C0262D',
   errorContainer: '#FDEDED',
   warning: '#8A5300',
+  warningContainer: '#FFF4DE',
   widgetBackground: '#FFFFFF',
   board: '#ECECEF',
   sliderThumb: '#08753A',
@@ -81,6 +83,8 @@ export const ICON_BORDER_COLOR = 'rgba(128, 128, 128, 0.25)';
 /** Visible on every surface, in both appearances. */
 export const PRESSED_HIGHLIGHT_COLOR = 'rgba(128, 128, 128, 0.18)';
 
+/** Invisible. On Android, Gesture Handler passes touches through a view that has no background. */
+export const TOUCH_BLOCKING_COLOR = '#80808001';
 export const THUMB_COLOR = '#FFFFFF';
 
 /** Shows behind a transparent widget in the app, which cannot read the real wallpaper. */

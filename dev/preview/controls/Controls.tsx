@@ -165,6 +165,16 @@ export function Controls({ device, appProcess }: ControlsProps) {
           label="Airplane mode"
           name="isAirplaneMode"
         />
+        <CheckboxField
+          device={device}
+          label="Date picker crashes"
+          name="isDatePickerFailing"
+        />
+        <CheckboxField
+          device={device}
+          label="Widget list fails"
+          name="isWidgetListFailing"
+        />
       </fieldset>
       <ClockControls device={device} />
       <fieldset>

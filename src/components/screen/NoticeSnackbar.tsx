@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/theme';
+import {
+  COLORS_BY_APPEARANCE,
+  MAX_CONTENT_WIDTH,
+  RADII,
+  SCREEN_MARGIN,
+} from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useTapGuard } from '../../hooks/ui/useTapGuard';
 import { useStores } from '../../hooks/useStores';
@@ -49,6 +54,11 @@ export function NoticeSnackbar({
 
 const styles = StyleSheet.create({
   wrapper: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
-  snackbar: { marginHorizontal: SCREEN_MARGIN, borderRadius: RADII.button },
+  snackbar: {
+    marginHorizontal: SCREEN_MARGIN,
+    borderRadius: RADII.button,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: COLORS_BY_APPEARANCE.dark.outlineStrong,
+  },
   action: { minHeight: 44 },
 });

@@ -22,6 +22,7 @@ export function SaveFailureBanner(): ReactElement | null {
     <View style={[sharedStyles.column, styles.banner]}>
       <Callout
         tone="error"
+        isPinned
         message={message}
         actions={[{ label: 'Retry', onPress: widgets.saveAndPublish }]}
       />

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { TOUCH_BLOCKING_COLOR } from '../../constants/theme';
 import { TapGuardContext } from '../../hooks/ui/useTapGuard';
 import { sharedStyles } from '../ui/sharedStyles';
 
@@ -95,7 +96,6 @@ const styles = StyleSheet.create({
     width: 2 * DOUBLE_TAP_SLOP,
     height: 2 * DOUBLE_TAP_SLOP,
     margin: -DOUBLE_TAP_SLOP,
-    // On Android, Gesture Handler passes touches through a view that has no background.
-    backgroundColor: '#80808001',
+    backgroundColor: TOUCH_BLOCKING_COLOR,
   },
 });

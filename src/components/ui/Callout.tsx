@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useColors } from '../../hooks/ui/useTheme';
-import { AppText } from './AppText';
+import { AppText, CONTROL_FONT_SCALE } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { sharedStyles } from './sharedStyles';
@@ -14,7 +14,11 @@ const APPEARANCE_BY_TONE = {
     accent: 'error',
     fill: 'errorContainer',
   },
-  warning: { icon: 'alert-outline', accent: 'warning', fill: 'surfaceVariant' },
+  warning: {
+    icon: 'alert-outline',
+    accent: 'warning',
+    fill: 'warningContainer',
+  },
   success: {
     icon: 'check-circle-outline',
     accent: 'primary',
@@ -30,7 +34,9 @@ const APPEARANCE_BY_TONE = {
 export interface CalloutProps {
   tone: keyof typeof APPEARANCE_BY_TONE;
   message: string;
-  actions?: { label: string; onPress(): void }[];
+  actions?: { label: string; isDestructive?: boolean; onPress(): void }[];
+  /** For a callout outside the scrolling content, whose text must not outgrow the screen. */
+  isPinned?: boolean;
 }
 
 /** A message that stays beside what it is about. Screen readers announce all but `info`. */
@@ -38,6 +44,7 @@ export function Callout({
   tone,
   message,
   actions = [],
+  isPinned,
 }: CalloutProps): ReactElement {
   const colors = useColors();
   const { icon, accent, fill } = APPEARANCE_BY_TONE[tone];
@@ -52,18 +59,23 @@ export function Callout({
     >
       <View style={styles.body}>
         <Icon name={icon} size={20} color={accent} />
-        <AppText variant="note" style={sharedStyles.fill}>
+        <AppText
+          variant="note"
+          maxFontSizeMultiplier={isPinned ? CONTROL_FONT_SCALE : undefined}
+          style={sharedStyles.fill}
+        >
           {message}
         </AppText>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
-          {actions.map(action => (
+          {actions.map(({ label, isDestructive, onPress }) => (
             <Button
-              key={action.label}
-              {...action}
-              variant="text"
+              key={label}
+              label={label}
+              variant={isDestructive ? 'destructive' : 'text'}
               isSmall
+              onPress={onPress}
               style={styles.action}
             />
           ))}

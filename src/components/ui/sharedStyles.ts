@@ -13,5 +13,7 @@ export const sharedStyles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  /** The sentence below an illustration's heading. */
+  centeredMessage: { alignSelf: 'center', maxWidth: 320, textAlign: 'center' },
   tabularDigits: { fontVariant: ['tabular-nums'] },
 });

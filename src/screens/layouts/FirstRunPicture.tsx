@@ -16,12 +16,8 @@ const { medium, small } = DIMENSIONS_BY_SIZE;
 const WIDGET_SPACING = medium.width - 2 * small.width;
 const MIN_TWO_ROW_HEIGHT = 240;
 
-interface FirstRunPictureProps {
-  size: Size;
-}
-
 /** A medium widget and, where there is room, two small ones in other styles. */
-export function FirstRunPicture({ size }: FirstRunPictureProps): ReactElement {
+function renderWidgets(size: Size): ReactElement {
   const hasTwoRows = size.height >= MIN_TWO_ROW_HEIGHT;
   const height =
     medium.height + (hasTwoRows ? WIDGET_SPACING + small.height : 0);
@@ -31,29 +27,33 @@ export function FirstRunPicture({ size }: FirstRunPictureProps): ReactElement {
   );
   const gap = WIDGET_SPACING * scale;
   return (
-    <DotBoard size={size}>
-      <View
-        aria-hidden
-        style={[sharedStyles.fill, sharedStyles.center, { gap }]}
-      >
-        <WidgetGrid layout={ILLUSTRATION_LAYOUT} size="medium" scale={scale} />
-        {hasTwoRows && (
-          <View style={[styles.row, { gap }]}>
-            {SMALL_ILLUSTRATION_LAYOUTS.map((layout, index) => (
-              <WidgetGrid
-                key={index}
-                layout={layout}
-                size="small"
-                scale={scale}
-              />
-            ))}
-          </View>
-        )}
-      </View>
-    </DotBoard>
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, sharedStyles.center, { gap }]}
+    >
+      <WidgetGrid layout={ILLUSTRATION_LAYOUT} size="medium" scale={scale} />
+      {hasTwoRows && (
+        <View style={[styles.row, { gap }]}>
+          {SMALL_ILLUSTRATION_LAYOUTS.map((layout, index) => (
+            <WidgetGrid
+              key={index}
+              layout={layout}
+              size="small"
+              scale={scale}
+            />
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
+/** Takes the height that the banners and the text leave free. */
+export function FirstRunPicture(): ReactElement {
+  return <DotBoard style={styles.board}>{renderWidgets}</DotBoard>;
+}
+
 const styles = StyleSheet.create({
+  board: { flexGrow: 1, minHeight: 110, maxHeight: 420 },
   row: { flexDirection: 'row' },
 });

@@ -29,8 +29,6 @@ import { NewCardHighlight } from './NewCardHighlight';
 
 /** Three lines of the name and one of the summary fit in the lowest card at this scale. */
 const CARD_FONT_SCALE = 1.15;
-/** A name of this length leaves room for a second line of the summary. */
-const SHORT_NAME_LENGTH = 16;
 
 function getSummary(itemCount: number, widgetCount: number | null): string {
   const itemSummary = formatCount(itemCount, 'item');
@@ -57,8 +55,6 @@ export const LayoutCard = memo(
     const isCopy = splitCopySuffix(name).suffix !== '';
     // A copy's suffix can take the third line.
     const nameLineCount = isCopy ? 2 : 3;
-    const hasRoomForSummary =
-      size === 'large' || name.length <= SHORT_NAME_LENGTH;
     const highlightNote = isCopy ? ', new copy' : ', new';
 
     // Only a card that has been highlighted mounts the animation's hooks.
@@ -103,11 +99,10 @@ export const LayoutCard = memo(
             <AppText
               variant="secondary"
               color="onSurfaceVariant"
-              numberOfLines={hasRoomForSummary ? 2 : 1}
+              numberOfLines={1}
               maxFontSizeMultiplier={CARD_FONT_SCALE}
             >
-              {/* A count never wraps away from its noun. */}
-              {summary.replace(/(\d) /g, '$1\u00A0')}
+              {summary}
             </AppText>
           </View>
         </HighlightPressable>

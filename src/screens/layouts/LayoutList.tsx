@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { TOOLBAR_CLEARANCE } from '../../components/screen/FloatingToolbar';
@@ -19,7 +20,8 @@ import { LIST_HEADER_HEIGHT } from './ListHeader';
 const HIGHLIGHT_DURATION_MS = 4000;
 /** Lets the list lay out the new card before it scrolls. */
 const SCROLL_DELAY_MS = 80;
-const NOTICE_CLEARANCE = 56;
+/** A notice that names a long layout has three lines. */
+const NOTICE_CLEARANCE = 88;
 
 function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -44,6 +46,7 @@ const CardList = memo(
     const insets = useSafeAreaInsets();
     const viewport = useViewport();
     const listRef = useRef<FlatList<LayoutRecord>>(null);
+    const scrollOffsetRef = useRef(0);
     const [bannersSize, handleBannersLayout] = useMeasuredSize();
 
     const listWidth =
@@ -59,23 +62,40 @@ const CardList = memo(
         columnCount,
     );
 
+    const listHeight = viewport.height - insets.top - LIST_HEADER_HEIGHT;
+    const bottomClearance =
+      insets.bottom + TOOLBAR_CLEARANCE + NOTICE_CLEARANCE;
+
+    function getRowOffset(index: number): number {
+      return bannersSize.height + sumValues(rowHeights.slice(0, index));
+    }
+
+    const revealRow = useLatestCallback((index: number) => {
+      const top = scrollOffsetRef.current;
+      const isVisible =
+        getRowOffset(index) >= top &&
+        getRowOffset(index + 1) <= top + listHeight - bottomClearance;
+      if (!isVisible) {
+        listRef.current?.scrollToIndex({ index, viewPosition: 0.4 });
+      }
+    });
+
     useEffect(() => {
       if (highlightedRowIndex < 0 || !isFocused) {
         return;
       }
       const timers = [
-        setTimeout(
-          () =>
-            listRef.current?.scrollToIndex({
-              index: highlightedRowIndex,
-              viewPosition: 0.4,
-            }),
-          SCROLL_DELAY_MS,
-        ),
+        setTimeout(() => revealRow(highlightedRowIndex), SCROLL_DELAY_MS),
         setTimeout(layouts.clearHighlight, HIGHLIGHT_DURATION_MS),
       ];
       return () => timers.forEach(clearTimeout);
-    }, [highlightedLayoutId, highlightedRowIndex, isFocused, layouts]);
+    }, [
+      highlightedLayoutId,
+      highlightedRowIndex,
+      isFocused,
+      layouts,
+      revealRow,
+    ]);
 
     return (
       <FlatList
@@ -87,13 +107,15 @@ const CardList = memo(
         getItemLayout={(_, index) => ({
           index,
           length: rowHeights[index] ?? 0,
-          offset: bannersSize.height + sumValues(rowHeights.slice(0, index)),
+          offset: getRowOffset(index),
         })}
         initialNumToRender={Math.ceil(
-          (viewport.height - insets.top - LIST_HEADER_HEIGHT) /
-            Math.min(viewport.height, ...rowHeights),
+          listHeight / Math.min(viewport.height, ...rowHeights),
         )}
         windowSize={3}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        }}
         ListHeaderComponent={
           <View onLayout={handleBannersLayout}>
             <ListBanners />
@@ -102,9 +124,7 @@ const CardList = memo(
         columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
         contentContainerStyle={[
           styles.content,
-          {
-            paddingBottom: insets.bottom + TOOLBAR_CLEARANCE + NOTICE_CLEARANCE,
-          },
+          { paddingBottom: bottomClearance },
         ]}
         renderItem={({ item: record }) => (
           <LayoutCard

@@ -101,15 +101,20 @@ describe('the trial banner', () => {
     'states the price when the trial is %i days old',
     async trialAgeDays => {
       await renderApp(createLibraryState([], trialAgeDays));
-      expect(screen.getByText(/Unlock for \$4\.99/)).toBeOnTheScreen();
+      expect(screen.getByText('$4.99 once')).toBeOnTheScreen();
     },
   );
 
-  test('states no price while the store is unreachable', async () => {
-    await renderApp({ isAirplaneMode: true });
+  test('says what stops working after the trial', async () => {
+    await renderApp();
     expect(
       screen.getByText('Then widgets and editing lock.'),
     ).toBeOnTheScreen();
+  });
+
+  test('states no price while the store is unreachable', async () => {
+    await renderApp({ isAirplaneMode: true });
+    expect(screen.queryByText(/ once$/)).toBeNull();
   });
 
   test('requests a missing price again on the next foreground entry', async () => {

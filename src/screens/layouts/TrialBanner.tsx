@@ -13,6 +13,9 @@ import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
 import { formatCount } from '../../utils/text';
 
+/** Larger text would push every card off a small screen. */
+const MAX_FONT_SCALE = 1.5;
+
 interface TrialBannerProps {
   onUnlock(): void;
 }
@@ -47,60 +50,84 @@ export function TrialBanner({
         { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
-      <View style={sharedStyles.row}>
-        <View accessible style={styles.text}>
-          <AppText variant="note" color="onSurfaceVariant">
-            <AppText variant="label">
-              {hasEnded
-                ? 'Trial ended'
-                : `${formatCount(dayCount, 'day')} left`}
-            </AppText>
-            {hasEnded ? '\nYour layouts are safe.' : ' in your trial'}
+      <View accessible style={styles.text}>
+        <AppText
+          variant="note"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {hasEnded ? 'Trial ended' : `${formatCount(dayCount, 'day')} left`}
           </AppText>
-          {!hasEnded && (
-            <View style={styles.dots}>
-              {Array.from({ length: TRIAL_DAY_COUNT }, (_, index) => (
-                <View
-                  key={index}
-                  style={[
-                    styles.dot,
-                    {
-                      backgroundColor:
-                        index < dayCount ? colors.primary : colors.outline,
-                    },
-                  ]}
-                />
-              ))}
-            </View>
-          )}
-        </View>
+          {!hasEnded && ' in your trial'}
+        </AppText>
+        {!hasEnded && (
+          <View style={styles.dots}>
+            {Array.from({ length: TRIAL_DAY_COUNT }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  {
+                    backgroundColor:
+                      index < dayCount ? colors.primary : colors.outline,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+        )}
+        <AppText
+          variant="secondary"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {hasEnded
+            ? 'Widgets and editing are locked. Your layouts are safe.'
+            : 'Then widgets and editing lock.'}
+        </AppText>
+      </View>
+      <View style={styles.offer}>
         <Button
           label="Unlock"
           variant={hasEnded ? 'primary' : 'tonal'}
           isSmall
           onPress={onUnlock}
         />
+        {price !== null && (
+          <AppText
+            variant="secondary"
+            color="onSurfaceVariant"
+            isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {`${price} once`}
+          </AppText>
+        )}
       </View>
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {hasEnded
-          ? 'Widgets and editing are locked.'
-          : 'Then widgets and editing lock.'}
-        {price !== null && ` Unlock for\u00A0${price}.`}
-      </AppText>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    gap: 2,
-    padding: 12,
-    paddingTop: 10,
+    ...sharedStyles.row,
+    // The cards below do not move when the price arrives.
+    minHeight: 86,
+    paddingVertical: 10,
+    paddingRight: 12,
     paddingLeft: 16,
     borderRadius: RADII.button,
     borderWidth: 1,
   },
-  text: { flex: 1, gap: 5 },
+  text: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: 4,
+    paddingTop: 3,
+  },
+  offer: { gap: 2 },
   dots: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -36,7 +36,11 @@ export function UnreadableDataNotice(): ReactElement | null {
         tone="warning"
         message={`${problem} Updating Pegboard may fix this.`}
         actions={[
-          { label: 'Remove this data', onPress: () => setConfirming(true) },
+          {
+            label: 'Remove this data',
+            isDestructive: true,
+            onPress: () => setConfirming(true),
+          },
         ]}
       />
       {isConfirming && (

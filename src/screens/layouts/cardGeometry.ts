@@ -9,6 +9,8 @@ export const STACKED_CAPTION_HEIGHT = 64;
 const MIN_COLUMN_WIDTH = 340;
 const MAX_PREVIEW_WIDTH = 170;
 const PREVIEW_WIDTH_RATIO = 0.42;
+/** Fits "10 items · 1 widget" on one line, with the padding and the menu button. */
+const MIN_CAPTION_WIDTH = 162;
 const STACKED_PREVIEW_ASPECT_RATIO = 1.4;
 const PREVIEW_HEIGHT_BY_SIZE: Record<WidgetSize, number> = {
   small: 86,
@@ -44,7 +46,11 @@ export function getPreviewSize(
         height: Math.round(cardWidth / STACKED_PREVIEW_ASPECT_RATIO),
       }
     : {
-        width: Math.min(MAX_PREVIEW_WIDTH, cardWidth * PREVIEW_WIDTH_RATIO),
+        width: Math.min(
+          MAX_PREVIEW_WIDTH,
+          cardWidth * PREVIEW_WIDTH_RATIO,
+          cardWidth - INSET - MIN_CAPTION_WIDTH,
+        ),
         height: PREVIEW_HEIGHT_BY_SIZE[size],
       };
 }

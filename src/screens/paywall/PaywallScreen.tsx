@@ -25,6 +25,9 @@ const FEATURES: { icon: SymbolName; text: string }[] = [
   { icon: 'shield-check-outline', text: 'No account, no tracking' },
 ];
 
+/** On a higher screen, the content starts lower. Centering it would move it with each message. */
+const PHONE_HEIGHT = 860;
+
 export function PaywallScreen({
   navigation,
 }: ScreenProps<'Paywall'>): ReactElement {
@@ -34,7 +37,11 @@ export function PaywallScreen({
   const dayCount = useRemainingTrialDayCount();
   const isPurchased = dayCount === null;
   const isShortScreen = useIsShortScreen();
-  const previewHeight = useViewport().height * 0.22;
+  const { height } = useViewport();
+  const previewStyle = {
+    height: height * 0.2,
+    marginTop: Math.max(0, (height - PHONE_HEIGHT) / 2),
+  };
 
   useEffect(() => {
     notices.dismissNotice();
@@ -57,12 +64,12 @@ export function PaywallScreen({
   );
   return (
     <Screen header={header}>
-      <ScrollColumn isCentered>
+      <ScrollColumn>
         {!isShortScreen && (
           <LayoutPreview
             layout={getIllustrationLayout(records)}
             showsFreeCells
-            style={{ height: previewHeight }}
+            style={previewStyle}
           />
         )}
         <View style={styles.headline}>
@@ -92,5 +99,5 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 12,
   },
-  headline: { marginTop: 6, marginBottom: 2 },
+  headline: { marginTop: 6, marginBottom: 4 },
 });

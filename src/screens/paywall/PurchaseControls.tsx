@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Footer } from '../../components/screen/Footer';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
@@ -52,6 +53,7 @@ export function PurchaseControls({
     if (problem) {
       return (
         <Callout
+          isPinned
           tone={TONE_BY_PROBLEM[problem]}
           message={getPurchaseProblemMessage(problem, platform)}
           actions={
@@ -65,6 +67,7 @@ export function PurchaseControls({
     if (isAwaitingApproval) {
       return (
         <Callout
+          isPinned
           tone="warning"
           message="Waiting for approval. Pegboard unlocks by itself once it’s approved. If it’s declined, you aren’t charged."
         />
@@ -73,6 +76,7 @@ export function PurchaseControls({
     if (isUnreachable) {
       return (
         <Callout
+          isPinned
           tone="error"
           message={`Couldn’t reach ${STORE_NAME_BY_PLATFORM[platform]} for the price. Check your connection.`}
           actions={[{ label: 'Retry', onPress: retryPrice }]}
@@ -106,7 +110,7 @@ export function PurchaseControls({
 
   return (
     <Footer>
-      {renderMessage()}
+      <View style={styles.message}>{renderMessage()}</View>
       <Button
         label={getBuyLabel()}
         isDisabled={priceStatus !== 'ready' || activeOperation === 'restore'}
@@ -124,3 +128,7 @@ export function PurchaseControls({
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: 4 },
+});

@@ -13,7 +13,7 @@ export function NoDeletedLayouts(): ReactElement {
       <AppText role="heading" variant="title" isCentered>
         Nothing deleted
       </AppText>
-      <AppText color="onSurfaceVariant" isCentered>
+      <AppText color="onSurfaceVariant" style={sharedStyles.centeredMessage}>
         {`Layouts you delete or replace stay here for ${RECENTLY_DELETED_DAY_COUNT}\u00A0days, so you can bring them back.`}
       </AppText>
     </ScrollView>

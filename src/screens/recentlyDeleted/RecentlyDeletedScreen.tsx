@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { AppText } from '../../components/ui/AppText';
 import { Callout } from '../../components/ui/Callout';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { Spinner } from '../../components/ui/Spinner';
 import { MAX_DELETED_LAYOUT_COUNT } from '../../constants/limits';
 import { RECENTLY_DELETED_DAY_COUNT } from '../../constants/time';
-import { useColors } from '../../hooks/ui/useTheme';
 import { DeletedLayoutActions } from './DeletedLayoutActions';
 import { DeletedLayoutCard } from './DeletedLayoutCard';
 import { NoDeletedLayouts } from './NoDeletedLayouts';
@@ -17,7 +17,6 @@ import { useEntryPages } from './useEntryPages';
 const NOTICE_CLEARANCE = 72;
 
 export function RecentlyDeletedScreen(): ReactElement {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { entries, status, loadNextPage, retryLoad } = useEntryPages();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -25,13 +24,7 @@ export function RecentlyDeletedScreen(): ReactElement {
 
   const footerByStatus = {
     loaded: null,
-    loading: (
-      <ActivityIndicator
-        aria-label="Loading"
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    ),
+    loading: <Spinner style={styles.spinner} />,
     failed: (
       <Callout
         tone="error"
@@ -93,6 +86,6 @@ export function RecentlyDeletedScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  note: { marginHorizontal: 4, marginBottom: 4 },
+  note: { marginBottom: 4 },
   spinner: { padding: 32 },
 });

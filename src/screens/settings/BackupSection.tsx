@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Row } from '../../components/ui/rows/Row';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { SwitchRow } from '../../components/ui/rows/SwitchRow';
 import { SectionLabel } from '../../components/ui/SectionLabel';
+import { Spinner } from '../../components/ui/Spinner';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useTimestampFormatter } from '../../hooks/useTimestampFormatter';
@@ -26,7 +26,6 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
   const hasUnreadableLayouts = useUnreadableLayoutCount() > 0;
   const formatTimestamp = useTimestampFormatter();
   const undoReplace = useUndoReplace();
-  const spinner = <ActivityIndicator size={20} />;
 
   function describeAutomaticBackup(): string {
     if (settings.isAutomatic && hasUnreadableLayouts) {
@@ -74,7 +73,7 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
               ? `Last backup: ${formatTimestamp(settings.lastBackupAt)}`
               : 'No backup from this device yet'
           }
-          trailing={isBackingUp && spinner}
+          trailing={isBackingUp && <Spinner />}
           isDisabled={isBackingUp}
           onPress={flow.backUpNow}
         />
@@ -82,7 +81,7 @@ export function BackupSection({ flow }: BackupSectionProps): ReactElement {
           icon="cloud-download-outline"
           title="Restore"
           subtitle="Replace or merge your layouts"
-          trailing={isReading && spinner}
+          trailing={isReading && <Spinner />}
           isDisabled={isReading}
           onPress={flow.startRestore}
         />

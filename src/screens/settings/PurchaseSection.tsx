@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/rows/Row';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
+import { Spinner } from '../../components/ui/Spinner';
 import { getPurchaseProblemMessage } from '../../domain/purchase/purchaseMessages';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useRemainingTrialDayCount } from '../../hooks/useTrial';
 import { formatCount } from '../../utils/text';
+
+function describeTrial(dayCount: number): string {
+  return dayCount === 0
+    ? 'Widgets and editing are locked'
+    : `${formatCount(dayCount, 'day')} left`;
+}
 
 interface PurchaseSectionProps {
   onUnlock(): void;
@@ -47,15 +53,11 @@ export function PurchaseSection({
         ) : (
           <Row
             icon={dayCount === 0 ? 'lock-outline' : 'timer-sand'}
-            title={
-              dayCount === 0
-                ? 'Trial ended'
-                : `Trial: ${formatCount(dayCount, 'day')} left`
-            }
+            title={dayCount === 0 ? 'Trial ended' : 'Free trial'}
             subtitle={
               isAwaitingApproval
                 ? 'Waiting for approval'
-                : 'One purchase, no subscription'
+                : describeTrial(dayCount)
             }
             trailing={<Button label="Unlock" isSmall onPress={onUnlock} />}
           />
@@ -64,9 +66,7 @@ export function PurchaseSection({
           icon="restore"
           title="Restore purchase"
           isDisabled={activeOperation !== null}
-          trailing={
-            activeOperation === 'restore' && <ActivityIndicator size={20} />
-          }
+          trailing={activeOperation === 'restore' && <Spinner />}
           onPress={restorePurchase}
         />
       </RowGroup>

@@ -15,7 +15,7 @@ export function RecentlyDeletedSection({
   return (
     <RowGroup>
       <Row
-        icon="delete-restore"
+        icon="trash-can-outline"
         title="Recently deleted"
         subtitle={
           entryCount === 0 ? 'No layouts' : formatCount(entryCount, 'layout')

@@ -36,7 +36,7 @@ export interface BackupFlow {
 export function useBackupFlow(): BackupFlow {
   const { appLifecycle } = useServices();
   const { backup, restore, notices, entitlement, layouts } = useStores();
-  const document = useBackupDocument();
+  const backupDocument = useBackupDocument();
   const lastBackupAt = useStore(backup, state => state.settings.lastBackupAt);
   const [step, setStep] = useState<BackupStep | null>(null);
   const [restoreError, setRestoreError] = useState<string | null>(null);
@@ -74,7 +74,7 @@ export function useBackupFlow(): BackupFlow {
   }
 
   async function restoreFromOtherDocument(): Promise<void> {
-    if (await document.pickDocument('openDocument')) {
+    if (await backupDocument.pickDocument('openDocument')) {
       await readBackup();
     }
   }
@@ -82,13 +82,13 @@ export function useBackupFlow(): BackupFlow {
   return {
     step,
     setStep,
-    documentName: document.name,
+    documentName: backupDocument.name,
     restoreError,
     restoreFromOtherDocument,
 
     setAutomatic(isAutomatic) {
       clearMessages();
-      if (isAutomatic && document.isMissing) {
+      if (isAutomatic && backupDocument.isMissing) {
         setStep({ type: 'chooseDocument', purpose: 'enableAutomatic' });
       } else {
         backup.setAutomatic(isAutomatic);
@@ -97,7 +97,7 @@ export function useBackupFlow(): BackupFlow {
 
     backUpNow() {
       clearMessages();
-      if (document.isMissing) {
+      if (backupDocument.isMissing) {
         setStep({ type: 'chooseDocument', purpose: 'backUpNow' });
       } else {
         reportBackup(backup.backUpNow());
@@ -111,13 +111,15 @@ export function useBackupFlow(): BackupFlow {
 
     async startRestore() {
       if (entitlement.requireEditAccess()) {
-        await (document.isMissing ? restoreFromOtherDocument() : readBackup());
+        await (backupDocument.isMissing
+          ? restoreFromOtherDocument()
+          : readBackup());
       }
     },
 
     async chooseDocument(action, purpose) {
       setStep(null);
-      if (!(await document.pickDocument(action))) {
+      if (!(await backupDocument.pickDocument(action))) {
         return;
       }
       clearMessages();

@@ -52,7 +52,7 @@ export function ErrorScreen({
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        <AppText color="onSurfaceVariant" isCentered>
+        <AppText color="onSurfaceVariant" style={sharedStyles.centeredMessage}>
           {message}
         </AppText>
       </ScrollColumn>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { useColors } from '../../hooks/ui/useTheme';
+import { Spinner } from '../../components/ui/Spinner';
 import { ErrorScreen } from './ErrorScreen';
 
 interface StartupScreenProps {
@@ -15,7 +15,6 @@ export function StartupScreen({
   hasFailed,
   onRetry,
 }: StartupScreenProps): ReactElement {
-  const colors = useColors();
   if (hasFailed) {
     return (
       <ErrorScreen
@@ -32,7 +31,7 @@ export function StartupScreen({
       <AppText variant="display" allowFontScaling={false}>
         Pegboard
       </AppText>
-      <ActivityIndicator aria-label="Loading" color={colors.primary} />
+      <Spinner />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
 import { DotBoard } from '../../components/ui/DotBoard';
 import { Icon } from '../../components/ui/Icon';
+import { NameText } from '../../components/ui/NameText';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { RADII } from '../../constants/theme';
 import type { SymbolName } from '../../domain/icons/symbols';
@@ -44,7 +44,7 @@ export function MenuIllustration({
                   index === 0 && { backgroundColor: colors.primaryContainer },
                 ]}
               >
-                <AppText
+                <NameText
                   variant="secondary"
                   color={color}
                   numberOfLines={1}
@@ -52,7 +52,7 @@ export function MenuIllustration({
                   style={sharedStyles.fill}
                 >
                   {label}
-                </AppText>
+                </NameText>
                 <Icon name={icon} size={16} color={color} />
               </View>
             );

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { LayoutPreview } from '../../components/tiles/LayoutPreview';
 import { WidgetGrid } from '../../components/tiles/WidgetGrid';
 import { Icon } from '../../components/ui/Icon';
-import { NumberedStep } from '../../components/ui/NumberedStep';
 import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutNames } from '../../domain/layouts/library';
 import type { WidgetLayout } from '../../domain/widgets/snapshotFormat';
@@ -13,6 +12,10 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { HELP_BY_PLATFORM } from './helpContent';
 import { MenuIllustration } from './MenuIllustration';
+import { SetupStep } from './SetupStep';
+
+/** Without labels, larger icons would touch each other. */
+const MAX_THUMBNAIL_ICON_SIZE = 80;
 
 interface SetupStepsProps {
   /** The layout that the pictures show. */
@@ -55,25 +58,28 @@ export function SetupSteps({
 
   return (
     <>
-      <NumberedStep number={firstStepNumber}>{steps.openMenu}</NumberedStep>
-      <MenuIllustration subject={touchPoint} entries={menuEntries} />
-      <NumberedStep number={firstStepNumber + 1}>
-        {steps.pickWidget}
-      </NumberedStep>
-      <LayoutPreview layout={layout} style={styles.preview} />
-      <NumberedStep number={firstStepNumber + 2}>
-        {steps.chooseLayout}
-      </NumberedStep>
-      <MenuIllustration
-        subject={
-          <WidgetGrid
-            layout={{ ...layout, showLabels: false }}
-            size="medium"
-            scale={0.38}
-          />
-        }
-        entries={layoutEntries}
-      />
+      <SetupStep number={firstStepNumber} text={steps.openMenu}>
+        <MenuIllustration subject={touchPoint} entries={menuEntries} />
+      </SetupStep>
+      <SetupStep number={firstStepNumber + 1} text={steps.pickWidget}>
+        <LayoutPreview layout={layout} style={styles.preview} />
+      </SetupStep>
+      <SetupStep number={firstStepNumber + 2} text={steps.chooseLayout}>
+        <MenuIllustration
+          subject={
+            <WidgetGrid
+              layout={{
+                ...layout,
+                showLabels: false,
+                iconSize: Math.min(layout.iconSize, MAX_THUMBNAIL_ICON_SIZE),
+              }}
+              size="medium"
+              scale={0.38}
+            />
+          }
+          entries={layoutEntries}
+        />
+      </SetupStep>
     </>
   );
 }

@@ -5,7 +5,6 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
-import { NumberedStep } from '../../components/ui/NumberedStep';
 import { Row } from '../../components/ui/rows/Row';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { ScrollColumn } from '../../components/ui/ScrollColumn';
@@ -23,6 +22,7 @@ import type { ScreenProps } from '../../types/navigation';
 import type { PlacedWidget } from '../../types/services';
 import { HELP_BY_PLATFORM } from './helpContent';
 import { PlacedWidgets } from './PlacedWidgets';
+import { SetupStep } from './SetupStep';
 import { SetupSteps } from './SetupSteps';
 import { usePlacedWidgets } from './usePlacedWidgets';
 import { WidgetLayoutSheet } from './WidgetLayoutSheet';
@@ -34,7 +34,8 @@ export function WidgetsHelpScreen({
   const { layouts, entitlement } = useStores();
   const records = useStore(layouts, state => state.records);
   const pinWidget = usePinWidget();
-  const { placedWidgets, hasListFailed, setWidgetLayout } = usePlacedWidgets();
+  const { placedWidgets, hasListFailed, loadWidgets, setWidgetLayout } =
+    usePlacedWidgets();
   const [isCreating, setCreating] = useState(false);
   const [selectedWidget, setSelectedWidget] = useState<PlacedWidget | null>(
     null,
@@ -68,7 +69,8 @@ export function WidgetsHelpScreen({
         {hasListFailed && (
           <Callout
             tone="warning"
-            message="Couldn’t list your widgets. Close Pegboard and open it again."
+            message="Couldn’t list your widgets. They keep working on your home screen."
+            actions={[{ label: 'Try again', onPress: loadWidgets }]}
           />
         )}
         {hasLayouts && placedWidgets.length > 0 && (
@@ -81,24 +83,26 @@ export function WidgetsHelpScreen({
           </>
         )}
         {pinWidget && layout !== ILLUSTRATION_LAYOUT && (
-          <Button
-            label={`Add “${layout.name}” to Home Screen`}
-            icon="view-grid-plus-outline"
-            onPress={() => pinWidget(layout.id)}
-          />
+          <>
+            <Button
+              label={`Add “${layout.name}” to Home Screen`}
+              icon="view-grid-plus-outline"
+              onPress={() => pinWidget(layout.id)}
+            />
+            <SectionLabel>Or add it yourself</SectionLabel>
+          </>
         )}
         {!hasLayouts && (
-          <>
-            <NumberedStep number={1}>
-              Create a layout and add the apps and websites that your widget
-              will show.
-            </NumberedStep>
+          <SetupStep
+            number={1}
+            text="Create a layout and add the apps and websites that your widget will show."
+          >
             <Button
               label="Create a layout"
               icon="plus"
               onPress={() => setCreating(entitlement.requireEditAccess())}
             />
-          </>
+          </SetupStep>
         )}
         <SetupSteps layout={layout} firstStepNumber={hasLayouts ? 1 : 2} />
         <SectionLabel>Good to know</SectionLabel>

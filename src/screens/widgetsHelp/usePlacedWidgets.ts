@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Layout } from '../../domain/layouts/layout';
 import { useServices } from '../../hooks/useServices';
@@ -9,6 +9,7 @@ interface PlacedWidgetList {
   /** Empty on iOS, where only the system configures a widget. */
   placedWidgets: readonly PlacedWidget[];
   hasListFailed: boolean;
+  loadWidgets(): void;
   setWidgetLayout(widget: PlacedWidget, layout: Layout): Promise<void>;
 }
 
@@ -22,16 +23,18 @@ export function usePlacedWidgets(): PlacedWidgetList {
     readonly PlacedWidget[] | null
   >([]);
 
-  useEffect(() => {
+  const loadWidgets = useCallback(() => {
     configurator?.listWidgets().then(setPlacedWidgets, cause => {
       logger.logError('listWidgets', cause);
       setPlacedWidgets(null);
     });
-  }, [configurator, logger, widgetLayoutIds]);
+  }, [configurator, logger]);
+  useEffect(loadWidgets, [loadWidgets, widgetLayoutIds]);
 
   return {
     placedWidgets: placedWidgets ?? [],
     hasListFailed: placedWidgets === null,
+    loadWidgets,
 
     async setWidgetLayout({ widgetId }, { id, name }) {
       try {

@@ -56,7 +56,7 @@ export function Row({
       {content}
     </HighlightPressable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={[styles.row, !trailing && styles.textOnly]}>{content}</View>
   );
 }
 
@@ -67,4 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
+  // The icon stays beside the title of a long text.
+  textOnly: { alignItems: 'flex-start', paddingVertical: 12 },
 });
