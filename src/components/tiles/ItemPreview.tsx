@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ItemDraft } from '../../domain/items/item';
 import { resolveTile } from '../../domain/widgets/tileContent';
@@ -11,14 +11,12 @@ interface ItemPreviewProps {
   item: ItemDraft;
   /** A percentage of the icon's side. */
   cornerRadius: number;
-  action?: ReactNode;
 }
 
 /** One large tile on the dotted board. */
 export function ItemPreview({
   item,
   cornerRadius,
-  action,
 }: ItemPreviewProps): ReactElement {
   const side = useIsShortScreen() ? 60 : 84;
   return (
@@ -32,12 +30,10 @@ export function ItemPreview({
           labelScale={1.15}
         />
       </View>
-      {action && <View style={styles.action}>{action}</View>}
     </DotBoard>
   );
 }
 
 const styles = StyleSheet.create({
   board: { paddingTop: 20, paddingBottom: 14 },
-  action: { position: 'absolute', right: 10, bottom: 10 },
 });

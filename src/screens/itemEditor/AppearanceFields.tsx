@@ -66,7 +66,7 @@ export function AppearanceFields({
           role="heading"
           variant="label"
           color="onSurfaceVariant"
-          style={sharedStyles.fill}
+          style={styles.title}
         >
           Icon
         </AppText>
@@ -132,4 +132,5 @@ export function AppearanceFields({
 const styles = StyleSheet.create({
   // The button's touch target is larger than its label.
   header: { marginTop: -6, marginBottom: -16, marginRight: -14 },
+  title: { flex: 1, paddingVertical: 12 },
 });

@@ -23,10 +23,9 @@ const ICON_RATIO = 0.62;
 const LABEL_WIDTH_RATIO = 0.92;
 /** The side at which the label has its size in a widget. */
 const UNSCALED_LABEL_SIDE = 115;
-/** The large tile's share of the height when the widget is shown below it. */
+/** The shares of the height when the widget is shown below the large tile. */
 const TILE_HEIGHT_RATIO = 0.36;
-/** Leaves the board's lower corner to the Test button. */
-const WIDGET_HEIGHT_RATIO = 0.5;
+const WIDGET_HEIGHT_RATIO = 0.58;
 
 interface LargeTileProps {
   layout: Layout;

@@ -53,6 +53,7 @@ export function ItemEditor({
   const runUndoableEdit = useUndoableEdit();
   const hasSidePanel = useHasSidePanel();
   const hasBoard = !useIsCompactHeight() || hasSidePanel;
+  const isTestOnBoard = hasBoard && !hasSidePanel;
   const validation = useFormValidation();
   const scrollRef = useRef<ScrollView>(null);
   const [edits, setEdits] = useState<ItemEdits>({});
@@ -157,7 +158,7 @@ export function ItemEditor({
           openRepairSheet(platform === 'ios' ? 'scheme' : 'alternative')
         }
       />
-      {!hasBoard && testButton}
+      {!isTestOnBoard && testButton}
       <AppearanceFields
         layout={layout}
         item={item}
@@ -222,7 +223,7 @@ export function ItemEditor({
           record={record}
           item={item}
           draggedBackgroundStore={draggedBackgroundStore}
-          action={testButton}
+          action={isTestOnBoard && testButton}
         />
       )}
       {!hasSidePanel && fields}
