@@ -114,6 +114,24 @@ test('on a tablet, the Style sheet lies beside the grid', async ({
   expect(widgetBox.x + widgetBox.width).toBeLessThan(sheetBox.x);
 });
 
+test('on a tablet, the widget stays in position when Style opens', async ({
+  preview,
+}) => {
+  await preview.startApp({ ...createSampleState(), model: 'ipadLandscape' });
+  await preview.openLayout('Home');
+  await preview.getTile('Mail').hover();
+  const editorBox = await preview.app
+    .getByTestId('editor-board')
+    .getByTestId('widget-surface')
+    .boundingBox();
+  await preview.pressControl('Style');
+  const previewBox = await preview.app
+    .getByTestId('sheet-preview')
+    .getByTestId('widget-surface')
+    .boundingBox();
+  expect(previewBox).toEqual(editorBox);
+});
+
 test('an overflow item is dragged up across the divider', async ({
   preview,
 }) => {

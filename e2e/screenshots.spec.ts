@@ -16,6 +16,7 @@ const VARIANTS = {
   },
   'tablet-portrait': { model: 'ipadPortrait', appearance: 'light' },
   'tablet-landscape': { model: 'ipadLandscape' },
+  'tablet-keyboard': { model: 'ipadLandscape', showsKeyboard: true },
   android: { model: 'android' },
 };
 

@@ -16,6 +16,7 @@ export const ADD_ITEM_SCENARIOS: Scenario[] = [
       await preview.fillField('Search apps', 'Garmin');
       await captureState('no-result');
       await preview.pressControl('Add it anyway');
+      await captureState('not-listed');
       await preview.fillField('App name', 'Café Bar');
       await preview.pressControl('Guess scheme');
       await preview.pressControl('Test cafebar://');
@@ -29,6 +30,32 @@ export const ADD_ITEM_SCENARIOS: Scenario[] = [
         await preview.pressControl(/^Phone, /);
         await captureState('phone');
       }
+    },
+  },
+  {
+    name: 'add-large',
+    getDeviceState: createStateWithWidget,
+    async runSteps(preview, captureState) {
+      await preview.openLayout('Home');
+      await preview.pressControl('Large', 'tab');
+      await preview.pressControl('Add item');
+      await captureState('catalog');
+      for (let count = 0; count < 8; count++) {
+        await preview.app
+          .getByRole('checkbox', { checked: false })
+          .first()
+          .click();
+      }
+      await captureState('overflow');
+      await preview.pressControl('Live tile', 'tab');
+      await preview.pressControl('World clock', 'tab');
+      await preview.pressControl(/^London/);
+      await captureState('clock');
+      await preview.pressControl('Add world clock');
+      await preview.pressControl(/^Done/);
+      await captureState('editor');
+      await preview.pressControl('Style');
+      await captureState('style');
     },
   },
   {

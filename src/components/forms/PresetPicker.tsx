@@ -6,7 +6,7 @@ import { useColumnWidth } from '../../hooks/ui/useColumnWidth';
 import type { StylePreset } from '../../types/catalog';
 import { PresetGridToggle, PresetOption } from './PresetOption';
 
-const STRIP_OPTION_WIDTH = 64;
+const MIN_STRIP_OPTION_WIDTH = 60;
 const MIN_GRID_OPTION_WIDTH = 56;
 const COLLAPSED_ROW_COUNT = 2;
 
@@ -26,6 +26,12 @@ const PresetStrip = memo(
     const [initialIndex] = useState(() =>
       presets.findIndex(preset => preset.id === selectedId),
     );
+    // Half an option at the screen's edge shows that the strip scrolls.
+    const visibleWidth = useColumnWidth() + SCREEN_MARGIN;
+    const fullOptionCount = Math.floor(
+      visibleWidth / MIN_STRIP_OPTION_WIDTH - 0.5,
+    );
+    const optionWidth = Math.round(visibleWidth / (fullOptionCount + 0.5));
     return (
       <FlatList
         horizontal
@@ -34,8 +40,8 @@ const PresetStrip = memo(
         data={presets}
         getItemLayout={(_, index) => ({
           index,
-          length: STRIP_OPTION_WIDTH,
-          offset: index * STRIP_OPTION_WIDTH,
+          length: optionWidth,
+          offset: index * optionWidth,
         })}
         initialScrollIndex={Math.max(0, initialIndex - 2)}
         showsHorizontalScrollIndicator={false}
@@ -46,7 +52,7 @@ const PresetStrip = memo(
           <PresetOption
             preset={preset}
             isSelected={preset.id === selectedId}
-            width={STRIP_OPTION_WIDTH}
+            width={optionWidth}
             onSelect={onSelect}
           />
         )}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { HighlightPressable } from '../../components/ui/HighlightPressable';
 import { Icon } from '../../components/ui/Icon';
@@ -11,20 +11,23 @@ import { useViewport } from '../../hooks/ui/useViewport';
 
 /** On a narrower screen, the chips fit in one row only without their icons. */
 const MIN_WIDTH_PER_CHIP_WITH_ICON = 93;
+/** Keeps a chip that is alone in its row from filling the row. */
+const MAX_CHIP_WIDTH = 136;
 
 interface ActionChipsProps {
   kinds: readonly ActionKind[];
   selectedKind?: ActionKind;
   onSelect(kind: ActionKind): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const ActionChips = memo(
-  ({ kinds, selectedKind, onSelect }: ActionChipsProps) => {
+  ({ kinds, selectedKind, onSelect, style }: ActionChipsProps) => {
     const colors = useColors();
     const hasIcons =
       useViewport().width >= kinds.length * MIN_WIDTH_PER_CHIP_WITH_ICON;
     return (
-      <View style={styles.chips}>
+      <View style={[styles.chips, style]}>
         {kinds.map(kind => {
           const { name, defaultSymbol } = RULES_BY_KIND[kind];
           const isSelected = kind === selectedKind;
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: MAX_CHIP_WIDTH,
     paddingHorizontal: 6,
     borderRadius: RADII.button,
     borderWidth: 1,

@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Footer } from '../../components/screen/Footer';
+import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
+import { getOverflowAdvice } from '../../domain/layouts/overflowAdvice';
 import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { WidgetSize } from '../../types/geometry';
@@ -22,20 +25,26 @@ interface AddItemFooterProps {
   onDone(): void;
 }
 
-/** Returns "5 of 8", or "8 of 8, 2 hidden" when items lie beyond the widget's cells. */
-function formatCellUsage(
-  { layout, items }: LayoutRecord,
-  size: WidgetSize,
-): string {
-  const capacity = getCapacity(layout, size);
-  const usage = `${countItems(items.slice(0, capacity))} of ${capacity}`;
-  const overflowCount = countItems(items.slice(capacity));
-  return overflowCount === 0 ? usage : `${usage}, ${overflowCount} hidden`;
+interface AppTabButtonProps
+  extends Pick<AddItemFooterProps, 'onPageChange' | 'onNotListed'> {
+  isAppList: boolean;
 }
 
-/** The result of the latest form, and the buttons, for which there is no room above a keyboard. */
+/** Leads from the list of apps to the form for an unlisted app, and back from any form. */
+const AppTabButton = memo(
+  ({ isAppList, onPageChange, onNotListed }: AppTabButtonProps) => (
+    <Button
+      label={isAppList ? 'Not listed' : 'All apps'}
+      variant="dashed"
+      onPress={isAppList ? onNotListed : () => onPageChange(PAGE_BY_TAB.app)}
+      style={styles.appTabButton}
+    />
+  ),
+);
+
+/** The result of the latest form, the overflow and the buttons. Only the result has room above a keyboard. */
 export function AddItemFooter({
-  record,
+  record: { layout, items },
   size,
   page,
   feedback,
@@ -49,24 +58,35 @@ export function AddItemFooter({
   }
   // A form has its own primary button.
   const isList = page.type === 'apps' || page.type === 'reuse';
-  const secondaryAction =
-    page.type === 'apps'
-      ? { label: 'Not listed', onPress: onNotListed }
-      : { label: 'All apps', onPress: () => onPageChange(PAGE_BY_TAB.app) };
+  const capacity = getCapacity(layout, size);
+  const shownCount = countItems(items.slice(0, capacity));
+  const overflowCount = countItems(items.slice(capacity));
   return (
     <Footer>
       {feedback && <Callout {...feedback} />}
+      {!isCompact && overflowCount > 0 && (
+        <AppText
+          variant="secondary"
+          color="warning"
+          isCentered
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        >
+          {`${overflowCount} not shown in ${
+            LABEL_BY_SIZE[size]
+          } · ${getOverflowAdvice(layout, size)}`}
+        </AppText>
+      )}
       {!isCompact && (
         <View style={sharedStyles.row}>
           {getTab(page) === 'app' && (
-            <Button
-              {...secondaryAction}
-              variant="dashed"
-              style={styles.secondaryAction}
+            <AppTabButton
+              isAppList={page.type === 'apps'}
+              onPageChange={onPageChange}
+              onNotListed={onNotListed}
             />
           )}
           <Button
-            label={`Done · ${formatCellUsage(record, size)}`}
+            label={`Done · ${shownCount} of ${capacity}`}
             variant={isList ? 'primary' : 'neutral'}
             onPress={onDone}
             style={styles.done}
@@ -78,6 +98,6 @@ export function AddItemFooter({
 }
 
 const styles = StyleSheet.create({
-  secondaryAction: { paddingHorizontal: 16 },
+  appTabButton: { paddingHorizontal: 16 },
   done: { flex: 1, paddingHorizontal: 12 },
 });

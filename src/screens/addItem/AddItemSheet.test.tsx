@@ -35,9 +35,25 @@ test('Done counts the used cells', async () => {
   expect(getControl('Done · 5 of 8')).toBeOnTheScreen();
 });
 
-test('Done counts the items that the widget has no cell for', async () => {
-  await openLayoutWithItems(10);
-  expect(getControl('Done · 8 of 8, 2 hidden')).toBeOnTheScreen();
+test('an app that is added to a full widget is counted, with advice', async () => {
+  await openLayoutWithItems(8);
+  await fillField('Search apps', 'Strava');
+  await pressControl(/^Strava/, 'checkbox');
+  expect(
+    screen.getByText('1 not shown in Medium · Try Large or more rows'),
+  ).toBeOnTheScreen();
+});
+
+test('a widget that is exactly full has no advice', async () => {
+  await openLayoutWithItems(8);
+  expect(screen.queryByText(/not shown in/)).toBeNull();
+});
+
+test('the question before a discard says that added items stay', async () => {
+  await openAddItemSheet('Website');
+  await fillField('Web address', 'example.org');
+  await pressControl(/^Done/);
+  expect(screen.getByText(/items that you added will stay/)).toBeOnTheScreen();
 });
 
 test('the grid above the sheet shows an added app', async () => {

@@ -5,12 +5,13 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { FormSheet } from '../../components/ui/overlays/FormSheet';
-import { sharedStyles } from '../../components/ui/sharedStyles';
 import { getLayoutPreset } from '../../domain/icons/presets';
 import type { LayoutRecord } from '../../domain/layouts/layout';
+import { useHasSidePanel } from '../../hooks/ui/useSidePanel';
+import { useColors } from '../../hooks/ui/useTheme';
 import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { Size, WidgetSize } from '../../types/geometry';
 import { AddItemFooter } from './AddItemFooter';
@@ -31,6 +32,10 @@ import { SchemePage } from './SchemePage';
 import { TargetPage } from './TargetPage';
 import { useItemInsertion, type Feedback } from './useItemInsertion';
 
+/** The height of the board above the sheet. Large is about twice as high as the other sizes. */
+const PREVIEW_HEIGHT = 150;
+const LARGE_PREVIEW_HEIGHT = 196;
+
 interface AddItemSheetProps {
   record: LayoutRecord;
   size: WidgetSize;
@@ -41,7 +46,9 @@ interface AddItemSheetProps {
 
 const SheetContent = memo(
   ({ record, size, startIndex, onClose }: AddItemSheetProps) => {
+    const borderColor = useColors().outline;
     const isCompact = useIsCompactHeight();
+    const hasSidePanel = useHasSidePanel();
     const [page, setPage] = useState(PAGE_BY_TAB.app);
     const [form, setForm] = useState(EMPTY_FORM);
     const [feedback, setFeedback] = useState<Feedback | null>(null);
@@ -116,13 +123,16 @@ const SheetContent = memo(
         title="Add item"
         isFullHeight
         hasUnsavedInput={hasUnsavedInput(form) || hasEditedAutomationName(page)}
-        renderPreview={renderPreview}
+        discardMessage="You started an item but didn’t add it. The items that you added will stay."
+        // Beside a side panel, the editor's own board shows the grid and its overflow.
+        renderPreview={hasSidePanel ? undefined : renderPreview}
+        previewHeight={size === 'large' ? LARGE_PREVIEW_HEIGHT : PREVIEW_HEIGHT}
         onClose={onClose}
       >
         {requestClose => (
           <>
             <AddItemTabs tab={getTab(page)} onPageChange={changePage} />
-            <View style={sharedStyles.fill}>{renderPage()}</View>
+            <View style={[styles.page, { borderColor }]}>{renderPage()}</View>
             <AddItemFooter
               record={record}
               size={size}
@@ -143,3 +153,7 @@ const SheetContent = memo(
 export function AddItemSheet(props: AddItemSheetProps): ReactElement {
   return <SheetContent {...props} record={useDeferredValue(props.record)} />;
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -84,7 +84,7 @@ export const AppList = memo(
           color="onSurfaceVariant"
           style={sharedStyles.fill}
         >
-          Not the app you mean?
+          Can’t find your app?
         </AppText>
         {addAnywayButton}
       </View>
@@ -110,9 +110,11 @@ export const AppList = memo(
         ListHeaderComponent={
           <>
             {actionKinds.length > 0 && (
-              <View style={[sharedStyles.column, styles.actions]}>
-                <ActionChips kinds={actionKinds} onSelect={openAction} />
-              </View>
+              <ActionChips
+                kinds={actionKinds}
+                onSelect={openAction}
+                style={styles.actions}
+              />
             )}
             {hasOnlySimilarApps && notListedRow}
           </>
@@ -137,7 +139,7 @@ export const AppList = memo(
 );
 
 const styles = StyleSheet.create({
-  actions: { paddingTop: 2, paddingBottom: 6 },
+  actions: { ...sharedStyles.column, paddingTop: 2, paddingBottom: 6 },
   notListed: { paddingVertical: 6 },
   loading: { padding: 32 },
 });

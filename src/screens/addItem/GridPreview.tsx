@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { WidgetPreview } from '../../components/tiles/WidgetPreview';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
@@ -10,18 +10,13 @@ interface GridPreviewProps extends Size {
   size: WidgetSize;
 }
 
-/** Its board is still transparent in the sheet's first frame, so the grid mounts after that frame. */
+/** Memoized, so that typing in the sheet does not draw the grid again. */
 export const GridPreview = memo(
-  ({ record, size, ...bounds }: GridPreviewProps) => {
-    const isMounted = useDeferredValue(true, false);
-    return (
-      isMounted && (
-        <WidgetPreview
-          layout={resolveWidgetLayout(record)}
-          size={size}
-          bounds={bounds}
-        />
-      )
-    );
-  },
+  ({ record, size, ...bounds }: GridPreviewProps) => (
+    <WidgetPreview
+      layout={resolveWidgetLayout(record)}
+      size={size}
+      bounds={bounds}
+    />
+  ),
 );

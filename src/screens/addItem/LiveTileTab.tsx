@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CityList } from '../../components/forms/CityList';
 import { ItemPreview } from '../../components/tiles/ItemPreview';
 import { AppText } from '../../components/ui/AppText';
@@ -63,15 +63,19 @@ export function LiveTileTab(props: PageProps): ReactElement {
     return (
       <ScrollColumn>
         {renderPreview(draft)}
-        <Button
-          label="Add world clock"
-          onPress={() => insertion.submitItem(draft) && clearCity()}
-        />
-        <Button
-          label="Choose another city"
-          variant="dashed"
-          onPress={clearCity}
-        />
+        <View style={sharedStyles.row}>
+          <Button
+            label="Change city"
+            variant="dashed"
+            onPress={clearCity}
+            style={styles.changeCity}
+          />
+          <Button
+            label="Add world clock"
+            onPress={() => insertion.submitItem(draft) && clearCity()}
+            style={styles.submit}
+          />
+        </View>
       </ScrollColumn>
     );
   }
@@ -105,3 +109,8 @@ export function LiveTileTab(props: PageProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  changeCity: { paddingHorizontal: 12 },
+  submit: { flex: 1, paddingHorizontal: 8 },
+});

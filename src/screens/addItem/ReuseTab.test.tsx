@@ -3,6 +3,7 @@ import {
   getAddedItems,
   openAddItemSheet,
 } from '../../../dev/testing/addItemSheet';
+import { openHome } from '../../../dev/testing/homeLayout';
 import {
   fillField,
   getStoredItems,
@@ -39,4 +40,11 @@ test('results are grouped under the names of their layouts', async () => {
       .getAllByRole('heading', { name: /^(Home|Work)$/ })
       .map(heading => heading.props.children),
   ).toEqual(['Home', 'Work']);
+});
+
+test('the items of other layouts precede those of the edited layout', async () => {
+  await openHome();
+  await pressControl('Add item');
+  await pressControl('Reuse', 'tab');
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName(/^Slack,/);
 });

@@ -14,6 +14,7 @@ import {
   groupByLayout,
   listReusableItems,
 } from '../../domain/items/reusableItems';
+import type { LayoutRecord } from '../../domain/layouts/layout';
 import { resolveTile } from '../../domain/widgets/tileContent';
 import { useStores } from '../../hooks/useStores';
 import { useLayoutItem, type ItemInsertion } from './useItemInsertion';
@@ -44,23 +45,31 @@ const ReuseRow = memo(({ item, insertion }: ReuseRowProps) => {
   );
 });
 
+/** Returns `records` with the edited layout last, and without the items that this sheet added to it. */
+function listSourceRecords(
+  records: readonly LayoutRecord[],
+  { layoutId, isNewItem }: ItemInsertion,
+): LayoutRecord[] {
+  return [
+    ...records.filter(({ layout }) => layout.id !== layoutId),
+    ...records
+      .filter(({ layout }) => layout.id === layoutId)
+      .map(({ layout, items }) => ({
+        layout,
+        items: items.filter(item => !isNewItem(item)),
+      })),
+  ];
+}
+
 interface ReuseTabProps {
   insertion: ItemInsertion;
 }
 
 export const ReuseTab = memo(({ insertion }: ReuseTabProps) => {
   const { layouts } = useStores();
-  // Listed once and without this sheet's additions, so that a row stays while its copy is added.
+  // Listed once, so that a row stays while its copy is added.
   const [entries] = useState(() =>
-    listReusableItems(
-      layouts.getState().records.map(({ layout, items }) => ({
-        layout,
-        items:
-          layout.id === insertion.layoutId
-            ? items.filter(item => !insertion.isNewItem(item))
-            : items,
-      })),
-    ),
+    listReusableItems(listSourceRecords(layouts.getState().records, insertion)),
   );
   const [query, setQuery] = useState('');
   const search = useMemo(() => createItemSearch(entries), [entries]);

@@ -129,7 +129,7 @@ export function TargetPage({
           draft={createDraft(target)}
           label="Title (optional)"
           placeholder={
-            target === null ? 'Under the icon' : getDefaultTitle(kind, target)
+            target === null ? 'Short name' : getDefaultTitle(kind, target)
           }
           value={input.title}
           onChangeText={title => changeInput({ title })}

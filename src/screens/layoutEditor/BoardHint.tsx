@@ -6,6 +6,7 @@ import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
+import { getOverflowAdvice } from '../../domain/layouts/overflowAdvice';
 import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { useIsShortScreen } from '../../hooks/ui/useViewport';
 import { usePinWidget } from '../../hooks/usePinWidget';
@@ -20,10 +21,17 @@ function describeCapacity(
   size: WidgetSize,
 ): string {
   const capacity = getCapacity(layout, size);
+  if (items.length === 0) {
+    return `Room for ${capacity} items`;
+  }
   const shownCount = countItems(items.slice(0, capacity));
-  return items.length === 0
-    ? `Room for ${capacity} items`
-    : `Shows ${shownCount} of ${formatCount(countItems(items), 'item')}`;
+  const usage = `Shows ${shownCount} of ${formatCount(
+    countItems(items),
+    'item',
+  )}`;
+  return items.length > capacity
+    ? `${usage} · ${getOverflowAdvice(layout, size)}`
+    : usage;
 }
 
 interface PlacementButtonProps {

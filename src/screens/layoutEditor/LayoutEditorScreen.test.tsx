@@ -26,6 +26,13 @@ test('a tablet shows every item in Extra Large', async () => {
   expect(screen.getByText('Shows 10 of 10 items')).toBeOnTheScreen();
 });
 
+test('the item count says how to show the overflow', async () => {
+  await openHome();
+  expect(
+    screen.getByText('Shows 8 of 10 items · Try Large or more rows'),
+  ).toBeOnTheScreen();
+});
+
 test('the column count changes only for the selected size', async () => {
   const device = await openHome();
   await pressControl('Large', 'tab');
@@ -152,7 +159,7 @@ describe('gaps', () => {
 
   test('the item count leaves them out', async () => {
     await openHomeWithGap();
-    expect(screen.getByText('Shows 7 of 10 items')).toBeOnTheScreen();
+    expect(screen.getByText(/^Shows 7 of 10 items/)).toBeOnTheScreen();
   });
 
   test('Close gaps removes them', async () => {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { createStore } from 'zustand';
 import { ColorPickerSheet } from '../../components/forms/ColorPickerSheet';
-import { WidgetPreview } from '../../components/tiles/WidgetPreview';
 import { LabeledSlider } from '../../components/ui/LabeledSlider';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
@@ -10,7 +9,6 @@ import { ScrollColumn } from '../../components/ui/ScrollColumn';
 import { CORNER_RADIUS_RANGE, ICON_SIZE_RANGE } from '../../constants/limits';
 import type { LayoutRecord, LayoutSettings } from '../../domain/layouts/layout';
 import { applyStyleSettings } from '../../domain/layouts/uniformStyle';
-import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
 import { useStores } from '../../hooks/useStores';
 import type { WidgetSize } from '../../types/geometry';
 import { BackgroundSection } from './BackgroundSection';
@@ -102,12 +100,11 @@ export function LayoutStyleSheet({
           }}
           onClose={() => setColorField(null)}
           renderPreview={(bounds, color) => (
-            <WidgetPreview
-              layout={resolveWidgetLayout(
-                applyStyleSettings(record, colorField.getChanges(color)),
-              )}
+            <StylePreview
+              record={applyStyleSettings(record, colorField.getChanges(color))}
               size={size}
               bounds={bounds}
+              pendingChanges={pendingChanges}
             />
           )}
         />

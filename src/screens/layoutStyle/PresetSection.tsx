@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColorDot } from '../../components/forms/ColorDot';
 import { PresetPicker } from '../../components/forms/PresetPicker';
@@ -18,6 +18,7 @@ import {
 } from '../../domain/icons/presets';
 import type { LayoutRecord, LayoutSettings } from '../../domain/layouts/layout';
 import { hasUniformStyle } from '../../domain/layouts/uniformStyle';
+import { SidePanelContext } from '../../hooks/ui/useSidePanel';
 import { useStores } from '../../hooks/useStores';
 import { createPresetColorFields, type ColorField } from './colorFields';
 
@@ -33,6 +34,7 @@ export function PresetSection({
   onPickColor,
 }: PresetSectionProps): ReactElement {
   const { items } = useStores();
+  const isInPanel = useContext(SidePanelContext);
   const { layout } = record;
   const customPreset = layout.customPreset ?? INITIAL_CUSTOM_PRESET;
   const presets = useMemo(
@@ -49,7 +51,7 @@ export function PresetSection({
           role="heading"
           variant="label"
           color="onSurfaceVariant"
-          style={sharedStyles.fill}
+          style={styles.title}
         >
           {isUniform ? 'Preset for all icons' : 'Default preset'}
         </AppText>
@@ -66,6 +68,7 @@ export function PresetSection({
         />
       </View>
       <PresetPicker
+        isGrid={isInPanel}
         presets={presets}
         selectedId={selectedId}
         onSelect={({ id }) =>
@@ -96,4 +99,5 @@ export function PresetSection({
 const styles = StyleSheet.create({
   // The button's touch target reaches into the margins.
   heading: { marginTop: -10, marginBottom: -16, marginRight: -14 },
+  title: { flex: 1, paddingVertical: 12 },
 });

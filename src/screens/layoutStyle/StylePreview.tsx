@@ -1,9 +1,18 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
+import { WidgetGrid } from '../../components/tiles/WidgetGrid';
 import { WidgetPreview } from '../../components/tiles/WidgetPreview';
+import { createEditorGrid } from '../../domain/layouts/editorGrid';
 import type { LayoutRecord, LayoutSettings } from '../../domain/layouts/layout';
 import { applyStyleSettings } from '../../domain/layouts/uniformStyle';
 import { resolveWidgetLayout } from '../../domain/widgets/widgetSnapshot';
+import { SidePanelContext } from '../../hooks/ui/useSidePanel';
 import type { Size, WidgetSize } from '../../types/geometry';
 
 interface StylePreviewProps {
@@ -27,5 +36,28 @@ export function StylePreview({
     () => resolveWidgetLayout(applyStyleSettings(record, changes)),
     [changes, record],
   );
-  return <WidgetPreview layout={layout} size={size} bounds={bounds} />;
+  const isInPanel = useContext(SidePanelContext);
+  if (!isInPanel) {
+    return <WidgetPreview layout={layout} size={size} bounds={bounds} />;
+  }
+  // This board covers the editor's, so the widget keeps the position that it has there.
+  const { widgetFrame, visibleBlock } = createEditorGrid(
+    record.layout,
+    size,
+    bounds,
+  );
+  return (
+    <View style={[styles.widget, { left: widgetFrame.x, top: widgetFrame.y }]}>
+      <WidgetGrid
+        layout={layout}
+        size={size}
+        scale={visibleBlock.scale}
+        showsFreeCells={layout.tiles.length === 0}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  widget: { position: 'absolute' },
+});

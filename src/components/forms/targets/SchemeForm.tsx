@@ -6,6 +6,7 @@ import {
 } from '../../../domain/items/targets/appUrl';
 import { useFormValidation } from '../../../hooks/ui/useFormValidation';
 import { useAlternativeLabel } from '../../../hooks/useAlternativeLabel';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Callout } from '../../ui/Callout';
 import { RowGroup } from '../../ui/rows/RowGroup';
@@ -57,11 +58,17 @@ export function SchemeForm({
         onSubmitEditing={() => setGuessing(true)}
       />
       {!isGuessing && (
-        <Button
-          label="Guess scheme"
-          icon="auto-fix"
-          onPress={() => setGuessing(true)}
-        />
+        <>
+          <Button
+            label="Guess scheme"
+            icon="auto-fix"
+            onPress={() => setGuessing(true)}
+          />
+          <AppText variant="note" color="onSurfaceVariant">
+            A scheme is the link that opens an app, such as spotify://. It is
+            often just the app’s name.
+          </AppText>
+        </>
       )}
       {isGuessing && candidates.length > 0 && (
         <RowGroup>

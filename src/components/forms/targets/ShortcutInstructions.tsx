@@ -34,7 +34,7 @@ export function ShortcutInstructions({
           color="onSurfaceVariant"
           style={sharedStyles.fill}
         >
-          {`Open ${appName || 'any app'} with a shortcut`}
+          First, make the shortcut
         </AppText>
         <Button
           label="Open Shortcuts"

@@ -1,5 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import type { LaunchKind, LaunchTarget } from '../../../domain/items/item';
 import { getLaunchUrl, normalizeTarget } from '../../../domain/items/itemKinds';
 import { getOpenFailureAdvice } from '../../../domain/items/targets/openFailure';
@@ -61,6 +66,11 @@ export function TargetForm({
     setFailedInput(isOpened ? null : input);
   }
 
+  /** The advice takes the position of the buttons, which could otherwise leave the visible area. */
+  function revealAdvice({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
   const submitForm = (): void => runIfValid(onSubmit);
 
   return (
@@ -76,10 +86,12 @@ export function TargetForm({
       />
       {renderFields?.(targetResult.ok ? targetResult.value : null, submitForm)}
       {failedInput === input && (
-        <Callout
-          tone="error"
-          message={getOpenFailureAdvice(kind, platform).message}
-        />
+        <View onLayout={revealAdvice}>
+          <Callout
+            tone="error"
+            message={getOpenFailureAdvice(kind, platform).message}
+          />
+        </View>
       )}
       <View style={sharedStyles.row}>
         <Button

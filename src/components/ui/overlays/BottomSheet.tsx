@@ -21,11 +21,10 @@ import {
 import { useStores } from '../../../hooks/useStores';
 import type { Size } from '../../../types/geometry';
 import { CONTROL_FONT_SCALE } from '../AppText';
-import { DotBoard } from '../DotBoard';
 import { IconButton } from '../IconButton';
 import { NameText } from '../NameText';
-import { sharedStyles } from '../sharedStyles';
 import { useGuardedPress } from '../useGuardedPress';
+import { SheetPreview } from './SheetPreview';
 import { useSheetFrame } from './useSheetFrame';
 
 const DISMISS_DISTANCE = 80;
@@ -35,17 +34,16 @@ const SCRIM_EXIT = FadeOut.duration(FADE_DURATION_MS);
 const SHEET_EXIT = SlideOutDown.duration(FADE_DURATION_MS);
 const SHEET_SPRING_CONFIG = { ...SPRING_CONFIG, overshootClamping: true };
 
-interface BottomSheetProps {
+export interface BottomSheetProps {
   title: string;
   /** Called on a drag down, a tap on the scrim, or Back. The sheet closes when it is unmounted. */
   onClose(): void;
   children: ReactNode;
   isFullHeight?: boolean;
-  /** False keeps the screen behind the sheet undimmed, for a live preview. */
-  hasScrim?: boolean;
-  maxHeight?: number;
   /** Drawn on a board above the sheet where the screen has room, and beside a side panel. */
   renderPreview?(size: Size): ReactNode;
+  /** The board's preferred height above the sheet. The default is a share of the screen. */
+  previewHeight?: number;
 }
 
 export function BottomSheet({
@@ -53,15 +51,14 @@ export function BottomSheet({
   onClose,
   children,
   isFullHeight = false,
-  hasScrim = true,
-  maxHeight,
   renderPreview,
+  previewHeight,
 }: BottomSheetProps): ReactElement {
   const colors = useColors();
   const frame = useSheetFrame({
     isFullHeight,
     hasPreview: renderPreview !== undefined,
-    maxHeight,
+    previewHeight,
   });
   const isCompact = useIsCompactHeight();
   const { notices } = useStores();
@@ -99,7 +96,7 @@ export function BottomSheet({
   }));
   const isTitleVisible =
     frame.isInPanel || !(isFullHeight && (isCompact || frame.preview));
-  const isDimmed = hasScrim && !frame.isInPanel && frame.preview === null;
+  const isDimmed = !frame.isInPanel && frame.preview === null;
 
   return (
     <View
@@ -121,27 +118,9 @@ export function BottomSheet({
             style={styles.scrim}
           />
           {frame.preview && (
-            <View
-              aria-hidden
-              testID="sheet-preview"
-              style={[
-                styles.preview,
-                frame.preview.style,
-                { backgroundColor: colors.background },
-              ]}
-            >
-              <DotBoard
-                size={{
-                  ...frame.preview.size,
-                  height:
-                    frame.preview.size.height + frame.preview.coveredHeight,
-                }}
-              >
-                <View style={[sharedStyles.center, frame.preview.size]}>
-                  {renderPreview?.(frame.preview.size)}
-                </View>
-              </DotBoard>
-            </View>
+            <SheetPreview frame={frame.preview}>
+              {renderPreview?.(frame.preview.size)}
+            </SheetPreview>
           )}
         </Animated.View>
       </Animated.View>
@@ -206,7 +185,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   scrim: { flex: 1 },
-  preview: { position: 'absolute', pointerEvents: 'none' },
   closeButton: { position: 'absolute', top: 20, right: 8 },
   sheet: {
     borderWidth: StyleSheet.hairlineWidth,

@@ -1,27 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useLeaveGuard } from '../../../hooks/ui/useLeaveGuard';
-import type { Size } from '../../../types/geometry';
-import { BottomSheet } from './BottomSheet';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { DiscardDialog } from './DiscardDialog';
 
-interface FormSheetProps {
-  title: string;
+interface FormSheetProps extends Omit<BottomSheetProps, 'children'> {
   hasUnsavedInput: boolean;
-  isFullHeight?: boolean;
-  renderPreview?(size: Size): ReactNode;
-  onClose(): void;
+  /** Replaces the default message of the dialog. */
+  discardMessage?: string;
   /** Receives the guarded close, for a Done button. */
   children(requestClose: () => void): ReactNode;
 }
 
 /** A sheet that asks before it, or the screen beneath it, closes on typed text. */
 export function FormSheet({
-  title,
   hasUnsavedInput,
-  isFullHeight,
-  renderPreview,
+  discardMessage,
   onClose,
   children,
+  ...sheetProps
 }: FormSheetProps): ReactElement {
   const [isConfirming, setConfirming] = useState(false);
   const leaveGuard = useLeaveGuard(hasUnsavedInput);
@@ -29,22 +25,19 @@ export function FormSheet({
     hasUnsavedInput ? setConfirming(true) : onClose();
   return (
     <>
-      <BottomSheet
-        title={title}
-        isFullHeight={isFullHeight}
-        renderPreview={renderPreview}
-        onClose={requestClose}
-      >
+      <BottomSheet {...sheetProps} onClose={requestClose}>
         {children(requestClose)}
       </BottomSheet>
       {isConfirming && !leaveGuard.isConfirming && (
         <DiscardDialog
+          message={discardMessage}
           onDiscard={onClose}
           onCancel={() => setConfirming(false)}
         />
       )}
       {leaveGuard.isConfirming && (
         <DiscardDialog
+          message={discardMessage}
           onDiscard={leaveGuard.confirmLeave}
           onCancel={leaveGuard.cancelLeave}
         />

@@ -8,16 +8,19 @@ import {
 } from '../../../hooks/ui/useSidePanel';
 import { useIsShortScreen, useViewport } from '../../../hooks/ui/useViewport';
 import type { Size } from '../../../types/geometry';
+import type { PreviewFrame } from './SheetPreview';
 
 const SCREEN_HEADER_HEIGHT = 64;
 const BOARD_MARGIN = 8;
-const FULL_HEIGHT_PREVIEW = { height: 150, minRoom: 620 };
-const CONTENT_PREVIEW = { heightRatio: 0.3, minRoom: 420 };
+const DEFAULT_PREVIEW_HEIGHT_RATIO = 0.3;
+/** The least height that a preview leaves to its sheet, and the least that the preview needs. */
+const FULL_HEIGHT_MINIMUMS = { sheet: 470, preview: 150 };
+const CONTENT_MINIMUMS = { sheet: 294, preview: 126 };
 
 interface SheetOptions {
   isFullHeight: boolean;
   hasPreview: boolean;
-  maxHeight: number | undefined;
+  previewHeight: number | undefined;
 }
 
 interface SheetFrame {
@@ -27,15 +30,15 @@ interface SheetFrame {
   /** Positions the sheet in the screen. */
   frameStyle: ViewStyle;
   sheetStyle: ViewStyle;
-  /** Null when no preview is shown. `coveredHeight` lies under the sheet's rounded corners. */
-  preview: { style: ViewStyle; size: Size; coveredHeight: number } | null;
+  /** Null when no preview is shown. */
+  preview: PreviewFrame | null;
 }
 
 /** Returns where a sheet and its preview go: one above the other, or side by side on a tablet. */
 export function useSheetFrame({
   isFullHeight,
   hasPreview,
-  maxHeight,
+  previewHeight,
 }: SheetOptions): SheetFrame {
   const insets = useSafeAreaInsets();
   const screen = useViewport();
@@ -47,6 +50,7 @@ export function useSheetFrame({
   );
   const top = insets.top + SCREEN_HEADER_HEIGHT;
   const room = screen.height - top;
+  const fullHeight = screen.height - insets.top - (isShortScreen ? 8 : 56);
 
   if (isInPanel) {
     const left = insets.left + BOARD_MARGIN;
@@ -63,7 +67,8 @@ export function useSheetFrame({
         width: SIDE_PANEL_WIDTH,
         marginRight: insets.right,
       },
-      sheetStyle: { height: room },
+      // Above a keyboard, the sheet also takes the height of the screen's header.
+      sheetStyle: { height: isShortScreen ? fullHeight : room },
       preview: hasPreview
         ? { style: { top, left }, size, coveredHeight: 0 }
         : null,
@@ -71,11 +76,12 @@ export function useSheetFrame({
   }
 
   const frameStyle: ViewStyle = { width: '100%', maxWidth: MAX_CONTENT_WIDTH };
-  const { minRoom } = isFullHeight ? FULL_HEIGHT_PREVIEW : CONTENT_PREVIEW;
-  if (hasPreview && room >= minRoom) {
-    const height = isFullHeight
-      ? FULL_HEIGHT_PREVIEW.height
-      : Math.round(room * CONTENT_PREVIEW.heightRatio);
+  const minimums = isFullHeight ? FULL_HEIGHT_MINIMUMS : CONTENT_MINIMUMS;
+  const height = Math.min(
+    previewHeight ?? Math.round(room * DEFAULT_PREVIEW_HEIGHT_RATIO),
+    room - minimums.sheet,
+  );
+  if (hasPreview && height >= minimums.preview) {
     return {
       isInPanel,
       viewport,
@@ -89,14 +95,13 @@ export function useSheetFrame({
     };
   }
 
-  const fullHeight = screen.height - insets.top - (isShortScreen ? 8 : 56);
   return {
     isInPanel,
     viewport,
     frameStyle,
     sheetStyle: isFullHeight
       ? { height: fullHeight }
-      : { maxHeight: maxHeight ?? fullHeight },
+      : { maxHeight: fullHeight },
     preview: null,
   };
 }
