@@ -62,6 +62,7 @@ describe('findBrandByHost', () => {
   test.each([
     ['en.wikipedia.org', 'Wikipedia'],
     ['grafana', 'Grafana'],
+    ['www.shell.com', 'Shell'],
     ['homeassistant.local', 'Home Assistant'],
   ])('a whole label of %s gives %s', (host, title) => {
     expect(findBrandByHost(host)?.title).toBe(title);
@@ -103,7 +104,7 @@ describe('findBrandByHost', () => {
     'files',
     'helpdesk',
     'local',
-  ])('the generic label %s matches nothing', label => {
+  ])('the generic subdomain %s matches nothing', label => {
     expect(findBrandByHost(`${label}.example.org`)).toBeUndefined();
   });
 });

@@ -24,7 +24,7 @@ const GRADIENT_SHADE_RANGE = 0.2;
 
 const MIN_SLUG_LENGTH = 4;
 const MAX_DOMAIN_PATH_DEPTH = 2;
-/** Slugs that, as a label, usually describe the site and do not name the brand. */
+/** Slugs that, as a subdomain, usually describe the site and do not name the brand. */
 const GENERIC_LABELS = new Set(
   `answer chatbot discover files first helpdesk here homepage icon json just livechat local
   mailbox make mini note passport planet progress readme relay render root scan session shell
@@ -106,11 +106,10 @@ function listDomains(labels: string[], pathname: string): string[] {
 /** Returns the labels that can name a brand. The site's owner, which is rightmost, comes first. */
 function listSlugs(labels: string[]): string[] {
   const labelsWithoutTld = labels.length > 1 ? labels.slice(0, -1) : labels;
-  return labelsWithoutTld
-    .filter(
-      label => label.length >= MIN_SLUG_LENGTH && !GENERIC_LABELS.has(label),
-    )
-    .reverse();
+  return [...labelsWithoutTld]
+    .reverse()
+    .filter((label, index) => index === 0 || !GENERIC_LABELS.has(label))
+    .filter(label => label.length >= MIN_SLUG_LENGTH);
 }
 
 /**
