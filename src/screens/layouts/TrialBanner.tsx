@@ -83,7 +83,7 @@ export function TrialBanner({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {hasEnded
-            ? 'Widgets and editing are locked. Your layouts are safe.'
+            ? 'Widgets and editing are locked.\nYour layouts are safe.'
             : 'Then widgets and editing lock.'}
         </AppText>
       </View>

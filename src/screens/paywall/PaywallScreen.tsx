@@ -83,7 +83,12 @@ export function PaywallScreen({
         {FEATURES.map(({ icon, text }) => (
           <View key={icon} style={sharedStyles.row}>
             <Icon name={icon} color="primary" />
-            <AppText style={sharedStyles.fill}>{text}</AppText>
+            <AppText
+              variant={isShortScreen ? 'note' : 'body'}
+              style={sharedStyles.fill}
+            >
+              {text}
+            </AppText>
           </View>
         ))}
       </ScrollColumn>
