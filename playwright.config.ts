@@ -17,7 +17,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: ORIGIN,
-    viewport: { width: 1300, height: 1000 },
+    // Higher than the preview, so that a retried click cannot scroll the device out of view.
+    viewport: { width: 1300, height: 1400 },
     actionTimeout: 15_000,
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
