@@ -14,17 +14,22 @@ const records = createSampleRecords(TEST_TIMESTAMP);
 const LAYOUT_LINK = `pegboard://layout/${records[1].layout.id}`;
 const ITEM_LINK = `pegboard://item/${records[0].items[1].id}`;
 
-const OPENERS = {
-  cold: (url, trialAgeDays) =>
-    renderApp(createLibraryState(records, trialAgeDays), { initialUrl: url }),
-  async warm(url, trialAgeDays) {
-    const device = await renderApp(createLibraryState(records, trialAgeDays));
-    await pressControl('Settings');
-    await changeDevice(() => device.events.url.emit(url));
-  },
-};
+function startAppWithLink(url, trialAgeDays) {
+  return renderApp(createLibraryState(records, trialAgeDays), {
+    initialUrl: url,
+  });
+}
 
-describe.each(Object.entries(OPENERS))('on a %s start', (_, openLink) => {
+async function sendLinkToRunningApp(url, trialAgeDays) {
+  const device = await renderApp(createLibraryState(records, trialAgeDays));
+  await pressControl('Settings');
+  await changeDevice(() => device.events.url.emit(url));
+}
+
+describe.each([
+  ['cold', startAppWithLink],
+  ['warm', sendLinkToRunningApp],
+])('on a %s start', (_, openLink) => {
   describe.each([
     ['layout', LAYOUT_LINK, 'Work', 'Back'],
     ['item', ITEM_LINK, 'Edit item', 'Back'],

@@ -5,7 +5,6 @@ import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { CONTROL_FONT_SCALE } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { NameText } from '../ui/NameText';
-import { sharedStyles } from '../ui/sharedStyles';
 
 interface ScreenHeaderProps {
   title: string;
@@ -32,7 +31,7 @@ export function ScreenHeader({
         isCentered
         numberOfLines={1}
         maxFontSizeMultiplier={CONTROL_FONT_SCALE}
-        style={sharedStyles.fill}
+        style={styles.title}
       >
         {title}
       </NameText>
@@ -49,6 +48,8 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 12,
   },
-  side: { minWidth: MIN_TOUCH_SIZE + 8 },
+  // Equal sides center the title, whatever the action's width.
+  side: { flex: 1, minWidth: MIN_TOUCH_SIZE + 8 },
+  title: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end' },
 });

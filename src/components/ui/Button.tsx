@@ -61,7 +61,7 @@ export function Button({
   const variantColors: ButtonColors = COLORS_BY_VARIANT[variant];
   const { content, fill, border }: ButtonColors = isDisabled
     ? {
-        content: 'onSurfaceVariant',
+        content: variantColors.fill ? 'onSurfaceVariant' : 'outlineStrong',
         fill: variantColors.fill && 'surfaceVariant',
       }
     : variantColors;

@@ -35,7 +35,7 @@ export interface CalloutProps {
   tone: keyof typeof APPEARANCE_BY_TONE;
   message: string;
   actions?: { label: string; isDestructive?: boolean; onPress(): void }[];
-  /** For a callout outside the scrolling content, whose text must not outgrow the screen. */
+  /** Limits the font scale, for a callout outside the scrolling content. */
   isPinned?: boolean;
 }
 

@@ -62,7 +62,7 @@ export function EmptyLibrary({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  // The padding leaves room for the notice after the last layout is deleted.
+  // paddingBottom reserves the height of the notice after the last layout is deleted.
   message: { flexGrow: 1, justifyContent: 'center', gap: 8, paddingBottom: 64 },
   title: { marginTop: 12 },
 });

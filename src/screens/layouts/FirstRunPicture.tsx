@@ -16,7 +16,7 @@ const { medium, small } = DIMENSIONS_BY_SIZE;
 const WIDGET_SPACING = medium.width - 2 * small.width;
 const MIN_TWO_ROW_HEIGHT = 240;
 
-/** A medium widget and, where there is room, two small ones in other styles. */
+/** A medium widget and, if `size` is high enough, two small ones in other styles. */
 function renderWidgets(size: Size): ReactElement {
   const hasTwoRows = size.height >= MIN_TWO_ROW_HEIGHT;
   const height =

@@ -20,7 +20,7 @@ import { LIST_HEADER_HEIGHT } from './ListHeader';
 const HIGHLIGHT_DURATION_MS = 4000;
 /** Lets the list lay out the new card before it scrolls. */
 const SCROLL_DELAY_MS = 80;
-/** A notice that names a long layout has three lines. */
+/** The height of a three-line notice, as with a long layout name. */
 const NOTICE_CLEARANCE = 88;
 
 function sumValues(values: readonly number[]): number {

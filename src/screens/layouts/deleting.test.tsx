@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleRecords } from '../../../dev/sampleData';
+import { deleteLayout } from '../../../dev/testing/backupScreens';
 import {
   chooseLayoutAction,
   getControl,
@@ -14,11 +15,6 @@ import {
   createSampleState,
 } from '../../../dev/testing/sampleState';
 import { TEST_TIMESTAMP } from '../../../dev/testing/testTime';
-
-async function deleteLayout(name) {
-  await chooseLayoutAction(name, 'Delete');
-  await pressControl('Delete');
-}
 
 describe('the dialog', () => {
   test('warns about the widgets that use the layout', async () => {

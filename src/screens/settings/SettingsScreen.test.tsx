@@ -1,16 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  getControl,
-  pressControl,
-  renderApp,
-} from '../../../dev/testing/renderApp';
-import { createSampleState } from '../../../dev/testing/sampleState';
-
-async function openSettings(deviceState = {}) {
-  const device = await renderApp({ ...createSampleState(), ...deviceState });
-  await pressControl('Settings');
-  return device;
-}
+import { openSettings } from '../../../dev/testing/backupScreens';
+import { getControl, pressControl } from '../../../dev/testing/renderApp';
 
 test('Restore purchase updates the purchase status', async () => {
   await openSettings({ purchaseStatus: 'ownedElsewhere' });
