@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
@@ -116,11 +116,7 @@ const CardList = memo(
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
         }}
-        ListHeaderComponent={
-          <View onLayout={handleBannersLayout}>
-            <ListBanners />
-          </View>
-        }
+        ListHeaderComponent={<ListBanners onLayout={handleBannersLayout} />}
         columnWrapperStyle={columnCount > 1 ? styles.columns : undefined}
         contentContainerStyle={[
           styles.content,

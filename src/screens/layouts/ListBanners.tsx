@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { AppNavigation } from '../../types/navigation';
 import { BackupPausedNotice } from './BackupPausedNotice';
 import { TrialBanner } from './TrialBanner';
 import { UnreadableDataNotice } from './UnreadableDataNotice';
 
-export const ListBanners = memo(() => {
+export const ListBanners = memo(({ onLayout }: Pick<ViewProps, 'onLayout'>) => {
   const navigation = useNavigation<AppNavigation>();
   return (
-    <View style={styles.banners}>
+    <View onLayout={onLayout} style={styles.banners}>
       <TrialBanner onUnlock={() => navigation.navigate('Paywall')} />
       <UnreadableDataNotice />
       <BackupPausedNotice

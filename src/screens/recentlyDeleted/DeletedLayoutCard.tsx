@@ -35,54 +35,50 @@ export const DeletedLayoutCard = memo(
     const itemSummary = formatCount(countItems(record.items), 'item');
     const expirySummary = `${formatCount(remainingDayCount, 'day')} left`;
     return (
-      <View
+      <HighlightPressable
+        aria-label={`${name}, ${itemSummary}, ${expirySummary}`}
+        onPress={() => onPress(entryId)}
         style={[
+          sharedStyles.row,
           styles.card,
           { backgroundColor: colors.surface, borderColor: colors.outline },
         ]}
       >
-        <HighlightPressable
-          aria-label={`${name}, ${itemSummary}, ${expirySummary}`}
-          onPress={() => onPress(entryId)}
-          style={[sharedStyles.row, styles.content]}
-        >
-          <LayoutPreview
-            layout={resolveWidgetLayout(record)}
-            boardSize={boardSize}
-            style={styles.preview}
-          />
-          <View style={sharedStyles.fill}>
-            <AppText variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {name}
-            </AppText>
-            <AppText
-              variant="secondary"
-              color="onSurfaceVariant"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {itemSummary}
-            </AppText>
-            <AppText
-              variant="secondary"
-              color={
-                remainingDayCount <= WARNING_DAY_COUNT
-                  ? 'warning'
-                  : 'onSurfaceVariant'
-              }
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {expirySummary}
-            </AppText>
-          </View>
-          <Icon name="chevron-right" color="onSurfaceVariant" />
-        </HighlightPressable>
-      </View>
+        <LayoutPreview
+          layout={resolveWidgetLayout(record)}
+          boardSize={boardSize}
+          style={styles.preview}
+        />
+        <View style={sharedStyles.fill}>
+          <AppText variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {name}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {itemSummary}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color={
+              remainingDayCount <= WARNING_DAY_COUNT
+                ? 'warning'
+                : 'onSurfaceVariant'
+            }
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {expirySummary}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" color="onSurfaceVariant" />
+      </HighlightPressable>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, borderWidth: 1, overflow: 'hidden' },
-  content: { padding: CARD_PADDING },
+  card: { borderRadius: RADII.card, borderWidth: 1, padding: CARD_PADDING },
   preview: { borderRadius: RADII.card - CARD_PADDING },
 });
