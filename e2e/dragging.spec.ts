@@ -185,12 +185,15 @@ test('a tile held at the bottom edge scrolls the board to its end', async ({
   );
 });
 
-test('a long press opens the item menu and moves nothing', async ({
-  preview,
-}) => {
+test('a long press opens the item menu', async ({ preview }) => {
   await openHome(preview);
   await preview.openItemMenu('Mail');
   await expect(preview.getControl('dialog', 'Mail')).toBeVisible();
+});
+
+test('a long press moves no item', async ({ preview }) => {
+  await openHome(preview);
+  await preview.openItemMenu('Mail');
   await preview.closeSheet();
   await preview.expectTiles(HOME_TILE_NAMES);
 });

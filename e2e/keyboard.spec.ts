@@ -27,12 +27,15 @@ test('a focused field stays in view when the keyboard opens', async ({
   await expect(field).toBeInViewport({ ratio: 1 });
 });
 
-test('Test is available while the keyboard hides the item preview', async ({
-  preview,
-}) => {
+test('the keyboard hides the item preview', async ({ preview }) => {
   await preview.getTile('Spotify').click();
   await focusField(preview, 'Opens');
   await expect(preview.app.getByTestId('item-preview')).toHaveCount(0);
+});
+
+test('Test is available above the keyboard', async ({ preview }) => {
+  await preview.getTile('Spotify').click();
+  await focusField(preview, 'Opens');
   await preview.pressControl('Test');
   await preview.expectOpenedUrl('spotify://');
 });

@@ -5,13 +5,13 @@ import { AppText, CONTROL_FONT_SCALE } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { sharedStyles } from '../../components/ui/sharedStyles';
-import { LABEL_BY_SIZE } from '../../constants/widgetSizes';
 import type { LayoutRecord } from '../../domain/layouts/layout';
 import { countItems } from '../../domain/layouts/layoutRecord';
 import { getOverflowAdvice } from '../../domain/layouts/overflowAdvice';
 import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { WidgetSize } from '../../types/geometry';
+import { formatCount } from '../../utils/text';
 import { getTab, PAGE_BY_TAB, type Page } from './addItemPage';
 import type { Feedback } from './useItemInsertion';
 
@@ -71,9 +71,10 @@ export function AddItemFooter({
           isCentered
           maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         >
-          {`${overflowCount} not shown in ${
-            LABEL_BY_SIZE[size]
-          } · ${getOverflowAdvice(layout, size)}`}
+          {`No room for ${formatCount(
+            overflowCount,
+            'item',
+          )} · ${getOverflowAdvice(layout, size)}`}
         </AppText>
       )}
       {!isCompact && (
@@ -98,6 +99,6 @@ export function AddItemFooter({
 }
 
 const styles = StyleSheet.create({
-  appTabButton: { paddingHorizontal: 16 },
-  done: { flex: 1, paddingHorizontal: 12 },
+  appTabButton: { paddingHorizontal: 14 },
+  done: { flex: 1, paddingHorizontal: 4 },
 });

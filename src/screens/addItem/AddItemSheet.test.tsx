@@ -40,13 +40,13 @@ test('an app that is added to a full widget is counted, with advice', async () =
   await fillField('Search apps', 'Strava');
   await pressControl(/^Strava/, 'checkbox');
   expect(
-    screen.getByText('1 not shown in Medium · Try Large or more rows'),
+    screen.getByText('No room for 1 item · Try Large or more rows'),
   ).toBeOnTheScreen();
 });
 
 test('a widget that is exactly full has no advice', async () => {
   await openLayoutWithItems(8);
-  expect(screen.queryByText(/not shown in/)).toBeNull();
+  expect(screen.queryByText(/^No room for/)).toBeNull();
 });
 
 test('the question before a discard says that added items stay', async () => {

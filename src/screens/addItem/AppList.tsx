@@ -1,10 +1,11 @@
 import { memo, useCallback, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyMessage } from '../../components/ui/EmptyMessage';
 import { SearchList } from '../../components/ui/rows/SearchList';
 import { sharedStyles } from '../../components/ui/sharedStyles';
+import { Spinner } from '../../components/ui/Spinner';
 import {
   getSubstituteKind,
   searchActions,
@@ -122,7 +123,7 @@ export const AppList = memo(
         ListFooterComponent={<>{!hasOnlySimilarApps && notListedRow}</>}
         ListEmptyComponent={
           isLoading ? (
-            <ActivityIndicator aria-label="Loading" style={styles.loading} />
+            <Spinner style={styles.loading} />
           ) : (
             <EmptyMessage
               icon="magnify"

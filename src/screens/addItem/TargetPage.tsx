@@ -84,7 +84,7 @@ export function TargetPage({
     if (target !== null) {
       return createLaunchDraft({ kind, target }, input.title, preset);
     }
-    // Until the target is valid, the preview stands for the kind.
+    // Until the target is valid, the preview shows the kind's name and placeholder symbol.
     const draft = createLaunchDraft(
       { kind, target: '' },
       input.title.trim() || kindName,

@@ -11,7 +11,7 @@ export type SchemelessApp = Pick<CatalogApp, 'name' | 'title'> & {
   icon?: CatalogApp;
 };
 
-/** What the sheet shows. A page that holds an `app` forgets it when the user leaves. */
+/** What the sheet shows. A page's `app` is discarded when the page changes. */
 export type Page =
   | { type: 'apps' | 'scheme' | 'liveTile' | 'reuse' }
   | { type: 'target'; kind: LaunchKind; app?: SchemelessApp }

@@ -18,7 +18,7 @@ interface BoardSectionProps {
   actions: CellActions;
 }
 
-/** The board in all the room that is left, above a hint that never scrolls away. */
+/** The board, which fills the remaining height, above a fixed hint. */
 export const BoardSection = memo(
   ({ record, gridStyle, size, actions }: BoardSectionProps) => {
     const [boardSize, handleLayout] = useMeasuredSize();

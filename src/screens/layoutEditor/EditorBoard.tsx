@@ -101,6 +101,6 @@ export function EditorBoard({
 }
 
 const styles = StyleSheet.create({
-  // Out of the flow, so that its fixed size never holds open the view that is measured for it.
+  // Absolute, so that its fixed size does not affect the measured size of its parent.
   board: { position: 'absolute' },
 });

@@ -103,6 +103,8 @@ export const EditorCell = memo(
         aria-label={`${getItemName(item)}, item ${index + 1}${overflowNote}`}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
+        // Android otherwise applies the opacity to the tile's color and to its gradient separately.
+        needsOffscreenAlphaCompositing={overflowSizeLabel !== undefined}
         onPress={handlePress}
         onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}

@@ -42,7 +42,7 @@ export function LayoutEditor({ record }: LayoutEditorProps): ReactElement {
   const { layout } = record;
   const layoutId = layout.id;
   const size = useEditorSize(layoutId);
-  // Keeps its identity through an edit of the items, which then leaves the other cells alone.
+  // Keeps its identity through an edit of the items, so the unchanged cells do not render again.
   const gridStyle = useShallow(getGridStyle)(layout);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = useCallback(() => setSheet(null), []);

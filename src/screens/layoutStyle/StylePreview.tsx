@@ -30,7 +30,7 @@ export function StylePreview({
   bounds,
   pendingChanges,
 }: StylePreviewProps): ReactElement {
-  // Deferred, so that a large grid skips steps and never holds up the slider.
+  // Deferred, so that a large grid skips steps and never blocks the slider.
   const changes = useDeferredValue(useStore(pendingChanges));
   const layout = useMemo(
     () => resolveWidgetLayout(applyStyleSettings(record, changes)),

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import type { ItemDraft } from '../../../domain/items/item';
 import { createAppDraft } from '../../../domain/items/itemDrafts';
 import { getAppSearch } from '../../../domain/search/appSearch';
@@ -11,6 +10,7 @@ import type { IconColors } from '../../../types/icon';
 import { EmptyMessage } from '../../ui/EmptyMessage';
 import { ListRow } from '../../ui/rows/ListRow';
 import { SearchList } from '../../ui/rows/SearchList';
+import { Spinner } from '../../ui/Spinner';
 import { AppResultIcon } from './AppResultIcon';
 
 interface InstalledAppListProps {
@@ -42,7 +42,7 @@ export function InstalledAppList({
       data={apps}
       ListEmptyComponent={
         installedApps === null ? (
-          <ActivityIndicator aria-label="Loading" />
+          <Spinner />
         ) : (
           <EmptyMessage
             icon="magnify"

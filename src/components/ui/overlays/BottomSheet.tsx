@@ -10,7 +10,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADII, SCREEN_MARGIN, SPRING_CONFIG } from '../../../constants/theme';
+import {
+  RADII,
+  SCREEN_MARGIN,
+  SPRING_CONFIG,
+  TOUCH_BLOCKING_COLOR,
+} from '../../../constants/theme';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { useModal } from '../../../hooks/ui/useModal';
 import { useColors } from '../../../hooks/ui/useTheme';
@@ -107,7 +112,7 @@ export function BottomSheet({
         <Animated.View
           style={[
             styles.scrim,
-            isDimmed && { backgroundColor: colors.scrim },
+            { backgroundColor: isDimmed ? colors.scrim : TOUCH_BLOCKING_COLOR },
             scrimStyle,
           ]}
         >
