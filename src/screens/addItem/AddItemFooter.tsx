@@ -11,7 +11,6 @@ import { getOverflowAdvice } from '../../domain/layouts/overflowAdvice';
 import { getCapacity } from '../../domain/widgets/gridMetrics';
 import { useIsCompactHeight } from '../../hooks/ui/useViewport';
 import type { WidgetSize } from '../../types/geometry';
-import { formatCount } from '../../utils/text';
 import { getTab, PAGE_BY_TAB, type Page } from './addItemPage';
 import type { Feedback } from './useItemInsertion';
 
@@ -71,10 +70,7 @@ export function AddItemFooter({
           isCentered
           maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         >
-          {`No room for ${formatCount(
-            overflowCount,
-            'item',
-          )} · ${getOverflowAdvice(layout, size)}`}
+          {`No room for ${overflowCount} · ${getOverflowAdvice(layout, size)}`}
         </AppText>
       )}
       {!isCompact && (

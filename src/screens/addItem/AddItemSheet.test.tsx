@@ -40,7 +40,7 @@ test('an app that is added to a full widget is counted, with advice', async () =
   await fillField('Search apps', 'Strava');
   await pressControl(/^Strava/, 'checkbox');
   expect(
-    screen.getByText('No room for 1 item · Try Large or more rows'),
+    screen.getByText('No room for 1 · Try Large or more rows'),
   ).toBeOnTheScreen();
 });
 

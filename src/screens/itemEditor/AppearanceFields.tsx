@@ -1,15 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { BackgroundFields } from '../../components/forms/BackgroundFields';
 import { ColorDot } from '../../components/forms/ColorDot';
+import { PresetHeading } from '../../components/forms/PresetHeading';
 import { PresetPicker } from '../../components/forms/PresetPicker';
 import { GlyphText } from '../../components/tiles/GlyphText';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/rows/Row';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
 import { SectionLabel } from '../../components/ui/SectionLabel';
-import { sharedStyles } from '../../components/ui/sharedStyles';
 import { listItemPresets } from '../../domain/icons/itemPresets';
 import {
   copyIconColors,
@@ -54,6 +53,9 @@ export function AppearanceFields({
   const hasDefaultIcon =
     getItemContentKey(item) ===
     getItemContentKey(resetIcon(item, getLayoutPreset(layout)));
+  const requestIconReset = useLatestCallback(() =>
+    onEdit({ isIconReset: true, symbol: undefined, colors: undefined }),
+  );
 
   function changeBackground(background: Background): void {
     onEdit({ colors: { symbolColor: item.symbolColor, background } });
@@ -61,25 +63,12 @@ export function AppearanceFields({
 
   return (
     <>
-      <View style={[sharedStyles.row, styles.header]}>
-        <AppText
-          role="heading"
-          variant="label"
-          color="onSurfaceVariant"
-          style={styles.title}
-        >
-          Icon
-        </AppText>
-        <Button
-          label="Reset icon"
-          variant="text"
-          isSmall
-          isDisabled={hasDefaultIcon}
-          onPress={() =>
-            onEdit({ isIconReset: true, symbol: undefined, colors: undefined })
-          }
-        />
-      </View>
+      <PresetHeading
+        title="Icon"
+        actionLabel="Reset icon"
+        isActionDisabled={hasDefaultIcon}
+        onAction={requestIconReset}
+      />
       <PresetPicker
         isGrid
         presets={presets}
@@ -128,9 +117,3 @@ export function AppearanceFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The button's touch target is larger than its label.
-  header: { marginTop: -6, marginBottom: -16, marginRight: -14 },
-  title: { flex: 1, paddingVertical: 12 },
-});

@@ -1,12 +1,10 @@
 import { useContext, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { ColorDot } from '../../components/forms/ColorDot';
+import { PresetHeading } from '../../components/forms/PresetHeading';
 import { PresetPicker } from '../../components/forms/PresetPicker';
-import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/rows/Row';
 import { RowGroup } from '../../components/ui/rows/RowGroup';
-import { sharedStyles } from '../../components/ui/sharedStyles';
 import {
   CUSTOM_PRESET_ID,
   INITIAL_CUSTOM_PRESET,
@@ -43,30 +41,20 @@ export function PresetSection({
   );
   const selectedId = getLayoutPreset(layout).id;
   const isUniform = hasUniformStyle(record);
+  const toggleUniformStyle = useLatestCallback(() =>
+    isUniform
+      ? items.undoUniformStyle(layout.id)
+      : items.applyUniformStyle(layout.id),
+  );
 
   return (
     <>
-      <View style={[sharedStyles.row, styles.heading]}>
-        <AppText
-          role="heading"
-          variant="label"
-          color="onSurfaceVariant"
-          style={styles.title}
-        >
-          {isUniform ? 'Preset for all icons' : 'Default preset'}
-        </AppText>
-        <Button
-          label={isUniform ? 'Original colors' : 'Apply to all'}
-          variant="text"
-          isSmall
-          isDisabled={record.items.length === 0}
-          onPress={() =>
-            isUniform
-              ? items.undoUniformStyle(layout.id)
-              : items.applyUniformStyle(layout.id)
-          }
-        />
-      </View>
+      <PresetHeading
+        title={isUniform ? 'Preset for all icons' : 'Default preset'}
+        actionLabel={isUniform ? 'Original colors' : 'Apply to all'}
+        isActionDisabled={record.items.length === 0}
+        onAction={toggleUniformStyle}
+      />
       <PresetPicker
         isGrid={isInPanel}
         presets={presets}
@@ -95,9 +83,3 @@ export function PresetSection({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The button's touch target reaches into the margins.
-  heading: { marginTop: -10, marginBottom: -16, marginRight: -14 },
-  title: { flex: 1, paddingVertical: 12 },
-});
